@@ -1,0 +1,19 @@
+/** The scrim behind a Sheet. It fades with the sheet's position, and a press requests closing. */
+import { Pressable, StyleSheet } from 'react-native';
+import Animated, { Extrapolation, interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { colors } from '../theme.js';
+
+export default function SheetBackdrop({ animatedIndex, onPress }) {
+    const fadeStyle = useAnimatedStyle(() => ({
+        opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], Extrapolation.CLAMP),
+    }));
+    return (
+        <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
+            <Pressable tabIndex={-1} style={styles.scrim} onPress={onPress} />
+        </Animated.View>
+    );
+}
+
+const styles = StyleSheet.create({
+    scrim: { flex: 1, backgroundColor: colors.scrim },
+});
