@@ -1,0 +1,3 @@
+match /gyms/{gymId} {
+    allow get: if canSeeProfile(gymId);
+}

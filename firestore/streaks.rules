@@ -1,0 +1,3 @@
+match /streaks/{userId} {
+    allow get: if isOwner(userId);
+}

@@ -1,0 +1,13 @@
+/** Comments. Members write their own; the server lists and counts them. */
+import createPostCounter from '../posts/createPostCounter.js';
+import createCascadeDelete from '../runtime/createCascadeDelete.js';
+import deleteInvalidComment from './deleteInvalidComment.js';
+import listComments from './listComments.js';
+
+export default {
+    actions: { listComments },
+    triggers: {
+        comments: [deleteInvalidComment, createPostCounter('commentCount')],
+        posts: createCascadeDelete('comments', 'postId'),
+    },
+};
