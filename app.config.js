@@ -24,8 +24,22 @@ export default {
     userInterfaceStyle: 'light',
     platforms: ['ios', 'android', 'web'],
     icon: './assets/icon.png',
-    ios: { bundleIdentifier: APP_ID, config: { usesNonExemptEncryption: false }, infoPlist: { RCTAsyncStorageExcludeFromBackup: true } },
-    android: { package: APP_ID, allowBackup: false, permissions: HEALTH_CONNECT_PERMISSIONS, blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'], adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', monochromeImage: './assets/adaptive-icon.png', backgroundColor: colors.action } },
+    ios: {
+        bundleIdentifier: APP_ID,
+        config: { usesNonExemptEncryption: false },
+        infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
+    },
+    android: {
+        package: APP_ID,
+        allowBackup: false,
+        permissions: HEALTH_CONNECT_PERMISSIONS,
+        blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+        adaptiveIcon: {
+            foregroundImage: './assets/adaptive-icon.png',
+            monochromeImage: './assets/adaptive-icon.png',
+            backgroundColor: colors.action,
+        },
+    },
     web: { output: 'single', favicon: './assets/favicon.png' },
     plugins: [
         'expo-font',
@@ -54,12 +68,19 @@ export default {
             { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: false },
         ],
         'expo-video',
-        ['expo-splash-screen', { image: './assets/splash.png', imageWidth: 120, backgroundColor: colors.background }],
-        ['@kingstinct/react-native-healthkit', {
-            NSHealthShareUsageDescription: 'Liftfolk shows your steps, calories, sleep, heart rate, workouts, weight and water in your private Tracker. They never leave this phone.',
-            NSHealthUpdateUsageDescription: false,
-            background: false,
-        }],
+        [
+            'expo-splash-screen',
+            { image: './assets/splash.png', imageWidth: 120, backgroundColor: colors.background },
+        ],
+        [
+            '@kingstinct/react-native-healthkit',
+            {
+                NSHealthShareUsageDescription:
+                    'Liftfolk shows your steps, calories, sleep, heart rate, workouts, weight and water in your private Tracker. They never leave this phone.',
+                NSHealthUpdateUsageDescription: false,
+                background: false,
+            },
+        ],
         'react-native-health-connect',
         ['expo-build-properties', { android: { minSdkVersion: HEALTH_CONNECT_MIN_SDK } }],
         './plugins/withoutAndroidBackup.js',

@@ -16,12 +16,25 @@ function getAssetPath(fileName) {
     return fileURLToPath(new URL(`../assets/${fileName}`, import.meta.url));
 }
 
-async function renderIcon({ fileName, size, cornerRatio, markRatio, fill = colors.action, isOpaque }) {
+async function renderIcon({
+    fileName,
+    size,
+    cornerRatio,
+    markRatio,
+    fill = colors.action,
+    isOpaque,
+}) {
     const tile = `<svg width="${size}" height="${size}">
         <rect width="${size}" height="${size}" rx="${size * cornerRatio}" fill="${fill}" />
     </svg>`;
-    const mark = await sharp(getAssetPath('mark.svg')).resize(Math.round(size * markRatio)).toBuffer();
-    const icon = sharp(await sharp(Buffer.from(tile)).composite([{ input: mark }]).toBuffer());
+    const mark = await sharp(getAssetPath('mark.svg'))
+        .resize(Math.round(size * markRatio))
+        .toBuffer();
+    const icon = sharp(
+        await sharp(Buffer.from(tile))
+            .composite([{ input: mark }])
+            .toBuffer(),
+    );
     await (isOpaque ? icon.removeAlpha() : icon).toFile(getAssetPath(fileName));
 }
 

@@ -10,7 +10,9 @@ const { AndroidConfig, withAndroidManifest, withDangerousMod, withPlugins } = co
 
 const RESOURCE_NAME = 'data_extraction_rules';
 const STORAGE_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
-const EXCLUSIONS = STORAGE_DOMAINS.map((domain) => `<exclude domain="${domain}" path="." />`).join('');
+const EXCLUSIONS = STORAGE_DOMAINS.map((domain) => `<exclude domain="${domain}" path="." />`).join(
+    '',
+);
 const RULES_XML = `<?xml version="1.0" encoding="utf-8"?>
 <data-extraction-rules>
     <cloud-backup>${EXCLUSIONS}</cloud-backup>
