@@ -1,0 +1,50 @@
+/** The app's providers and navigation. The entry point supplies `services`. */
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import queryClient from './backend/cache/queryClient.js';
+import startBackend from './backend/startBackend.js';
+import fontFaces from './fonts.js';
+import AppFrame from './frontend/components/AppFrame.js';
+import DialogHost from './frontend/components/DialogHost.js';
+import ErrorBoundary from './frontend/components/ErrorBoundary.js';
+import ToastHost from './frontend/components/ToastHost.js';
+import useSession from './frontend/hooks/useSession.js';
+import RootNavigator from './frontend/navigation/RootNavigator.js';
+
+function getStage(user) {
+    return !user || user.status === 'deleted' ? 'signedOut' : user.status;
+}
+
+export default function App({ services }) {
+    const [areFontsLoaded, fontError] = useFonts(fontFaces);
+    const { isRestored, user } = useSession();
+    useEffect(() => startBackend(services), [services]);
+
+    // The splash screen stays up until the first view renders.
+    if (!isRestored || !(areFontsLoaded || fontError)) return null;
+
+    const stage = getStage(user);
+    return (
+        <GestureHandlerRootView>
+            <SafeAreaProvider>
+                <KeyboardProvider>
+                    <QueryClientProvider client={queryClient}>
+                        <StatusBar style="dark" />
+                        <AppFrame>
+                            <ErrorBoundary>
+                                <RootNavigator key={`${stage}:${user?.id}`} stage={stage} />
+                            </ErrorBoundary>
+                            <DialogHost />
+                            <ToastHost />
+                        </AppFrame>
+                    </QueryClientProvider>
+                </KeyboardProvider>
+            </SafeAreaProvider>
+        </GestureHandlerRootView>
+    );
+}

@@ -1,0 +1,29 @@
+/**
+ * Every write that the outbox can send, by type. An operation is:
+ *
+ * send({ id, userId, payload, mediaIds, signal })  Must be idempotent.
+ * refusalMessage  Shown when the rules deny the write.
+ * failureTitle    If set, Home lists the failed entry under this title, with Retry and Discard.
+ * timeoutMs
+ */
+import blockOperations from '../blocks/operations.js';
+import chatOperations from '../chat/operations.js';
+import commentOperations from '../comments/operations.js';
+import followOperations from '../follows/operations.js';
+import likeOperations from '../likes/operations.js';
+import mediaOperations from '../media/operations.js';
+import postOperations from '../posts/operations.js';
+import savedOperations from '../saved/operations.js';
+import storyOperations from '../stories/operations.js';
+
+export default {
+    ...blockOperations,
+    ...chatOperations,
+    ...commentOperations,
+    ...followOperations,
+    ...likeOperations,
+    ...mediaOperations,
+    ...postOperations,
+    ...savedOperations,
+    ...storyOperations,
+};

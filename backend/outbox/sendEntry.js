@@ -1,0 +1,37 @@
+/** Makes one attempt at an outbox entry: uploads its files, then runs its operation. */
+import { withTimeout } from 'es-toolkit/promise';
+import UserError from '../../functions/domain/UserError.js';
+import { getFirebase } from '../services/registry.js';
+import operations from './operations.js';
+import uploadEntryFiles, { clearProgress } from './uploadEntryFiles.js';
+
+const DEFAULT_TIMEOUT_MS = 30_000;
+const DEFAULT_REFUSAL_MESSAGE = "You're not allowed to do that any more.";
+
+async function assertSignedInAs(userId) {
+    const { auth } = getFirebase();
+    await auth.authStateReady();
+    if (auth.currentUser?.uid !== userId)
+        throw new Error('entry.userId is not the signed-in user.');
+}
+
+export default async function sendEntry(entry, { signal, saveChanges }) {
+    const {
+        send,
+        timeoutMs = DEFAULT_TIMEOUT_MS,
+        refusalMessage = DEFAULT_REFUSAL_MESSAGE,
+    } = operations[entry.type];
+    const attempt = new AbortController();
+    try {
+        await assertSignedInAs(entry.userId);
+        const mediaIds = await uploadEntryFiles(entry, { signal, saveChanges });
+        await assertSignedInAs(entry.userId);
+        await withTimeout(() => send({ ...entry, mediaIds, signal: attempt.signal }), timeoutMs);
+    } catch (error) {
+        const isDeniedByRules = error.code === 'permission-denied' && !(error instanceof UserError);
+        throw isDeniedByRules ? new UserError(refusalMessage, { cause: error }) : error;
+    } finally {
+        attempt.abort();
+        clearProgress(entry);
+    }
+}

@@ -1,0 +1,26 @@
+/** Restores one account's cache and outbox. Returns a function that closes them on sign-out. */
+import { onlineManager } from '@tanstack/react-query';
+import persistCache from '../cache/persistCache.js';
+import createOutbox from '../outbox/createOutbox.js';
+import createOutboxStorage from '../outbox/createOutboxStorage.js';
+import outboxStore from '../outbox/outboxStore.js';
+import sendEntry from '../outbox/sendEntry.js';
+
+export default async function openAccount(userId) {
+    const cache = persistCache(userId);
+    const outbox = createOutbox({
+        store: outboxStore,
+        storage: createOutboxStorage(userId),
+        network: onlineManager,
+        sendEntry,
+    });
+    outboxStore.setState({ outbox });
+    await cache.restored;
+    await outbox.start();
+
+    // Unsent writes stay stored until this account signs in again.
+    return async function closeAccount() {
+        outbox.stop();
+        await cache.erase();
+    };
+}

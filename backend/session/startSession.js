@@ -1,0 +1,54 @@
+/**
+ * Keeps sessionStore in step with Firebase Auth. The last session is restored from the phone
+ * first, so a returning member sees cached screens without waiting for the network.
+ */
+import { noop } from 'es-toolkit/function';
+import { onAuthStateChanged } from 'firebase/auth';
+import { readStoredValue, removeStoredValue, writeStoredValue } from '../device/accountStorage.js';
+import { getFirebase } from '../services/registry.js';
+import openAccount from './openAccount.js';
+import sessionStore, { SIGNED_OUT } from './sessionStore.js';
+import watchAccount from './watchAccount.js';
+
+const SESSION_KEY = 'session';
+
+let closeSession = noop;
+
+function saveAccount(account) {
+    sessionStore.setState({ ...account, isRestored: true });
+    // If storage is full, the next start waits for the server instead.
+    writeStoredValue(SESSION_KEY, account).catch(noop);
+}
+
+async function openSession(storedState) {
+    const closeAccount = await openAccount(storedState.userId);
+    sessionStore.setState(storedState);
+    const unsubscribe = watchAccount(storedState.userId, saveAccount);
+
+    closeSession = async () => {
+        closeSession = noop;
+        unsubscribe();
+        sessionStore.setState(SIGNED_OUT);
+        await Promise.allSettled([closeAccount(), removeStoredValue(SESSION_KEY)]);
+    };
+}
+
+async function restoreSession() {
+    const account = await readStoredValue(SESSION_KEY);
+    if (account) await openSession({ ...account, isRestored: true });
+}
+
+async function switchSession(authUser) {
+    if (authUser?.uid === sessionStore.getState().userId) return;
+    await closeSession();
+    if (authUser) await openSession({ userId: authUser.uid });
+    else sessionStore.setState({ isRestored: true });
+}
+
+export default function startSession() {
+    // Chained, so that one account is closed before the next is opened.
+    let lastTransition = restoreSession();
+    onAuthStateChanged(getFirebase().auth, (authUser) => {
+        lastTransition = lastTransition.then(() => switchSession(authUser));
+    });
+}

@@ -1,0 +1,3 @@
+export default function SuggestedAccounts() {
+    return null;
+}

@@ -1,0 +1,21 @@
+/** Shown instead of the app when a build lacks required settings. */
+import Setting2 from 'iconsax-react-nativejs/dist/esm/Setting2';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../theme.js';
+import EmptyState from './EmptyState.js';
+
+export default function MissingSettings({ names }) {
+    return (
+        <View style={styles.screen}>
+            <EmptyState
+                icon={Setting2}
+                title="Liftfolk is not set up"
+                message={`This build is missing: ${names.join(', ')}.`}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.background },
+});

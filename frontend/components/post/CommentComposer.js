@@ -1,0 +1,65 @@
+/** The field for a new comment. Unsent text is kept when the sheet closes. */
+import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import enqueueComment from '../../../backend/comments/enqueueComment.js';
+import describeError from '../../helper/describeError.js';
+import useDraftText from '../../hooks/useDraftText.js';
+import { colors, radii, spacing } from '../../theme.js';
+import AppTextInput from '../AppTextInput.js';
+import FormError from '../FormError.js';
+import IconButton from '../IconButton.js';
+
+export default function CommentComposer({ postId }) {
+    const [text, setText] = useDraftText(`comment:${postId}`);
+    const [errorMessage, setErrorMessage] = useState(null);
+
+    async function submitComment() {
+        setErrorMessage(null);
+        setText('');
+        try {
+            await enqueueComment(postId, text);
+        } catch (error) {
+            setText(text);
+            setErrorMessage(describeError(error));
+        }
+    }
+
+    return (
+        <View style={styles.composer}>
+            <FormError message={errorMessage} />
+            <View style={styles.row}>
+                <AppTextInput
+                    aria-label="Add a comment"
+                    placeholder="Add a comment"
+                    enterKeyHint="send"
+                    submitBehavior="submit"
+                    value={text}
+                    style={styles.input}
+                    onChangeText={setText}
+                    onSubmitEditing={submitComment}
+                />
+                <IconButton
+                    icon={Send2}
+                    iconVariant="Bold"
+                    iconSize={20}
+                    variant="primary"
+                    label="Send comment"
+                    disabled={text.trim() === ''}
+                    onPress={submitComment}
+                />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    composer: { gap: spacing.sm },
+    row: { flexDirection: 'row', gap: spacing.sm },
+    input: {
+        flex: 1,
+        paddingHorizontal: spacing.lg,
+        borderRadius: radii.pill,
+        backgroundColor: colors.surface,
+    },
+});

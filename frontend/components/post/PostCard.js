@@ -1,0 +1,68 @@
+/** One post in the deck. The next card covers its bottom edge. `isActive` lets its media play. */
+import { memo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import useContentWidth from '../../hooks/useContentWidth.js';
+import useDoubleTap from '../../hooks/useDoubleTap.js';
+import usePostLike from '../../hooks/usePostLike.js';
+import { colors, motion, radii, sizes } from '../../theme.js';
+import LikeAnimation from './LikeAnimation.js';
+import PostActions from './PostActions.js';
+import PostByline from './PostByline.js';
+import PostMedia from './PostMedia.js';
+
+export const POST_ASPECT_RATIO = 4 / 5;
+
+function PostCard({ post, isActive, isDimmed, isLast, onFocus }) {
+    const height = useContentWidth() / POST_ASPECT_RATIO;
+    const like = usePostLike(post);
+    const likeAnimationRef = useRef(null);
+    const handleMediaPress = useDoubleTap({
+        onSingleTap: () => onFocus(post),
+        onDoubleTap() {
+            like.changeLike(true);
+            likeAnimationRef.current.play();
+        },
+    });
+
+    return (
+        <View style={{ height: height - sizes.postOverlap }}>
+            <View
+                role="article"
+                aria-label={`Post by ${post.author.handle}`}
+                style={[styles.card, isLast && styles.lastCard, { height }]}
+            >
+                <PostMedia
+                    key={post.id}
+                    post={post}
+                    isActive={isActive}
+                    onPress={handleMediaPress}
+                />
+                <PostByline post={post} />
+                <PostActions post={post} like={like} onOpenComments={() => onFocus(post)} />
+                <LikeAnimation ref={likeAnimationRef} />
+                {isDimmed && (
+                    <Animated.View
+                        entering={FadeIn.duration(motion.fadeMs)}
+                        style={styles.dimmer}
+                    />
+                )}
+            </View>
+        </View>
+    );
+}
+
+export default memo(PostCard);
+
+const styles = StyleSheet.create({
+    card: {
+        flexShrink: 0,
+        justifyContent: 'space-between',
+        overflow: 'hidden',
+        borderTopLeftRadius: radii.post,
+        borderTopRightRadius: radii.post,
+        backgroundColor: colors.darkSurface,
+    },
+    lastCard: { borderBottomLeftRadius: radii.post, borderBottomRightRadius: radii.post },
+    dimmer: { position: 'absolute', inset: 0, backgroundColor: colors.onPhotoMuted },
+});

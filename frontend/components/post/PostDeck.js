@@ -1,0 +1,81 @@
+/** A paged list of overlapping post cards. Focusing one scrolls it up and opens its comments. */
+import { useIsFocused, useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useRef, useState } from 'react';
+import useBottomInset from '../../hooks/useBottomInset.js';
+import { sizes } from '../../theme.js';
+import PagedListFooter from '../PagedListFooter.js';
+import QueryState from '../QueryState.js';
+import CommentsSheet from './CommentsSheet.js';
+import DeckCell from './DeckCell.js';
+import PostCard from './PostCard.js';
+import PostSkeleton from './PostSkeleton.js';
+
+const VIEWABILITY = { itemVisiblePercentThreshold: 60, minimumViewTime: 100 };
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+/** @param list The result of usePagedList. `emptyState` shows when it has no posts. */
+export default function PostDeck({ list, header, emptyState, initialPostId }) {
+    const listRef = useRef(null);
+    const bottomInset = useBottomInset();
+    const isScreenFocused = useIsFocused();
+    const [visiblePostId, setVisiblePostId] = useState(null);
+    const [focusedPostId, setFocusedPostId] = useState(null);
+    useScrollToTop(listRef);
+
+    const focusedPost = list.items.find((post) => post.id === focusedPostId);
+    const initialIndex = list.items.findIndex((post) => post.id === initialPostId);
+
+    const focusPost = useCallback((post) => {
+        listRef.current.scrollToItem({ item: post, animated: true });
+        setFocusedPostId(post.id);
+    }, []);
+    const trackVisiblePost = useCallback(({ viewableItems }) => {
+        setVisiblePostId(viewableItems[0]?.item?.id ?? null);
+    }, []);
+
+    function renderPost({ item: post }) {
+        return (
+            <PostCard
+                post={post}
+                isActive={isScreenFocused && post.id === (focusedPost?.id ?? visiblePostId)}
+                isDimmed={Boolean(focusedPost) && post !== focusedPost}
+                isLast={post === list.items.at(-1)}
+                onFocus={focusPost}
+            />
+        );
+    }
+
+    return (
+        <>
+            <FlashList
+                ref={listRef}
+                data={list.items}
+                keyExtractor={(post) => post.id}
+                renderItem={renderPost}
+                initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+                maintainVisibleContentPosition={initialPostId ? undefined : NO_SCROLL_ANCHOR}
+                ListHeaderComponent={header}
+                ListEmptyComponent={
+                    <QueryState query={list} skeleton={<PostSkeleton />}>
+                        {emptyState}
+                    </QueryState>
+                }
+                ListFooterComponent={<PagedListFooter list={list} />}
+                ListFooterComponentStyle={{
+                    paddingTop: sizes.postOverlap,
+                    paddingBottom: bottomInset,
+                }}
+                showsVerticalScrollIndicator={false}
+                viewabilityConfig={VIEWABILITY}
+                onViewableItemsChanged={trackVisiblePost}
+                refreshing={list.isRefreshing}
+                onRefresh={list.refresh}
+                onEndReached={list.loadMore}
+                onEndReachedThreshold={2}
+                CellRendererComponent={DeckCell}
+            />
+            <CommentsSheet post={focusedPost} onClose={() => setFocusedPostId(null)} />
+        </>
+    );
+}

@@ -1,0 +1,3 @@
+export default function PostExtras() {
+    return null;
+}

@@ -1,0 +1,12 @@
+/** What stays mounted on every screen while a member is signed in. */
+import MatchPromptHost from '../components/4.2_Swipe/MatchPromptHost.js';
+import NotificationListener from '../components/NotificationListener.js';
+
+export default function MemberListeners() {
+    return (
+        <>
+            <NotificationListener />
+            <MatchPromptHost />
+        </>
+    );
+}

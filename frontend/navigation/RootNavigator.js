@@ -1,0 +1,44 @@
+/** The root stack of one session stage. App remounts it when the stage changes. */
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { colors } from '../theme.js';
+import createLinking from './createLinking.js';
+import MemberListeners from './MemberListeners.js';
+import renderScreenLayout from './renderScreenLayout.js';
+import routesByStage from './routesByStage.js';
+
+const THEME = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, primary: colors.action, background: colors.background },
+};
+const DOCUMENT_TITLE = { formatter: () => 'Liftfolk' };
+
+const Stack = createNativeStackNavigator();
+
+export default function RootNavigator({ stage }) {
+    const routes = routesByStage[stage];
+    const linking = useMemo(() => createLinking(routes), [routes]);
+
+    return (
+        <NavigationContainer theme={THEME} linking={linking} documentTitle={DOCUMENT_TITLE}>
+            <BottomSheetModalProvider>
+                <Stack.Navigator
+                    screenLayout={renderScreenLayout}
+                    screenOptions={{ headerShown: false }}
+                >
+                    {routes.map(({ name, component, options }) => (
+                        <Stack.Screen
+                            key={name}
+                            name={name}
+                            component={component}
+                            options={options}
+                        />
+                    ))}
+                </Stack.Navigator>
+                {stage === 'active' && <MemberListeners />}
+            </BottomSheetModalProvider>
+        </NavigationContainer>
+    );
+}

@@ -1,0 +1,43 @@
+/** Home: stories, then the member's own and followed posts, newest first. */
+import People from 'iconsax-react-nativejs/dist/esm/People';
+import homePostsQuery from '../../backend/feed/homePostsQuery.js';
+import HomeHeader from '../components/1_Home/HomeHeader.js';
+import OutboxList from '../components/1_Home/OutboxList.js';
+import StoryTray from '../components/1_Home/StoryTray.js';
+import SuggestedAccounts from '../components/1_Home/SuggestedAccounts.js';
+import EmptyState from '../components/EmptyState.js';
+import OfflineBanner from '../components/OfflineBanner.js';
+import PostDeck from '../components/post/PostDeck.js';
+import Screen from '../components/Screen.js';
+import usePagedList from '../hooks/usePagedList.js';
+import useTabReselect from '../hooks/useTabReselect.js';
+
+export default function Home() {
+    const list = usePagedList(homePostsQuery);
+    useTabReselect(list.refresh);
+
+    return (
+        <Screen>
+            <HomeHeader />
+            <OfflineBanner />
+            <PostDeck
+                list={list}
+                header={
+                    <>
+                        <StoryTray />
+                        <OutboxList />
+                    </>
+                }
+                emptyState={
+                    <>
+                        <EmptyState
+                            icon={People}
+                            message="Follow people or gyms to fill your feed."
+                        />
+                        <SuggestedAccounts />
+                    </>
+                }
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,31 @@
+/** Production entry. Add your mediaStore and notifier adapters to `createServices`. */
+import { registerRootComponent } from 'expo';
+import App from './App.js';
+import createFirebase from './firebase.config.js';
+import MissingSettings from './frontend/components/MissingSettings.js';
+
+// Expo inlines only static `process.env.EXPO_PUBLIC_*` expressions.
+const SETTINGS = {
+    EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
+};
+
+function createServices() {
+    return {
+        firebase: createFirebase({
+            apiKey: SETTINGS.EXPO_PUBLIC_FIREBASE_API_KEY,
+            projectId: SETTINGS.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+            appId: SETTINGS.EXPO_PUBLIC_FIREBASE_APP_ID,
+        }),
+    };
+}
+
+const missingNames = Object.keys(SETTINGS).filter((name) => !SETTINGS[name]);
+const services = missingNames.length === 0 ? createServices() : null;
+
+function Root() {
+    return services ? <App services={services} /> : <MissingSettings names={missingNames} />;
+}
+
+registerRootComponent(Root);
