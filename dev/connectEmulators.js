@@ -1,0 +1,10 @@
+/** Points the Firebase clients at the local emulators. */
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+
+export default function connectEmulators({ auth, db, functions }, { host, ports }) {
+    connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+    connectFirestoreEmulator(db, host, ports.firestore);
+    connectFunctionsEmulator(functions, host, ports.functions);
+}

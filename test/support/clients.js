@@ -1,0 +1,29 @@
+/** Firebase client SDK instances, each with its own Auth session, as on separate phones. */
+import { randomUUID } from 'node:crypto';
+import { deleteApp, getApps, initializeApp } from 'firebase/app';
+import { getAuth } from 'firebase/auth';
+import { getFirestore, setLogLevel } from 'firebase/firestore';
+import { getFunctions, httpsCallable } from 'firebase/functions';
+import connectEmulators from '../../dev/connectEmulators.js';
+import { FIREBASE_CONFIG } from '../../dev/project.js';
+import { getStackPorts, LOOPBACK_HOST } from '../../dev/stack/environment.js';
+
+// The SDK logs every denied write, and many tests expect a denial.
+setLogLevel('silent');
+
+/** Returns a signed-out client: { auth, db, call(area, action, input) }. */
+export function createClient(ports = getStackPorts()) {
+    const app = initializeApp(FIREBASE_CONFIG, randomUUID());
+    const firebase = { auth: getAuth(app), db: getFirestore(app), functions: getFunctions(app) };
+    connectEmulators(firebase, { host: LOOPBACK_HOST, ports });
+
+    async function call(area, action, input = {}) {
+        return (await httpsCallable(firebase.functions, `api-${area}`)({ action, input })).data;
+    }
+
+    return { auth: firebase.auth, db: firebase.db, call };
+}
+
+export async function closeClients() {
+    await Promise.all(getApps().map(deleteApp));
+}

@@ -1,0 +1,17 @@
+/** Exports the dev entry for the web, and serves the export as a single-page app. */
+import express from 'express';
+import { getStackPorts } from '../../dev/stack/environment.js';
+import { SetupError } from '../../dev/stack/lifecycle.js';
+import listenOnPort from '../../dev/stack/listenOnPort.js';
+import { runCommand } from '../../dev/stack/processes.js';
+
+export default async function serveWebBuild(outputDirectory) {
+    const args = ['export', '--platform', 'web', '--output-dir', outputDirectory, 'dev'];
+    if ((await runCommand('expo', args, { isQuiet: true })) !== 0) {
+        throw new SetupError('The web export of the dev entry failed.');
+    }
+    const server = express()
+        .use(express.static(outputDirectory))
+        .use((request, response) => response.sendFile('index.html', { root: outputDirectory }));
+    await listenOnPort(server, getStackPorts().app);
+}
