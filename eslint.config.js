@@ -36,8 +36,34 @@ const IMPORT_ZONES = [
         target: ['./frontend', './backend', './functions', './App.js', './index.js'],
         from: ['./dev', './test'],
     },
-    { target: './backend/health', from: './backend', except: ['./health'] },
+    {
+        target: './backend/health',
+        from: './backend',
+        except: ['./health', './device/accountStorage.js'],
+    },
 ];
+
+const HEALTH_DIRECTORIES = [
+    'backend/health',
+    'frontend/components/3.1_Tracker',
+    'frontend/components/3.2_DailyWrap',
+    'frontend/components/3.3_MetricHistory',
+    'frontend/helper/health',
+    'frontend/hooks/health',
+];
+const HEALTH_IMPORTERS = [
+    ...HEALTH_DIRECTORIES.map((directory) => `${directory}/**`),
+    'frontend/screens/3.{1_Tracker,2_DailyWrap,3_MetricHistory}.js',
+    'frontend/components/5.3_Settings/HealthSettings.js',
+];
+// These return no health data: account removal calls one, and the navigator mounts the other.
+const HEALTH_EXCEPTIONS = ['./eraseHealthData.js', './HealthSync.js'];
+const HEALTH_ZONES = HEALTH_DIRECTORIES.map((directory) => ({
+    target: '.',
+    from: directory,
+    except: HEALTH_EXCEPTIONS,
+    message: 'Only the Progress screens and HealthSettings may read health data.',
+}));
 
 function restrictImports(...patterns) {
     return {
@@ -74,7 +100,14 @@ export default defineConfig([
         rules: restrictImports(FIREBASE_CLIENT, FIREBASE_SERVER),
     },
     {
-        files: ['backend/health/**'],
+        files: ['App.js', 'frontend/**', 'backend/**'],
+        ignores: HEALTH_IMPORTERS,
+        rules: {
+            'import/no-restricted-paths': ['error', { zones: [...IMPORT_ZONES, ...HEALTH_ZONES] }],
+        },
+    },
+    {
+        files: ['backend/health/**', 'backend/device/accountStorage.js'],
         rules: {
             ...restrictImports(FIREBASE_CLIENT, FIREBASE_SERVER, NETWORK_MODULES),
             'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket', 'console'],

@@ -1,22 +1,15 @@
 /** The AsyncStorage keys of an account's health data. */
-import AsyncStorage from '@react-native-async-storage/async-storage';
-
-function getPrefix(userId) {
-    return `health/${userId}/`;
-}
+import { getAccountKey, listStoredKeys } from '../../device/accountStorage.js';
 
 export function getSettingsKey(userId) {
-    return `${getPrefix(userId)}settings`;
+    return getAccountKey(userId, 'health:settings');
 }
 
 export function getMonthKey(userId, month) {
-    return `${getPrefix(userId)}${month}`;
+    return getAccountKey(userId, `health:month:${month}`);
 }
 
 export async function listStoredMonths(userId) {
-    const prefix = getPrefix(userId);
-    const keys = await AsyncStorage.getAllKeys();
-    return keys
-        .filter((key) => key.startsWith(prefix) && key !== getSettingsKey(userId))
-        .map((key) => key.slice(prefix.length));
+    const prefix = getMonthKey(userId, '');
+    return (await listStoredKeys(prefix)).map((key) => key.slice(prefix.length));
 }

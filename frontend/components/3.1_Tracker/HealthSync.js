@@ -1,0 +1,22 @@
+/** Syncs a connected health store on mount and on each return to the app. */
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import syncHealth from '../../../backend/health/syncHealth.js';
+import { getService } from '../../../backend/services/registry.js';
+import showError from '../../helper/showError.js';
+import useSession from '../../hooks/useSession.js';
+
+export default function HealthSync() {
+    const { userId } = useSession();
+    useEffect(() => {
+        function syncIfActive(appState) {
+            if (appState === 'active') {
+                syncHealth(userId, getService('healthSource')).catch(showError);
+            }
+        }
+        syncIfActive(AppState.currentState);
+        const subscription = AppState.addEventListener('change', syncIfActive);
+        return () => subscription.remove();
+    }, [userId]);
+    return null;
+}
