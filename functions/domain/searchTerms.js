@@ -1,6 +1,7 @@
 /** Prefix search that ignores case and accents. */
+export const MAX_SEARCH_LENGTH = 100;
+export const MAX_INDEXED_WORDS = 16;
 const MAX_PREFIX_LENGTH = 24;
-const MAX_INDEXED_WORDS = 16;
 
 /** Letters that Unicode normalization does not decompose. */
 const BASE_LETTERS = {
@@ -32,8 +33,11 @@ function listPrefixes(word) {
     return letters.map((_, index) => letters.slice(0, index + 1).join(''));
 }
 
-/** Returns the values to store for an `array-contains` query on any word of `texts`. */
+/**
+ * Returns the map to store for searching any word of `texts`. It is a map, not an array, because
+ * a query takes one `array-contains` filter but any number of equality filters, one per word.
+ */
 export function buildSearchPrefixes(...texts) {
     const words = texts.flatMap(toSearchWords).slice(0, MAX_INDEXED_WORDS);
-    return [...new Set(words.flatMap(listPrefixes))];
+    return Object.fromEntries(words.flatMap(listPrefixes).map((prefix) => [prefix, true]));
 }

@@ -12,6 +12,10 @@ export function getVisibility({ viewer, profile, isFollower = false }) {
     return VISIBILITY.profile;
 }
 
+export function isProfileVisible(profile, viewer) {
+    return getVisibility({ viewer, profile }) !== VISIBILITY.none;
+}
+
 export function isPostAvailable(post, now) {
     return post?.state === 'published' && (!post.expiresAt || post.expiresAt > now);
 }
