@@ -1,6 +1,7 @@
 /** Production entry. Add your mediaStore and notifier adapters to `createServices`. */
 import { registerRootComponent } from 'expo';
 import App from './App.js';
+import createHealthSource from './backend/health/createHealthSource.js';
 import createFirebase from './firebase.config.js';
 import MissingSettings from './frontend/components/MissingSettings.js';
 
@@ -13,6 +14,7 @@ const SETTINGS = {
 
 function createServices() {
     return {
+        healthSource: createHealthSource(),
         firebase: createFirebase({
             apiKey: SETTINGS.EXPO_PUBLIC_FIREBASE_API_KEY,
             projectId: SETTINGS.EXPO_PUBLIC_FIREBASE_PROJECT_ID,

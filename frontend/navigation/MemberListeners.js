@@ -1,4 +1,5 @@
 /** What stays mounted on every screen while a member is signed in. */
+import HealthSync from '../components/3.1_Tracker/HealthSync.js';
 import MatchPromptHost from '../components/4.2_Swipe/MatchPromptHost.js';
 import NotificationListener from '../components/NotificationListener.js';
 
@@ -7,6 +8,7 @@ export default function MemberListeners() {
         <>
             <NotificationListener />
             <MatchPromptHost />
+            <HealthSync />
         </>
     );
 }

@@ -11,6 +11,7 @@ import editorRoutes from './routes/editorRoutes.js';
 import datingRoutes from './routes/datingRoutes.js';
 import exploreRoutes from './routes/exploreRoutes.js';
 import gymRoutes from './routes/gymRoutes.js';
+import healthRoutes from './routes/healthRoutes.js';
 import policyRoutes from './routes/policyRoutes.js';
 import signedOutRoutes from './routes/signedOutRoutes.js';
 import socialRoutes from './routes/socialRoutes.js';
@@ -31,6 +32,7 @@ export default {
         ...datingRoutes,
         ...exploreRoutes,
         ...gymRoutes,
+        ...healthRoutes,
         ...policyRoutes,
         ...socialRoutes,
         ...moderationRoutes,
