@@ -1,0 +1,57 @@
+/** A photo that fills its parent, through a color matrix if it has one. */
+import { Image } from 'expo-image';
+import { memo, useId, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, FeColorMatrix, Filter, Image as SvgImage } from 'react-native-svg';
+import { colors } from '../../theme.js';
+
+function FilteredPhoto({ uri, placeholderUri, matrix, onLoad }) {
+    const filterId = useId();
+    const [loadedUri, setLoadedUri] = useState(null);
+
+    function handleLoad() {
+        setLoadedUri(uri);
+        onLoad?.();
+    }
+
+    return (
+        <View aria-hidden style={[styles.photo, loadedUri === uri && styles.loaded]}>
+            {/* With a matrix this only reports loading, which the SVG image cannot do on failure. */}
+            <Image
+                source={uri}
+                placeholder={placeholderUri}
+                placeholderContentFit="cover"
+                recyclingKey={uri}
+                accessibilityLabel=""
+                style={[StyleSheet.absoluteFill, matrix && styles.hidden]}
+                onLoad={handleLoad}
+                onError={() => onLoad?.()}
+            />
+            {matrix && (
+                <Svg key={uri} width="100%" height="100%">
+                    <Defs>
+                        <Filter id={filterId} colorInterpolationFilters="sRGB">
+                            <FeColorMatrix type="matrix" values={matrix} />
+                        </Filter>
+                    </Defs>
+                    <SvgImage
+                        href={{ uri }}
+                        width="100%"
+                        height="100%"
+                        preserveAspectRatio="xMidYMid slice"
+                        filter={`url(#${filterId})`}
+                    />
+                </Svg>
+            )}
+        </View>
+    );
+}
+
+export default memo(FilteredPhoto);
+
+const styles = StyleSheet.create({
+    photo: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+    // Transparent pixels show white, whatever the screen behind them.
+    loaded: { backgroundColor: colors.background },
+    hidden: { opacity: 0 },
+});
