@@ -3,11 +3,13 @@ import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import App from '../App.js';
+import createHealthSource from '../backend/health/createHealthSource.js';
 import createFirebase from '../firebase.config.js';
 import connectEmulators from './connectEmulators.js';
 import { DEFAULT_PORTS, FIREBASE_CONFIG, getPorts } from './project.js';
 import createLocalNotifier from './standIns/createLocalNotifier.js';
 import createLoopbackMediaStore from './standIns/createLoopbackMediaStore.js';
+import sampleHealthSource from './standIns/sampleHealthSource.js';
 import uploadFile from './standIns/uploadFile.js';
 
 // The stack runs on the host that served the app, and all its ports share one offset.
@@ -25,6 +27,7 @@ const services = {
     firebase,
     mediaStore: createLoopbackMediaStore({ standInsUrl, auth: firebase.auth, uploadFile }),
     notifier: createLocalNotifier({ standInsUrl }),
+    healthSource: Platform.OS === 'web' ? sampleHealthSource : createHealthSource(),
 };
 
 function DevApp() {
