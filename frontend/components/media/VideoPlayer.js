@@ -1,0 +1,92 @@
+/**
+ * A video that fills its parent, showing `posterUri` until its first frame. It also takes
+ * VideoSurface's `isMuted`, `isLooping`, `range` (a trim to loop), `onProgress` and `onEnd`.
+ */
+import { onlineManager } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import useIsForeground from '../../hooks/useIsForeground.js';
+import useIsOnline from '../../hooks/useIsOnline.js';
+import { colors, radii, spacing } from '../../theme.js';
+import AppText from '../AppText.js';
+import VideoSurface from './VideoSurface.js';
+
+/** Delayed, so that a video which starts promptly shows no spinner. */
+const SPINNER_ENTRY = FadeIn.delay(400);
+
+function getFailureMessage(uri, isOnline) {
+    if (!uri.startsWith('http')) {
+        return "This video's format can't be previewed here. It will play once it's published.";
+    }
+    return isOnline ? "This video couldn't load." : 'This video will play when you reconnect.';
+}
+
+export default function VideoPlayer({ uri, posterUri, isPlaying, style, ...surfaceProps }) {
+    const isForeground = useIsForeground();
+    const isOnline = useIsOnline();
+    const [failedUri, setFailedUri] = useState(null);
+    const [renderedUri, setRenderedUri] = useState(null);
+    const [isBuffering, setIsBuffering] = useState(true);
+    const hasFailed = failedUri === uri;
+    const hasFrame = renderedUri === uri && !hasFailed;
+
+    useEffect(() => onlineManager.subscribe(() => setFailedUri(null)), []);
+
+    function handleStatusChange(status) {
+        setIsBuffering(status === 'loading');
+        if (status === 'error') setFailedUri(uri);
+    }
+
+    function handleFirstFrame(hasPicture) {
+        setIsBuffering(false);
+        if (hasPicture) setRenderedUri(uri);
+        else setFailedUri(uri);
+    }
+
+    return (
+        <View style={[styles.player, style]}>
+            {!hasFailed && (
+                <VideoSurface
+                    key={uri}
+                    {...surfaceProps}
+                    uri={uri}
+                    isPlaying={isPlaying && isForeground}
+                    onStatusChange={handleStatusChange}
+                    onFirstFrame={handleFirstFrame}
+                />
+            )}
+            {Boolean(posterUri) && !hasFrame && (
+                <Image source={posterUri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+            )}
+            <View style={styles.overlay}>
+                {hasFailed && (
+                    <View role="status" style={styles.notice}>
+                        <AppText variant="onPhoto" style={styles.message}>
+                            {getFailureMessage(uri, isOnline)}
+                        </AppText>
+                    </View>
+                )}
+                {!hasFailed && isPlaying && isBuffering && (
+                    <Animated.View entering={SPINNER_ENTRY}>
+                        <ActivityIndicator aria-label="Loading video" color={colors.onPhoto} />
+                    </Animated.View>
+                )}
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    player: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+    overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+    notice: {
+        maxWidth: 220,
+        margin: spacing.sm,
+        padding: spacing.md,
+        borderRadius: radii.bubble,
+        backgroundColor: colors.darkPill,
+    },
+    message: { textAlign: 'center' },
+});
