@@ -1,27 +1,40 @@
-/** Checks a new Auth account's age and creates its private User document. */
+/** Checks the age of an email account that the Auth SDK created, and creates its User document. */
 import { registrationSchema } from '../domain/accountSchemas.js';
-import { isAdult, UNDERAGE_MESSAGE } from '../domain/age.js';
-import { FORMAT_VERSION } from '../domain/records.js';
-import { toLocalDate } from '../domain/time.js';
 import UserError from '../domain/UserError.js';
-import { auth, db } from '../runtime/firebase.js';
+import { auth } from '../runtime/firebase.js';
+import createUserDocument from './createUserDocument.js';
+import deleteSignUp from './deleteSignUp.js';
+import requireAdult from './requireAdult.js';
 
-async function registerUser({ birthDate, utcOffsetMin }, { viewer, now }) {
+/** Reads the Auth record, because the ID token of a refused sign-up outlives it. */
+async function loadSignUpEmail({ viewer, token }) {
+    const [authUser] = (await auth.getUsers([{ uid: viewer.id }])).users;
+    if (!authUser?.email || token.firebase.sign_in_provider !== 'password') {
+        throw new UserError('Sign up with an email or phone number.', {
+            code: 'permission-denied',
+        });
+    }
+    return authUser.email;
+}
+
+async function registerUser(registration, context) {
+    const { viewer } = context;
     // A repeated call must not change the birth date or delete the account.
     if (viewer.status) return;
 
-    if (!isAdult(birthDate, toLocalDate(now, utcOffsetMin))) {
-        await auth.deleteUser(viewer.id);
-        throw new UserError(UNDERAGE_MESSAGE, { field: 'birthDate' });
+    try {
+        requireAdult(registration, context);
+        const user = {
+            userId: viewer.id,
+            address: await loadSignUpEmail(context),
+            isAddressConfirmed: false,
+            birthDate: registration.birthDate,
+        };
+        await createUserDocument(user, context);
+    } catch (error) {
+        if (error instanceof UserError) await deleteSignUp(viewer.id, context);
+        throw error;
     }
-    await db.doc(`users/${viewer.id}`).create({
-        v: FORMAT_VERSION,
-        birthDate,
-        status: 'onboarding',
-        type: 'member',
-        discoverable: false,
-        createdAt: new Date(now),
-    });
 }
 
 export default { schema: registrationSchema, access: 'signedIn', handler: registerUser };

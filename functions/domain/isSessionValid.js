@@ -1,0 +1,11 @@
+/**
+ * Whether an ID token's `claims` may act for `user`. firestore/common.rules states the same check.
+ * It rejects sessions older than the last password change, and credentials that a client linked
+ * to the account through the Auth SDK.
+ */
+export default function isSessionValid(user, claims) {
+    const provider = claims.firebase.sign_in_provider;
+    const hasKnownCredential =
+        provider === 'custom' || (provider === 'password' && claims.email === user.address);
+    return hasKnownCredential && claims.auth_time >= (user.minAuthTimeSec ?? 0);
+}
