@@ -1,5 +1,23 @@
-/** Sign-up and a member's own account. */
+/** Sign-up, a member's own profile and their devices. */
+import addPushToken from '../notifications/addPushToken.js';
+import removePushToken from '../notifications/removePushToken.js';
+import cancelSignUp from './cancelSignUp.js';
+import checkHandle from './checkHandle.js';
 import createProfile from './createProfile.js';
+import deleteAbandonedSignUps from './deleteAbandonedSignUps.js';
+import deleteUnregisteredAuthUsers from './deleteUnregisteredAuthUsers.js';
 import registerUser from './registerUser.js';
+import updateProfile from './updateProfile.js';
 
-export default { actions: { registerUser, createProfile } };
+export default {
+    actions: {
+        registerUser,
+        cancelSignUp,
+        checkHandle,
+        createProfile,
+        updateProfile,
+        addPushToken,
+        removePushToken,
+    },
+    sweeps: [deleteAbandonedSignUps, deleteUnregisteredAuthUsers],
+};

@@ -2,13 +2,11 @@
 import { profileSetupSchema } from '../domain/accountSchemas.js';
 import { FORMAT_VERSION } from '../domain/records.js';
 import { buildSearchPrefixes } from '../domain/searchTerms.js';
-import UserError from '../domain/UserError.js';
 import createGym from '../gyms/createGym.js';
-import attachMedia from '../media/attachMedia.js';
-import listPhotoFiles from '../media/listPhotoFiles.js';
 import { db } from '../runtime/firebase.js';
-import loadRecord from '../runtime/loadRecord.js';
+import attachProfilePhoto from './attachProfilePhoto.js';
 import claimHandle from './claimHandle.js';
+import requireGym from './requireGym.js';
 
 async function createProfile({ handle, name, type, photo, homeGymId, gym }, context) {
     const { viewer, now } = context;
@@ -16,13 +14,8 @@ async function createProfile({ handle, name, type, photo, homeGymId, gym }, cont
 
     const userRef = db.doc(`users/${viewer.id}`);
     const profileRef = db.doc(`profiles/${viewer.id}`);
-    if (homeGymId && !(await loadRecord('gyms', homeGymId))) {
-        throw new UserError('That gym is no longer on Liftfolk.', { field: 'homeGymId' });
-    }
-    if (photo) {
-        const files = listPhotoFiles(photo);
-        await attachMedia({ files, ownerId: viewer.id, parentPath: profileRef.path }, context);
-    }
+    if (homeGymId) await requireGym(homeGymId);
+    if (photo) await attachProfilePhoto(photo, context);
 
     await db.runTransaction(async (transaction) => {
         const user = await transaction.get(userRef);

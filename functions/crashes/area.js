@@ -1,1 +1,4 @@
-export default {};
+/** The app's crash reports. */
+import recordCrash from './recordCrash.js';
+
+export default { actions: { recordCrash } };

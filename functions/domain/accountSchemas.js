@@ -1,9 +1,11 @@
-/** What a member enters to sign up and to set up a profile. */
+/** What a member enters to sign up, and to set up or edit a profile. */
 import * as z from 'zod';
 import { createTextSchema, idSchema, photoSchema, utcOffsetSchema } from './commonSchemas.js';
 import { gymSchema } from './gymSchemas.js';
 
 export const SELECTABLE_ACCOUNT_TYPES = ['member', 'trainer', 'gym'];
+export const MAX_BIO_GRAPHEMES = 150;
+export const HANDLE_TAKEN_MESSAGE = 'That handle is taken.';
 
 const EARLIEST_BIRTH_DATE = '1900-01-01';
 const HANDLE_LENGTH_MESSAGE = 'A handle has 3 to 24 characters.';
@@ -11,7 +13,8 @@ const INVALID_HANDLE_CHARACTER = /[^a-z0-9._]/u;
 
 function describeInvalidHandle({ input }) {
     const [character] = input.match(INVALID_HANDLE_CHARACTER);
-    return `"${character}" can't be used. Use Latin letters a–z, digits, dots and underscores.`;
+    const subject = character === ' ' ? 'A space' : `"${character}"`;
+    return `${subject} can't be used. Use Latin letters a–z, digits, dots and underscores.`;
 }
 
 export const handleSchema = z
@@ -49,3 +52,12 @@ export const profileSetupSchema = z
         path: ['gym'],
         error: "Enter your gym's details.",
     });
+
+/** An omitted `photo` keeps the current one; null removes it. */
+export const profileEditSchema = z.object({
+    handle: handleSchema,
+    name: nameSchema,
+    bio: createTextSchema({ maxGraphemes: MAX_BIO_GRAPHEMES }),
+    photo: photoSchema.nullish(),
+    homeGymId: idSchema.nullable(),
+});
