@@ -24,7 +24,8 @@ function createFilter(damping = 1.2) {
     let lowState = 0;
     return (input, cutoffHz) => {
         const gain = Math.tan((Math.PI * cutoffHz) / SAMPLE_RATE);
-        const high = (input - (damping + gain) * bandState - lowState) / (1 + gain * (damping + gain));
+        const high =
+            (input - (damping + gain) * bandState - lowState) / (1 + gain * (damping + gain));
         const band = gain * high + bandState;
         const low = gain * band + lowState;
         bandState = gain * high + band;
@@ -48,7 +49,8 @@ function createSawSynth({ detune, cutoffHz, sweepHz = 0, decaySec = Infinity, ..
     function createVoice(frequencyHz) {
         const applyFilter = createFilter(0.9);
         return (time) => {
-            const saws = getSaw(frequencyHz * (1 - detune), time) + getSaw(frequencyHz * (1 + detune), time);
+            const saws =
+                getSaw(frequencyHz * (1 - detune), time) + getSaw(frequencyHz * (1 + detune), time);
             const { low } = applyFilter(saws / 2, cutoffHz + sweepHz * getDecay(time, 0.07));
             return low * getDecay(time, decaySec);
         };
@@ -59,7 +61,8 @@ function createSawSynth({ detune, cutoffHz, sweepHz = 0, decaySec = Infinity, ..
 /** A sine whose phase is modulated by another at `ratio` times its frequency. */
 function createFmSynth({ ratio, depth, decaySec, releaseSec }) {
     const createVoice = (frequencyHz) => (time) => {
-        const modulation = depth * getDecay(time, decaySec / 2) * getSine(frequencyHz * ratio, time);
+        const modulation =
+            depth * getDecay(time, decaySec / 2) * getSine(frequencyHz * ratio, time);
         return Math.sin(TWO_PI * frequencyHz * time + modulation) * getDecay(time, decaySec);
     };
     return { createVoice, releaseSec };
@@ -108,7 +111,13 @@ export const INSTRUMENTS = {
     wideBass: createSawSynth({ detune: 0.011, cutoffHz: 520, releaseSec: 0.05 }),
     pad: createSawSynth({ detune: 0.004, cutoffHz: 1300, attackSec: 0.25, releaseSec: 0.5 }),
     lead: createSawSynth({ detune: 0.003, cutoffHz: 2400, sweepHz: 1800, releaseSec: 0.12 }),
-    pluck: createSawSynth({ detune: 0.002, cutoffHz: 700, sweepHz: 4200, decaySec: 0.16, releaseSec: 0.15 }),
+    pluck: createSawSynth({
+        detune: 0.002,
+        cutoffHz: 700,
+        sweepHz: 4200,
+        decaySec: 0.16,
+        releaseSec: 0.15,
+    }),
     keys: createFmSynth({ ratio: 1, depth: 1.7, decaySec: 0.9, releaseSec: 0.12 }),
     bell: createFmSynth({ ratio: 4, depth: 1.1, decaySec: 0.5, releaseSec: 0.6 }),
     guitar: { createVoice: createGuitarVoice, releaseSec: 0.03 },

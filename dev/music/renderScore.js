@@ -72,7 +72,10 @@ export default function renderScore(score, bpm) {
     const mix = new Float32Array(2 * frameCount);
 
     for (const part of score.parts) {
-        const taps = [{ stepDelay: 0, gain: 1, pan: part.pan ?? 0 }, ...(part.hasEcho ? ECHOES : [])];
+        const taps = [
+            { stepDelay: 0, gain: 1, pan: part.pan ?? 0 },
+            ...(part.hasEcho ? ECHOES : []),
+        ];
         for (const note of listNotes(score, part)) {
             const durationSec = (note.stepCount * framesPerStep) / SAMPLE_RATE;
             const samples = renderNote(INSTRUMENTS[part.instrument], note.frequencyHz, durationSec);

@@ -1,9 +1,15 @@
-/** Publishing posts and resolving references to them. */
+/** Publishing, changing and listing posts. */
+import editCaption from './editCaption.js';
 import getPosts from './getPosts.js';
+import listMemberPosts from './listMemberPosts.js';
+import listTaggedMembers from './listTaggedMembers.js';
 import publishPost from './publishPost.js';
 import removeDeletedPostMedia from './removeDeletedPostMedia.js';
+import removeOwnTag from './removeOwnTag.js';
 
 export default {
-    actions: { getPosts },
+    actions: { editCaption, getPosts, listMemberPosts, listTaggedMembers, removeOwnTag },
     triggers: { posts: [publishPost, removeDeletedPostMedia] },
+    // Publishing a video transcodes it.
+    triggerOptions: { posts: { memory: '2GiB', cpu: 2, concurrency: 8, timeoutSeconds: 540 } },
 };

@@ -7,7 +7,10 @@ export default function PageDashes({ count, index, style }) {
     return (
         <View aria-hidden style={[styles.dashes, style]}>
             {range(count).map((dashIndex) => (
-                <View key={dashIndex} style={[styles.dash, dashIndex === index && styles.current]} />
+                <View
+                    key={dashIndex}
+                    style={[styles.dash, dashIndex === index && styles.current]}
+                />
             ))}
         </View>
     );
