@@ -1,7 +1,7 @@
 /**
  * Every write that the outbox can send, by type. An operation is:
  *
- * send({ id, userId, payload, mediaIds, signal })  Must be idempotent.
+ * send({ id, userId, payload, mediaIds, saveChanges, signal })  Must be idempotent.
  * refusalMessage  Shown when the rules deny the write.
  * failureTitle    If set, Home lists the failed entry under this title, with Retry and Discard.
  * timeoutMs

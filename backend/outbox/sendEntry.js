@@ -26,7 +26,10 @@ export default async function sendEntry(entry, { signal, saveChanges }) {
         await assertSignedInAs(entry.userId);
         const mediaIds = await uploadEntryFiles(entry, { signal, saveChanges });
         await assertSignedInAs(entry.userId);
-        await withTimeout(() => send({ ...entry, mediaIds, signal: attempt.signal }), timeoutMs);
+        await withTimeout(
+            () => send({ ...entry, mediaIds, saveChanges, signal: attempt.signal }),
+            timeoutMs,
+        );
     } catch (error) {
         const isDeniedByRules = error.code === 'permission-denied' && !(error instanceof UserError);
         throw isDeniedByRules ? new UserError(refusalMessage, { cause: error }) : error;

@@ -11,9 +11,11 @@ import PostDeck from '../components/post/PostDeck.js';
 import Screen from '../components/Screen.js';
 import usePagedList from '../hooks/usePagedList.js';
 import useTabReselect from '../hooks/useTabReselect.js';
+import useTimelineRefresh from '../hooks/useTimelineRefresh.js';
 
 export default function Home() {
     const list = usePagedList(homePostsQuery);
+    const timelineRefresh = useTimelineRefresh();
     useTabReselect(list.refresh);
 
     return (
@@ -34,7 +36,7 @@ export default function Home() {
                             icon={People}
                             message="Follow people or gyms to fill your feed."
                         />
-                        <SuggestedAccounts />
+                        <SuggestedAccounts timelineRefresh={timelineRefresh} />
                     </>
                 }
             />

@@ -1,4 +1,5 @@
 /** Trigger: adds an author's recent posts to a new follower's timeline, or removes them. */
+import { FieldValue } from 'firebase-admin/firestore';
 import { toRecord } from '../domain/records.js';
 import deleteByQuery from '../runtime/deleteByQuery.js';
 import { db } from '../runtime/firebase.js';
@@ -43,6 +44,12 @@ async function removeAuthor(userId, authorId) {
     );
 }
 
+/** The app listens to the User document, and refetches Home when this version changes. */
+async function incrementTimelineVersion(userId) {
+    if (!(await loadRecord('users', userId))) return;
+    await db.doc(`users/${userId}`).update({ timelineVersion: FieldValue.increment(1) });
+}
+
 export default async function syncTimelineWithFollow({ id, before, after }) {
     if (isActive(before) === isActive(after)) return;
     const { followerId, targetId } = after ?? before;
@@ -55,4 +62,5 @@ export default async function syncTimelineWithFollow({ id, before, after }) {
         appliedState = isFollowing;
         isFollowing = isActive(await loadRecord('follows', id));
     }
+    await incrementTimelineVersion(followerId);
 }
