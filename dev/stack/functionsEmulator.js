@@ -1,4 +1,5 @@
 /** Controls the running Functions emulator. */
+import { utimesSync, watch } from 'node:fs';
 import { PROJECT_ID } from '../project.js';
 import { getUrl } from './environment.js';
 import { SetupError } from './lifecycle.js';
@@ -31,4 +32,11 @@ export async function runWithoutTriggers(task) {
         await fetch(`${getUrl('hub')}/functions/enableBackgroundTriggers`, { method: 'PUT' });
         triggerGeneration += 1;
     }
+}
+
+/** The emulator watches only dev/functions/, so a change in functions/ touches the entry there. */
+export function reloadFunctionsOnChange() {
+    watch('functions', { recursive: true }, () => {
+        utimesSync('dev/functions/index.js', new Date(), new Date());
+    });
 }

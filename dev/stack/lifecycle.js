@@ -1,5 +1,6 @@
 /** Runs a command-line program and stops whatever it started, however the program ends. */
 import { constants } from 'node:os';
+import { parseArgs } from 'node:util';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
@@ -36,14 +37,19 @@ export function failProgram(error) {
 /** A failure that the developer can fix from its message alone, printed without a stack trace. */
 export class SetupError extends Error {}
 
-/** Exits with the code that `main` resolves with. Without one, runs until a stop signal. */
+export function parseArguments(config) {
+    try {
+        return parseArgs(config);
+    } catch (error) {
+        throw new SetupError(error.message);
+    }
+}
+
+/** Runs `main`, and exits with the code that it resolves with. */
 export async function runProgram(main) {
     for (const signal of STOP_SIGNALS) {
         process.on(signal, () => exitProgram(128 + constants.signals[signal]));
     }
     process.on('uncaughtException', failProgram);
-    const exitCode = await main().catch(failProgram);
-    if (exitCode !== undefined) {
-        await exitProgram(exitCode);
-    }
+    await main().then(exitProgram, failProgram);
 }

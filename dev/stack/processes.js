@@ -23,7 +23,7 @@ function spawnChild(command, args, { env, ...options }) {
         ...options,
         env: { ...process.env, ...OFFLINE_VARIABLES, ...env },
         // In its own process group, a child gets exactly one SIGINT on Ctrl-C. A second one makes
-        // the Firebase CLI exit without saving its data or stopping the Firestore emulator.
+        // the Firebase CLI exit without stopping the Firestore emulator.
         detached: true,
     });
     const exited = once(child, 'exit').then(([exitCode]) => exitCode);

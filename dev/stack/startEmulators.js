@@ -4,7 +4,7 @@ import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PROJECT_ID } from '../project.js';
-import { getStackPorts, LOOPBACK_HOST } from './environment.js';
+import { getStackPorts, getUrl, LOOPBACK_HOST } from './environment.js';
 import { addCleanup } from './lifecycle.js';
 import { startService } from './processes.js';
 
@@ -38,9 +38,6 @@ export default async function startEmulators({ emulators, stateDirectory, dataDi
     addCleanup(() => rm(temporaryDirectory, { recursive: true, force: true }));
 
     const args = ['emulators:start', '--project', PROJECT_ID, '--only', emulators.join(',')];
-    if (dataDirectory) {
-        args.push('--export-on-exit', dataDirectory);
-    }
     if (dataDirectory && existsSync(dataDirectory)) {
         args.push('--import', dataDirectory);
     }
@@ -63,4 +60,16 @@ export default async function startEmulators({ emulators, stateDirectory, dataDi
             }
         },
     });
+}
+
+/** Saves the Auth and Firestore data, for a later start to import. */
+export async function exportEmulatorData(dataDirectory) {
+    const response = await fetch(`${getUrl('hub')}/_admin/export`, {
+        method: 'POST',
+        headers: { 'Content-Type': 'application/json' },
+        body: JSON.stringify({ path: dataDirectory }),
+    });
+    if (!response.ok) {
+        throw new Error(`Exporting to ${dataDirectory} failed: ${await response.text()}`);
+    }
 }

@@ -26,7 +26,7 @@ export async function checkStackRequirements() {
     }
 }
 
-/** With a `dataDirectory`, the emulators import from it on start and export to it on exit. */
+/** The emulators import their data from `dataDirectory`, if it exists. */
 export default async function startStack({
     stateDirectory,
     dataDirectory,

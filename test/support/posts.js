@@ -1,5 +1,6 @@
 /** Writes posts, likes and comments as the app does. */
 import { randomUUID } from 'node:crypto';
+import buildPendingPost from '../../dev/seed/buildPendingPost.js';
 import { joinIds } from '../../functions/domain/records.js';
 import { waitForDeletion, waitForDocument } from './admin.js';
 import { getServerTime } from './clock.js';
@@ -8,20 +9,9 @@ import { createDocument } from './members.js';
 
 /** Writes a pending post. Resolves with the stored post once it is published or rejected. */
 export async function submitPost(member, { id = randomUUID(), ...overrides } = {}) {
-    await createDocument(member, `posts/${id}`, {
-        authorId: member.id,
-        type: 'photo',
-        media: overrides.media ?? [{ ...(await uploadImage(member)), kind: 'image' }],
-        caption: '',
-        category: null,
-        gymId: null,
-        taggedUserIds: [],
-        musicTrackId: null,
-        tappedAt: await getServerTime(),
-        utcOffsetMin: 0,
-        state: 'pending',
-        ...overrides,
-    });
+    const media = overrides.media ?? [{ ...(await uploadImage(member)), kind: 'image' }];
+    const fields = { media, tappedAt: await getServerTime(), ...overrides };
+    await createDocument(member, `posts/${id}`, buildPendingPost(member, fields));
     const post = await waitForDocument(`posts/${id}`, ({ state }) => state !== 'pending');
     return { id, ...post };
 }
