@@ -2,8 +2,10 @@
 import HealthSync from '../components/3.1_Tracker/HealthSync.js';
 import MatchPromptHost from '../components/4.2_Swipe/MatchPromptHost.js';
 import NotificationListener from '../components/NotificationListener.js';
+import usePreloadVideoToolkit from '../hooks/usePreloadVideoToolkit.js';
 
 export default function MemberListeners() {
+    usePreloadVideoToolkit();
     return (
         <>
             <NotificationListener />

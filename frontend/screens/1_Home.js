@@ -26,7 +26,7 @@ export default function Home() {
                 list={list}
                 header={
                     <>
-                        <StoryTray />
+                        <StoryTray isRefreshing={list.isRefreshing} />
                         <OutboxList />
                     </>
                 }

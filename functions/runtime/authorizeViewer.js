@@ -2,6 +2,7 @@
  * Loads the caller and checks them against an action's `access` level:
  * 'public', 'signedIn' (an Auth account), 'registered' (age checked), 'member' or 'moderator'.
  */
+import isSessionValid from '../domain/isSessionValid.js';
 import { toRecord } from '../domain/records.js';
 import UserError from '../domain/UserError.js';
 import { db } from './firebase.js';
@@ -19,7 +20,7 @@ const DENIAL_MESSAGES = {
     deleted: 'This account has been deleted.',
 };
 
-async function loadViewer(userId) {
+export async function loadViewer(userId) {
     const snapshots = await db.getAll(db.doc(`users/${userId}`), db.doc(`relations/${userId}`));
     const [user, relations] = snapshots.map(toRecord);
     return {
@@ -31,11 +32,14 @@ async function loadViewer(userId) {
 }
 
 /** Returns the caller's User document with their relations, or null for a public action. */
-export default async function authorizeViewer(userId, access = 'member') {
+export default async function authorizeViewer(claims, access = 'member') {
     if (access === 'public') return null;
-    if (!userId) throw new UserError('Sign in to continue.', { code: 'unauthenticated' });
+    if (!claims) throw new UserError('Sign in to continue.', { code: 'unauthenticated' });
 
-    const viewer = await loadViewer(userId);
+    const viewer = await loadViewer(claims.sub);
+    if (viewer.status && !isSessionValid(viewer, claims)) {
+        throw new UserError('Sign in again to continue.', { code: 'unauthenticated' });
+    }
     if (!ACCESS_CHECKS[access](viewer)) {
         const message = DENIAL_MESSAGES[viewer.status] ?? 'Finish signing up first.';
         throw new UserError(message, { code: 'permission-denied' });

@@ -33,7 +33,7 @@ async function runAction(request, actions, services) {
 
     await enforceInstanceLimit(rateLimitKey);
     const [viewer, now] = await Promise.all([
-        authorizeViewer(request.auth?.uid, access),
+        authorizeViewer(request.auth?.token, access),
         services.clock.now(),
     ]);
     const input = parseInput(schema, request.data.input ?? {});
