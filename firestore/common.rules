@@ -12,9 +12,19 @@ function isCaller(userId) {
     return request.auth != null && request.auth.uid == userId;
 }
 
+// Mirrors functions/domain/isSessionValid.js.
+function isSessionValid(user) {
+    let claims = request.auth.token;
+    let provider = claims.firebase.sign_in_provider;
+    return (provider == 'custom' || (provider == 'password' && claims.email == user.address))
+        && claims.auth_time >= user.get('minAuthTimeSec', 0);
+}
+
 // Reads the server-written status, because an ID token outlives a ban by up to an hour.
 function isActive() {
-    return request.auth != null && getData('users', request.auth.uid).status == 'active';
+    return request.auth != null
+        && getData('users', request.auth.uid).status == 'active'
+        && isSessionValid(getData('users', request.auth.uid));
 }
 
 function isOwner(userId) {

@@ -1,6 +1,7 @@
 // The id is followerId_targetId. Only the server changes `status`.
 match /follows/{followId} {
-    allow get, delete: if isOwner(followId.split('_')[0]);
+    allow get: if isOwner(followId.split('_')[0]) || isOwner(followId.split('_')[1]);
+    allow delete: if isOwner(followId.split('_')[0]);
     allow create: if canWriteAs(request.resource.data.followerId)
         && isNewDocument(['followerId', 'targetId', 'status'])
         && request.resource.data.status == 'requested'

@@ -1,1 +1,27 @@
-export default {};
+/** Outbox operations on follows. */
+import { joinIds } from '../../functions/domain/records.js';
+import queryClient from '../cache/queryClient.js';
+import updateCachedItem from '../cache/updateCachedItem.js';
+import activityQuery from '../activity/activityQuery.js';
+import createRecord from '../firebase/createRecord.js';
+import deleteRecord from '../firebase/deleteRecord.js';
+import getProfileQuery from '../profiles/getProfileQuery.js';
+
+async function sendFollow({ id: targetId, userId: followerId, payload: { followStatus } }) {
+    const path = `follows/${joinIds(followerId, targetId)}`;
+    if (followStatus === 'none') await deleteRecord(path);
+    else await createRecord(path, { followerId, targetId, status: followStatus });
+
+    const applyStatus = (member) => member && { ...member, followStatus };
+    updateCachedItem(targetId, applyStatus);
+    queryClient.setQueryData(getProfileQuery(targetId).queryKey, applyStatus);
+    await queryClient.invalidateQueries({ queryKey: activityQuery.queryKey });
+}
+
+export default {
+    follow: {
+        send: sendFollow,
+        failureTitle: "Your change to a follow wasn't saved.",
+        refusalMessage: 'The account is unavailable.',
+    },
+};

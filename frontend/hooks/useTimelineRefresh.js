@@ -4,7 +4,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import useSession from './useSession.js';
 
-const DEPENDENT_QUERY_NAMES = ['posts', 'stories', 'profile'];
+const DEPENDENT_QUERY_NAMES = ['posts', 'stories'];
 
 /** `pause` defers the refetch until `resume` is called or the screen loses focus. */
 export default function useTimelineRefresh() {

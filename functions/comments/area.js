@@ -3,9 +3,10 @@ import createPostCounter from '../posts/createPostCounter.js';
 import createCascadeDelete from '../runtime/createCascadeDelete.js';
 import deleteInvalidComment from './deleteInvalidComment.js';
 import listComments from './listComments.js';
+import removeComment from './removeComment.js';
 
 export default {
-    actions: { listComments },
+    actions: { listComments, removeComment },
     triggers: {
         comments: [deleteInvalidComment, createPostCounter('commentCount')],
         posts: createCascadeDelete('comments', 'postId'),

@@ -4,10 +4,8 @@ import useOutboxEntries from '../../hooks/useOutboxEntries.js';
 import usePagedList from '../../hooks/usePagedList.js';
 import useSession from '../../hooks/useSession.js';
 import EmptyState from '../EmptyState.js';
-import PagedListFooter from '../PagedListFooter.js';
-import QueryState from '../QueryState.js';
-import RowSkeletons from '../RowSkeletons.js';
-import SheetList from '../SheetList.js';
+import PagedSheetList from '../PagedSheetList.js';
+import CommentOptionsButton from './CommentOptionsButton.js';
 import CommentRow from './CommentRow.js';
 
 export default function CommentList({ post }) {
@@ -23,19 +21,20 @@ export default function CommentList({ post }) {
         .reverse();
     const caption = { author: post.author, text: post.caption, createdAt: post.publishedAt };
 
+    function renderComment({ item: comment }) {
+        const optionsButton = (
+            <CommentOptionsButton comment={comment} postAuthorId={post.authorId} />
+        );
+        return <CommentRow comment={comment} right={!comment.entry && optionsButton} />;
+    }
+
     return (
-        <SheetList
+        <PagedSheetList
+            list={list}
             data={[...queuedComments, ...list.items]}
-            keyExtractor={(comment) => comment.id}
-            renderItem={({ item }) => <CommentRow comment={item} />}
+            renderItem={renderComment}
             ListHeaderComponent={post.caption ? <CommentRow comment={caption} /> : null}
-            ListEmptyComponent={
-                <QueryState query={list} skeleton={<RowSkeletons count={3} />}>
-                    <EmptyState message="No comments yet. Be the first." />
-                </QueryState>
-            }
-            ListFooterComponent={<PagedListFooter list={list} />}
-            onEndReached={list.loadMore}
+            emptyState={<EmptyState message="No comments yet. Be the first." />}
         />
     );
 }

@@ -14,7 +14,7 @@ function describeStatus({ entry, createdAt }) {
     return entry.state === 'failed' ? 'Failed' : 'Pending';
 }
 
-export default function CommentRow({ comment }) {
+export default function CommentRow({ comment, right }) {
     const openMember = useOpenMember();
     const { author, text, entry } = comment;
 
@@ -35,6 +35,7 @@ export default function CommentRow({ comment }) {
                     </>
                 )}
             </View>
+            {right}
         </View>
     );
 }

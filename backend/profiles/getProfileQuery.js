@@ -1,0 +1,48 @@
+/**
+ * The live query of a profile, or of null when it is hidden. It adds `followStatus` (the viewer's
+ * follow of them) and `followerStatus` (theirs of the viewer): none, requested or active.
+ */
+import { joinIds } from '../../functions/domain/records.js';
+import watchRecord from '../firebase/watchRecord.js';
+import sessionStore from '../session/sessionStore.js';
+
+function watchProfile(userId, onProfile, onError) {
+    const viewerId = sessionStore.getState().userId;
+    const paths = {
+        profile: `profiles/${userId}`,
+        outgoingFollow: `follows/${joinIds(viewerId, userId)}`,
+        incomingFollow: `follows/${joinIds(userId, viewerId)}`,
+    };
+    const records = {};
+
+    function updateRecord(name, record) {
+        records[name] = record;
+        if (records.profile === null) {
+            onProfile(null);
+        } else if (Object.keys(paths).every((key) => key in records)) {
+            const { searchPrefixes, countedAt, ...profile } = records.profile;
+            onProfile({
+                ...profile,
+                followStatus: records.outgoingFollow?.status ?? 'none',
+                followerStatus: records.incomingFollow?.status ?? 'none',
+            });
+        }
+    }
+
+    const unsubscribers = Object.entries(paths).map(([name, path]) =>
+        watchRecord(
+            path,
+            (record) => updateRecord(name, record),
+            (error) =>
+                error.code === 'permission-denied' ? updateRecord(name, null) : onError(error),
+        ),
+    );
+    return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}
+
+export default function getProfileQuery(userId) {
+    return {
+        queryKey: ['profile', userId],
+        subscribe: (onProfile, onError) => watchProfile(userId, onProfile, onError),
+    };
+}

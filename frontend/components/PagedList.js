@@ -1,0 +1,40 @@
+/** A usePagedList result on a screen: pull to refresh, and loading, offline, error and empty states. */
+import { FlashList } from '@shopify/flash-list';
+import useBottomInset from '../hooks/useBottomInset.js';
+import { spacing } from '../theme.js';
+import PagedListFooter from './PagedListFooter.js';
+import QueryState from './QueryState.js';
+
+/** With FlashList's default anchor, an item added at the top would appear off screen. */
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+export default function PagedList({
+    list,
+    skeleton,
+    emptyState,
+    gutter = spacing.gutter,
+    ...listProps
+}) {
+    const paddingBottom = useBottomInset();
+    return (
+        <FlashList
+            data={list.items}
+            keyExtractor={(item) => item.id}
+            ListEmptyComponent={
+                <QueryState query={list} skeleton={skeleton}>
+                    {emptyState}
+                </QueryState>
+            }
+            ListFooterComponent={<PagedListFooter list={list} />}
+            contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom }}
+            maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
+            refreshing={list.isRefreshing}
+            onRefresh={list.refresh}
+            onEndReached={list.loadMore}
+            onEndReachedThreshold={1}
+            {...listProps}
+        />
+    );
+}

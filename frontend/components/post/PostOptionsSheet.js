@@ -1,0 +1,70 @@
+/** What the viewer can do with a post: edit or delete their own; unfollow or report another's. */
+import { compact } from 'es-toolkit/array';
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
+import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
+import Link21 from 'iconsax-react-nativejs/dist/esm/Link21';
+import TagCross from 'iconsax-react-nativejs/dist/esm/TagCross';
+import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
+import UserMinus from 'iconsax-react-nativejs/dist/esm/UserMinus';
+import deletePost from '../../../backend/posts/deletePost.js';
+import removeOwnTag from '../../../backend/posts/removeOwnTag.js';
+import getProfileQuery from '../../../backend/profiles/getProfileQuery.js';
+import { getPostPath } from '../../../functions/domain/paths.js';
+import confirmUnfollow from '../../helper/confirmUnfollow.js';
+import copyLink from '../../helper/copyLink.js';
+import runConfirmedAction from '../../helper/runConfirmedAction.js';
+import useFollowStatus from '../../hooks/useFollowStatus.js';
+import useLiveQuery from '../../hooks/useLiveQuery.js';
+import useSession from '../../hooks/useSession.js';
+import OptionsSheet from '../OptionsSheet.js';
+
+function confirmDeletePost(postId) {
+    return runConfirmedAction({
+        title: 'Delete this post?',
+        message: "Its photos, videos, likes and comments go with it. Your streak won't change.",
+        confirmLabel: 'Delete',
+        action: () => deletePost(postId),
+        successMessage: 'Post deleted.',
+    });
+}
+
+function confirmRemoveTag(postId) {
+    return runConfirmedAction({
+        title: 'Remove your tag?',
+        message: "You can't be tagged in this post again.",
+        confirmLabel: 'Remove',
+        action: () => removeOwnTag(postId),
+        successMessage: 'Tag removed.',
+    });
+}
+
+export default function PostOptionsSheet({ post, onEditCaption, onReport, onClose }) {
+    const { userId } = useSession();
+    const author = useLiveQuery(getProfileQuery(post.authorId)).data ?? post.author;
+    const isFollowing = useFollowStatus(author) === 'active';
+    const isOwn = post.authorId === userId;
+
+    // Unfollow is first: it can load late, and a row added at the top moves no other row.
+    const options = compact([
+        isFollowing && {
+            icon: UserMinus,
+            label: `Unfollow ${author.handle}`,
+            onPress: () => confirmUnfollow(author),
+        },
+        isOwn && { icon: Edit2, label: 'Edit caption', onPress: onEditCaption },
+        { icon: Link21, label: 'Copy link', onPress: () => copyLink(getPostPath(post.id)) },
+        post.taggedUserIds.includes(userId) && {
+            icon: TagCross,
+            label: 'Remove my tag',
+            onPress: () => confirmRemoveTag(post.id),
+        },
+        isOwn && {
+            icon: Trash,
+            label: 'Delete post',
+            isDestructive: true,
+            onPress: () => confirmDeletePost(post.id),
+        },
+        !isOwn && { icon: Flag, label: 'Report', isDestructive: true, onPress: onReport },
+    ]);
+    return <OptionsSheet isOpen title="Post options" options={options} onClose={onClose} />;
+}

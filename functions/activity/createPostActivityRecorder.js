@@ -1,0 +1,37 @@
+/** Creates a trigger handler that tells a post's author about a like or a comment. */
+import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import { getPostPath } from '../domain/paths.js';
+import deleteByQuery from '../runtime/deleteByQuery.js';
+import { db } from '../runtime/firebase.js';
+import loadRecord from '../runtime/loadRecord.js';
+import recordActivity from './recordActivity.js';
+
+const MAX_EXCERPT_GRAPHEMES = 100;
+
+function toExcerpt(text) {
+    const graphemes = [...splitGraphemes(text.replace(/\s+/g, ' '))];
+    const excerpt = graphemes.slice(0, MAX_EXCERPT_GRAPHEMES).join('');
+    return graphemes.length > MAX_EXCERPT_GRAPHEMES ? `${excerpt}…` : excerpt;
+}
+
+export default function createPostActivityRecorder(kind) {
+    return async function recordPostActivity({ ref, before, after }, context) {
+        const { postId, userId: actorId, text } = after ?? before;
+        const post = await loadRecord('posts', postId);
+        if (!post) {
+            // Covers a row that was written after the deleted post's own clean-up ran.
+            await deleteByQuery(db.collection('activities').where('sourcePath', '==', ref.path));
+            return;
+        }
+        const activity = {
+            userId: post.authorId,
+            actorId,
+            kind,
+            sourcePath: ref.path,
+            path: getPostPath(postId),
+            postId,
+            text: text ? toExcerpt(text) : null,
+        };
+        await recordActivity(activity, context);
+    };
+}

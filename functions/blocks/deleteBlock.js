@@ -1,0 +1,12 @@
+/** Deletes a block. The pair stays hidden while the opposite block exists. */
+import { joinIds } from '../domain/records.js';
+import { db } from '../runtime/firebase.js';
+import setPairBlocked from './setPairBlocked.js';
+
+export default async function deleteBlock({ blockerId, blockedId }) {
+    await db.runTransaction(async (transaction) => {
+        const opposite = await transaction.get(db.doc(`blocks/${joinIds(blockedId, blockerId)}`));
+        transaction.delete(db.doc(`blocks/${joinIds(blockerId, blockedId)}`));
+        if (!opposite.exists) setPairBlocked(transaction, { blockerId, blockedId }, false);
+    });
+}
