@@ -27,6 +27,7 @@ export default function Button({
     icon: Icon,
     isLoading = false,
     disabled = false,
+    style,
     ...touchableProps
 }) {
     const { backgroundColor, color } = VARIANTS[variant];
@@ -36,6 +37,7 @@ export default function Button({
             aria-busy={isLoading}
             disabled={disabled || isLoading}
             isWide={size === 'large'}
+            style={[styles.target, style]}
             {...touchableProps}
         >
             <View
@@ -60,6 +62,7 @@ export default function Button({
 }
 
 const styles = StyleSheet.create({
+    target: { borderRadius: radii.button },
     fill: { justifyContent: 'center', paddingVertical: spacing.xs },
     content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
     label: { flexShrink: 1, textAlign: 'center' },

@@ -26,7 +26,12 @@ export default function DialogHost() {
             onRequestClose={cancelDialog}
         >
             <View style={styles.scrim}>
-                <View role="alertdialog" aria-label={dialog.title} style={styles.dialog}>
+                <View
+                    role="alertdialog"
+                    tabIndex={-1}
+                    aria-label={dialog.title}
+                    style={styles.dialog}
+                >
                     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.copy}>
                         <AppText variant="title" role="heading" style={styles.centered}>
                             {dialog.title}
@@ -61,6 +66,8 @@ const styles = StyleSheet.create({
         width: '100%',
         maxWidth: 340,
         maxHeight: '90%',
+        outlineStyle: 'solid',
+        outlineWidth: 0,
         gap: spacing.sm,
         padding: 20,
         borderRadius: radii.sheet,

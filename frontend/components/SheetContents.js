@@ -2,21 +2,28 @@
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useDialogFocus from '../hooks/useDialogFocus.js';
+import useOpenSheets from '../hooks/useOpenSheets.js';
 import { colors, radii, spacing } from '../theme.js';
 import AppText from './AppText.js';
 import CloseIcon from './CloseIcon.js';
 import IconButton from './IconButton.js';
 
-export default function SheetContents({ title, isTall, footer, onClose, children }) {
+export default function SheetContents({ sheetId, title, isTall, footer, onClose, children }) {
+    const isOpen = useOpenSheets(({ sheetIds }) => sheetIds.includes(sheetId));
+    const dialogRef = useDialogFocus(isOpen);
     const insets = useSafeAreaInsets();
     const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
     const paddingBottom = isKeyboardVisible ? spacing.sm : Math.max(insets.bottom, spacing.lg);
     return (
         <View
+            ref={dialogRef}
             role="dialog"
+            tabIndex={-1}
+            aria-hidden={!isOpen}
             aria-modal
             aria-label={title}
-            style={[isTall && styles.fill, { paddingBottom }]}
+            style={[styles.dialog, isTall && styles.fill, { paddingBottom }]}
             onAccessibilityEscape={onClose}
         >
             <View style={styles.grabber} />
@@ -33,11 +40,14 @@ export default function SheetContents({ title, isTall, footer, onClose, children
             </View>
             <View style={[styles.body, isTall && styles.tallBody]}>{children}</View>
             {footer && <View style={[styles.footer, isTall && styles.pinnedFooter]}>{footer}</View>}
+            {/* Blocks a second press while the sheet animates out. */}
+            {!isOpen && <View collapsable={false} style={StyleSheet.absoluteFill} />}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
+    dialog: { outlineStyle: 'solid', outlineWidth: 0 },
     fill: { flex: 1 },
     grabber: {
         width: 36,

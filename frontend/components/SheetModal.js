@@ -1,11 +1,12 @@
 /** One presentation of a Sheet: the library's modal, its keyboard behavior and its ways to close. */
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useCallback, useContext, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { useCallback, useContext, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useDismissRequest from '../hooks/useDismissRequest.js';
+import useSheetPresentation from '../hooks/useSheetPresentation.js';
 import { colors, motion, radii, spacing } from '../theme.js';
 import SheetBackdrop from './SheetBackdrop.js';
 import SheetContents from './SheetContents.js';
@@ -22,22 +23,7 @@ export default function SheetModal({
     const navigation = useContext(NavigationContext);
     const route = useContext(NavigationRouteContext);
     const insets = useSafeAreaInsets();
-    const modalRef = useRef(null);
-    const closeHandlerRef = useRef(onClose);
-    const requestClose = useCallback(() => closeHandlerRef.current(), []);
-
-    useEffect(() => {
-        const modal = modalRef.current;
-        closeHandlerRef.current = onClose;
-        // The sheet outlives this component while it animates out, and must not close its successor.
-        return () => {
-            closeHandlerRef.current = () => modal.forceClose();
-        };
-    }, [onClose]);
-    useEffect(() => {
-        Keyboard.dismiss();
-        modalRef.current.present();
-    }, []);
+    const { sheetId, modalRef, requestClose, closeIfUnmounted } = useSheetPresentation(onClose);
     useEffect(() => navigation?.addListener('blur', requestClose), [navigation, requestClose]);
     useDismissRequest(requestClose);
 
@@ -51,7 +37,12 @@ export default function SheetModal({
     const contents = (
         <NavigationContext value={navigation}>
             <NavigationRouteContext value={route}>
-                <SheetContents isTall={isTall} onClose={requestClose} {...contentsProps} />
+                <SheetContents
+                    sheetId={sheetId}
+                    isTall={isTall}
+                    onClose={requestClose}
+                    {...contentsProps}
+                />
             </NavigationRouteContext>
         </NavigationContext>
     );
@@ -62,6 +53,8 @@ export default function SheetModal({
             snapPoints={isTall ? [tallHeight] : undefined}
             enableDynamicSizing={!isTall}
             enablePanDownToClose={canSwipeToClose}
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             enableBlurKeyboardOnGesture
             keyboardBehavior="interactive"
             keyboardBlurBehavior="restore"
@@ -74,6 +67,7 @@ export default function SheetModal({
             backgroundComponent={null}
             handleComponent={null}
             style={styles.sheet}
+            onChange={closeIfUnmounted}
             onDismiss={requestClose}
         >
             {isTall ? (

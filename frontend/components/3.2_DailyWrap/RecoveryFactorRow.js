@@ -19,7 +19,7 @@ export default function RecoveryFactorRow({ metric, comparison, points }) {
                 <AppText variant="label">{comparison}</AppText>
             </View>
             <AppText variant="heading" color={points === 0 ? colors.secondaryText : signColor}>
-                {formatSigned(points, Number.isInteger(points) ? 0 : 1)}
+                {formatSigned(points, 1)}
             </AppText>
         </View>
     );

@@ -1,7 +1,7 @@
 /** What the member reads about each state of the health-store connection. */
 export default function describeConnection(connection, sourceName) {
     const textByConnection = {
-        off: { status: `Fill your Tracker from ${sourceName}.`, actionLabel: 'Connect health' },
+        off: { status: `Sync from ${sourceName}.`, actionLabel: 'Connect health' },
         connected: { status: `Syncing from ${sourceName}.`, actionLabel: null },
         denied: {
             status: 'Health access is off. You can still add entries by hand.',
