@@ -1,8 +1,8 @@
 /** The root stack of one session stage. App remounts it when the stage changes. */
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import SheetHost from '../components/SheetHost.js';
 import { colors } from '../theme.js';
 import createLinking from './createLinking.js';
 import MemberListeners from './MemberListeners.js';
@@ -23,7 +23,7 @@ export default function RootNavigator({ stage }) {
 
     return (
         <NavigationContainer theme={THEME} linking={linking} documentTitle={DOCUMENT_TITLE}>
-            <BottomSheetModalProvider>
+            <SheetHost>
                 <Stack.Navigator
                     screenLayout={renderScreenLayout}
                     screenOptions={{ headerShown: false }}
@@ -38,7 +38,7 @@ export default function RootNavigator({ stage }) {
                     ))}
                 </Stack.Navigator>
                 {stage === 'active' && <MemberListeners />}
-            </BottomSheetModalProvider>
+            </SheetHost>
         </NavigationContainer>
     );
 }
