@@ -39,7 +39,9 @@ async function signUpMember(details, index, now) {
     await runAction(member, 'accounts', 'createProfile', profile, { now });
 
     await adminDb.doc(`profiles/${member.id}`).update({ bio, isPrivate });
-    if (role === 'moderator') await adminDb.doc(`users/${member.id}`).update({ type: role });
+    await adminDb
+        .doc(`users/${member.id}`)
+        .update({ isAddressConfirmed: true, type: role === 'moderator' ? role : type });
     return member;
 }
 

@@ -33,11 +33,13 @@ function choosePostTime(daysAgo, { now, random }) {
     return dayStart + random.nextInteger(6 * HOUR_MS, 21 * HOUR_MS);
 }
 
+function listTemplates(category) {
+    return POSTS_BY_CATEGORY[category].map((template) => ({ ...template, category }));
+}
+
 function planPosts(author, town) {
     const { random } = town;
-    const templates = author.categories.flatMap((category) =>
-        POSTS_BY_CATEGORY[category].map((template) => ({ ...template, category })),
-    );
+    const templates = author.postTemplates ?? author.categories.flatMap(listTemplates);
     const activeDays = chooseActiveDays(author, random);
 
     return random.pickItems(templates, activeDays.length).map(({ scene, ...fields }, index) => {
