@@ -1,0 +1,22 @@
+/** Returns a page of the caller's own and followed stories, newest first. */
+import * as z from 'zod';
+import { cursorSchema } from '../domain/commonSchemas.js';
+import loadTimelinePage from '../feed/loadTimelinePage.js';
+import buildStoryItems from './buildStoryItems.js';
+
+const PAGE_SIZE = 24;
+
+const schema = z.object({ cursor: cursorSchema });
+
+async function listTrayStories({ cursor }, context) {
+    const options = { isStory: true, cursor, pageSize: PAGE_SIZE };
+    const { posts, nextCursor } = await loadTimelinePage(context.viewer, options);
+    // Later pages are older, so they have expired too, whether or not the sweep has run.
+    const hasReachedExpired = posts.some((story) => story.expiresAt <= context.now);
+    return {
+        items: await buildStoryItems(posts, context),
+        nextCursor: hasReachedExpired ? null : nextCursor,
+    };
+}
+
+export default { schema, handler: listTrayStories };
