@@ -1,29 +1,17 @@
-/** Queues a post. Each `media` item has a local `uri` and `thumbnailUri`, a kind and a size. */
+/** Queues a post. Each `media` item has a local `uri`, and a `thumbnailUri` unless it is null. */
 import { getUtcOffsetMin } from '../../functions/domain/time.js';
 import enqueueWrite from '../outbox/enqueueWrite.js';
 
-const DEFAULT_FIELDS = {
-    caption: '',
-    category: null,
-    gymId: null,
-    taggedUserIds: [],
-    musicTrackId: null,
-};
+export default function enqueuePost({ id, media, tappedAt, ...fields }) {
+    const files = [];
+    const addFile = (uri, kind) => (uri ? files.push({ uri, kind }) - 1 : null);
+    const queuedMedia = media.map(({ uri, thumbnailUri, ...item }) => ({
+        ...item,
+        fileIndex: addFile(uri, item.kind),
+        thumbnailIndex: addFile(thumbnailUri, 'image'),
+    }));
 
-export default function enqueuePost({ media, ...fields }) {
-    const tappedAt = Date.now();
-    return enqueueWrite({
-        type: 'post',
-        payload: {
-            ...DEFAULT_FIELDS,
-            ...fields,
-            media: media.map(({ uri, thumbnailUri, ...item }) => item),
-            tappedAt,
-            utcOffsetMin: getUtcOffsetMin(tappedAt),
-        },
-        files: media.flatMap(({ uri, thumbnailUri, kind }) => [
-            { uri, kind },
-            { uri: thumbnailUri, kind: 'image' },
-        ]),
-    });
+    const utcOffsetMin = getUtcOffsetMin(tappedAt);
+    const payload = { ...fields, media: queuedMedia, tappedAt, utcOffsetMin };
+    return enqueueWrite({ type: 'post', id, payload, files });
 }

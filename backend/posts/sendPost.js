@@ -1,6 +1,7 @@
 /** Creates a queued post as pending, then waits for the server to publish or reject it. */
 import UserError from '../../functions/domain/UserError.js';
 import queryClient from '../cache/queryClient.js';
+import callAction from '../firebase/callAction.js';
 import createRecord from '../firebase/createRecord.js';
 import deleteRecord from '../firebase/deleteRecord.js';
 import watchRecord from '../firebase/watchRecord.js';
@@ -18,19 +19,27 @@ function waitUntilProcessed(path, signal) {
     });
 }
 
-export default async function sendPost({ id, userId, payload, mediaIds, signal }) {
+/** Deleting the post deletes its uploads, so Retry must upload the files again. */
+async function withdrawRejectedPost(path, { files, mediaIds, saveChanges }) {
+    await callAction('media', 'discardUploads', { mediaIds });
+    await saveChanges({ files: files.map((file) => ({ ...file, mediaId: null })) });
+    await deleteRecord(path);
+}
+
+export default async function sendPost(entry) {
+    const { id, userId, payload, mediaIds, signal } = entry;
     const path = `posts/${id}`;
-    const media = payload.media.map((item, index) => ({
+    const media = payload.media.map(({ fileIndex, thumbnailIndex, ...item }) => ({
         ...item,
-        id: mediaIds[2 * index],
-        thumbnailId: mediaIds[2 * index + 1],
+        id: mediaIds[fileIndex],
+        thumbnailId: mediaIds[thumbnailIndex] ?? null,
     }));
     await createRecord(path, { ...payload, media, authorId: userId, state: 'pending' });
     if (signal.aborted) return;
 
     const post = await waitUntilProcessed(path, signal);
     if (post?.state === 'rejected') {
-        await deleteRecord(path);
+        await withdrawRejectedPost(path, entry);
         throw new UserError(post.rejectionReason);
     }
     queryClient.invalidateQueries({ queryKey: ['posts'] });

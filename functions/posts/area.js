@@ -11,5 +11,5 @@ export default {
     actions: { editCaption, getPosts, listMemberPosts, listTaggedMembers, removeOwnTag },
     triggers: { posts: [publishPost, removeDeletedPostMedia] },
     // Publishing a video transcodes it.
-    triggerOptions: { posts: { memory: '2GiB', cpu: 2, concurrency: 8, timeoutSeconds: 540 } },
+    triggerOptions: { posts: { memory: '4GiB', cpu: 2, concurrency: 8, timeoutSeconds: 540 } },
 };

@@ -19,6 +19,7 @@ export default async function buildPostViews(posts, { viewer, now }) {
         .filter((post) => authors.has(post.authorId))
         .map(({ countedAt, ...post }) => ({
             ...post,
+            taggedUserIds: (post.taggedUserIds ?? []).filter((id) => !viewer.blockedIds.has(id)),
             author: toMemberSummary(authors.get(post.authorId)),
             isLiked: likes.has(joinIds(post.id, viewer.id)),
         }));

@@ -1,20 +1,20 @@
 /** Trigger: publishes a pending post, credits the streak day and fans it out, or rejects it. */
 import { FieldValue } from 'firebase-admin/firestore';
+import { STORY_LIFETIME_MS } from '../domain/stories.js';
 import { getCreditedDate } from '../domain/streak.js';
 import UserError from '../domain/UserError.js';
 import runFanOut from '../feed/runFanOut.js';
 import startFanOut from '../feed/startFanOut.js';
-import removeAttachedMedia from '../media/removeAttachedMedia.js';
 import { db } from '../runtime/firebase.js';
+import loadRecord from '../runtime/loadRecord.js';
 import creditActiveDate from '../streaks/creditActiveDate.js';
 import preparePost from './preparePost.js';
+import removeUnusedPostMedia from './removeUnusedPostMedia.js';
 
-/** Runs `update` in a transaction if the post is still pending. Returns the state it had. */
+/** Runs `update` in a transaction if the post is still pending. */
 function updateIfPending(ref, update) {
     return db.runTransaction(async (transaction) => {
-        const state = (await transaction.get(ref)).get('state') ?? 'deleted';
-        if (state === 'pending') await update(transaction);
-        return state;
+        if ((await transaction.get(ref)).get('state') === 'pending') await update(transaction);
     });
 }
 
@@ -29,6 +29,7 @@ async function commitPost(ref, post, context) {
             state: 'published',
             isStory,
             publishedAt: new Date(context.now),
+            ...(isStory && { expiresAt: new Date(context.now + STORY_LIFETIME_MS) }),
             likeCount: 0,
             commentCount: 0,
             // Viewers must not learn the author's time zone.
@@ -45,12 +46,13 @@ function rejectPost(ref, error) {
     });
 }
 
-export default async function publishPost({ ref, after: post }, context) {
-    if (post?.state !== 'pending') return;
+export default async function publishPost({ id, ref, after }, context) {
+    if (after?.state !== 'pending') return;
 
-    const previousState = await commitPost(ref, post, context).catch((error) =>
-        rejectPost(ref, error),
-    );
-    if (previousState === 'deleted') await removeAttachedMedia({ parentPath: ref.path }, context);
-    await runFanOut(post.id);
+    // A repeated delivery carries the old snapshot, and must not transcode the video again.
+    const post = await loadRecord('posts', id);
+    if (post?.state === 'pending') {
+        await commitPost(ref, post, context).catch((error) => rejectPost(ref, error));
+    }
+    await Promise.all([runFanOut(id), removeUnusedPostMedia(id, context)]);
 }

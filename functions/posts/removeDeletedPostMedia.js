@@ -1,6 +1,6 @@
 /** Trigger: removes the files of a deleted post. */
-import removeAttachedMedia from '../media/removeAttachedMedia.js';
+import removeUnusedPostMedia from './removeUnusedPostMedia.js';
 
-export default async function removeDeletedPostMedia({ ref, after }, context) {
-    if (!after) await removeAttachedMedia({ parentPath: ref.path }, context);
+export default async function removeDeletedPostMedia({ id, after }, context) {
+    if (!after) await removeUnusedPostMedia(id, context);
 }

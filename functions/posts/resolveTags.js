@@ -1,0 +1,18 @@
+/** Returns a post's gym and people tags without accounts that are gone or blocked either way. */
+import loadVisibleProfiles from '../profiles/loadVisibleProfiles.js';
+import loadRecord from '../runtime/loadRecord.js';
+
+export default async function resolveTags({ gymId, taggedUserIds }, authorId) {
+    const memberIds = [...new Set(taggedUserIds)].filter((userId) => userId !== authorId);
+    const accountIds = gymId ? [gymId, ...memberIds] : memberIds;
+    const relations = accountIds.length > 0 ? await loadRecord('relations', authorId) : null;
+    const author = { id: authorId, blockedIds: new Set(relations?.blockedIds) };
+    const profiles = await loadVisibleProfiles(accountIds, author);
+    const gym = profiles.has(gymId) ? await loadRecord('gyms', gymId) : null;
+
+    return {
+        gymId: gym?.id ?? null,
+        gymName: gym?.name ?? null,
+        taggedUserIds: memberIds.filter((userId) => profiles.has(userId)),
+    };
+}
