@@ -1,11 +1,15 @@
 /** Adds a local date to a member's streak inside a transaction, before its other writes. */
-import { FORMAT_VERSION } from '../domain/records.js';
-import { calculateStreak } from '../domain/streak.js';
-import { db } from '../runtime/firebase.js';
+import { addActiveDate } from '../domain/challenges.js';
+import loadStreak from './loadStreak.js';
+import loadTimeZone from './loadTimeZone.js';
+import { getEveningAfter } from './reminderTimes.js';
+import saveStreak from './saveStreak.js';
 
 export default async function creditActiveDate(transaction, userId, date) {
-    const ref = db.doc(`streaks/${userId}`);
-    const activeDates = (await transaction.get(ref)).get('activeDates') ?? [];
-    if (activeDates.includes(date)) return;
-    transaction.set(ref, { v: FORMAT_VERSION, ...calculateStreak([...activeDates, date]) });
+    const streak = await loadStreak(transaction, userId);
+    if (streak.activeDates.includes(date)) return;
+
+    const credited = addActiveDate(streak, date);
+    const remindAt = getEveningAfter(credited.lastActiveDate, await loadTimeZone(userId));
+    saveStreak(transaction, { ...credited, remindAt });
 }
