@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import useDialogFocus from '../hooks/useDialogFocus.js';
 import useOpenSheets from '../hooks/useOpenSheets.js';
 import { colors, radii, spacing } from '../theme.js';
@@ -9,7 +10,8 @@ import AppText from './AppText.js';
 import CloseIcon from './CloseIcon.js';
 import IconButton from './IconButton.js';
 
-export default function SheetContents({ sheetId, title, isTall, footer, onClose, children }) {
+export default function SheetContents({ sheetId, propsStore, isTall, onClose }) {
+    const { title, footer, children } = useStore(propsStore).props;
     const isOpen = useOpenSheets(({ sheetIds }) => sheetIds.includes(sheetId));
     const dialogRef = useDialogFocus(isOpen);
     const insets = useSafeAreaInsets();

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useDismissRequest from '../hooks/useDismissRequest.js';
+import usePropsStore from '../hooks/usePropsStore.js';
 import useSheetPresentation from '../hooks/useSheetPresentation.js';
 import { colors, motion, radii, spacing } from '../theme.js';
 import SheetBackdrop from './SheetBackdrop.js';
@@ -18,10 +19,13 @@ export default function SheetModal({
     size = 'auto',
     tallHeight = '85%',
     canSwipeToClose = true,
-    ...contentsProps
+    title,
+    footer,
+    children,
 }) {
     const navigation = useContext(NavigationContext);
     const route = useContext(NavigationRouteContext);
+    const propsStore = usePropsStore({ title, footer, children });
     const insets = useSafeAreaInsets();
     const { sheetId, modalRef, requestClose, closeIfUnmounted } = useSheetPresentation(onClose);
     useEffect(() => navigation?.addListener('blur', requestClose), [navigation, requestClose]);
@@ -41,7 +45,7 @@ export default function SheetModal({
                     sheetId={sheetId}
                     isTall={isTall}
                     onClose={requestClose}
-                    {...contentsProps}
+                    propsStore={propsStore}
                 />
             </NavigationRouteContext>
         </NavigationContext>
