@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import queryClient from './backend/cache/queryClient.js';
+import recordCrash from './backend/crashes/recordCrash.js';
 import startBackend from './backend/startBackend.js';
 import fontFaces from './fonts.js';
 import AppFrame from './frontend/components/AppFrame.js';
@@ -36,7 +37,9 @@ export default function App({ services }) {
                     <QueryClientProvider client={queryClient}>
                         <StatusBar style="dark" />
                         <AppFrame>
-                            <ErrorBoundary>
+                            <ErrorBoundary
+                                onError={(error) => recordCrash(error, { source: 'render' })}
+                            >
                                 <RootNavigator key={`${stage}:${user?.id}`} stage={stage} />
                             </ErrorBoundary>
                             <DialogHost />

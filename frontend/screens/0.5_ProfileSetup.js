@@ -1,3 +1,74 @@
+/** Profile Setup: photo, account type, name, handle, and a home gym or the account's own gym. */
+import { useWatch } from 'react-hook-form';
+import cancelSignUp from '../../backend/accounts/cancelSignUp.js';
+import createProfile from '../../backend/accounts/createProfile.js';
+import { setEmailPromptVisible } from '../../backend/accounts/emailPrompt.js';
+import AccountTypeField from '../components/0.5_ProfileSetup/AccountTypeField.js';
+import setupFormSchema from '../components/0.5_ProfileSetup/setupFormSchema.js';
+import Button from '../components/Button.js';
+import FormScreen from '../components/FormScreen.js';
+import GymPlaceFields from '../components/profileForm/GymPlaceFields.js';
+import HandleField from '../components/profileForm/HandleField.js';
+import HomeGymField from '../components/profileForm/HomeGymField.js';
+import NameField from '../components/profileForm/NameField.js';
+import PhotoField from '../components/profileForm/PhotoField.js';
+import SubmitButton from '../components/SubmitButton.js';
+import confirmAction from '../helper/confirmAction.js';
+import showError from '../helper/showError.js';
+import useSession from '../hooks/useSession.js';
+import useSubmitForm from '../hooks/useSubmitForm.js';
+
+const DEFAULT_VALUES = {
+    photo: null,
+    type: 'member',
+    name: '',
+    handle: '',
+    homeGymId: null,
+    address: '',
+    lat: '',
+    lng: '',
+};
+
+async function confirmCancel() {
+    const isConfirmed = await confirmAction({
+        title: 'Cancel your sign-up?',
+        message: "We'll delete what you've entered so far. You can join again any time.",
+        confirmLabel: 'Cancel sign-up',
+        cancelLabel: 'Keep going',
+        isDestructive: true,
+    });
+    if (isConfirmed) await cancelSignUp().catch(showError);
+}
+
 export default function ProfileSetup() {
-    return null;
+    const { userId } = useSession();
+    const form = useSubmitForm({
+        schema: setupFormSchema,
+        defaultValues: DEFAULT_VALUES,
+        async onSubmit(profile) {
+            await setEmailPromptVisible(userId, true);
+            await createProfile(profile);
+        },
+    });
+    const { control, setValue } = form;
+    const isGym = useWatch({ control, name: 'type' }) === 'gym';
+
+    return (
+        <FormScreen
+            title="Set up your profile"
+            hasBack={false}
+            right={<Button label="Cancel" variant="muted" size="small" onPress={confirmCancel} />}
+        >
+            <PhotoField control={control} />
+            <AccountTypeField control={control} />
+            <NameField control={control} isGym={isGym} />
+            <HandleField control={control} />
+            {isGym ? (
+                <GymPlaceFields control={control} setValue={setValue} />
+            ) : (
+                <HomeGymField control={control} />
+            )}
+            <SubmitButton form={form} label="Finish" />
+        </FormScreen>
+    );
 }

@@ -1,0 +1,10 @@
+/** Calls an action of the auth area and signs in with the custom token in its reply, if any. */
+import { signInWithCustomToken } from 'firebase/auth';
+import callAction from '../firebase/callAction.js';
+import { getFirebase } from '../services/registry.js';
+
+export default async function requestSession(action, input) {
+    const { customToken, ...reply } = await callAction('auth', action, input);
+    if (customToken) await signInWithCustomToken(getFirebase().auth, customToken);
+    return reply;
+}

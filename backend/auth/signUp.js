@@ -1,0 +1,31 @@
+/** Starts a sign-up. Resolves with `{ isCodeRequired }`; if it is, signUpWithCode finishes it. */
+import { createUserWithEmailAndPassword } from 'firebase/auth';
+import { isEmail } from '../../functions/domain/authSchemas.js';
+import callAction from '../firebase/callAction.js';
+import { getFirebase } from '../services/registry.js';
+import rethrowAuthError from './rethrowAuthError.js';
+import sendCode from './sendCode.js';
+import signOut from './signOut.js';
+
+/** Returns false if Auth already holds the email, possibly for someone who never proved it. */
+async function createEmailAccount({ address, password, ...registration }) {
+    try {
+        await createUserWithEmailAndPassword(getFirebase().auth, address, password);
+    } catch (error) {
+        if (error.code === 'auth/email-already-in-use') return false;
+        rethrowAuthError(error);
+    }
+    try {
+        await callAction('accounts', 'registerUser', registration);
+    } catch (error) {
+        await signOut();
+        throw error;
+    }
+    return true;
+}
+
+export default async function signUp(details) {
+    const isCreated = isEmail(details.address) && (await createEmailAccount(details));
+    if (!isCreated) await sendCode({ address: details.address, purpose: 'signUp' });
+    return { isCodeRequired: !isCreated };
+}
