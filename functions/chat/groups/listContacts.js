@@ -1,0 +1,30 @@
+/** Returns a page of the caller's friends and matches. A match who is no friend has `conversationId`. */
+import { uniqBy } from 'es-toolkit';
+import { cursorSchema } from '../../domain/commonSchemas.js';
+import listConnections from '../../follows/listConnections.js';
+import searchProfiles from '../../search/searchProfiles.js';
+import { filterFriendIds, loadMatchedMembers } from './contacts.js';
+
+const schema = searchProfiles.schema.pick({ text: true }).extend({ cursor: cursorSchema });
+
+function loadCandidatePage({ text, cursor }, context) {
+    if (text) return searchProfiles.handler({ text }, context);
+    const input = { userId: context.viewer.id, kind: 'following', cursor };
+    return listConnections.handler(input, context);
+}
+
+async function listContacts({ text, cursor }, context) {
+    const [page, matchedMembers] = await Promise.all([
+        loadCandidatePage({ text, cursor }, context),
+        cursor ? [] : loadMatchedMembers(context.viewer),
+    ]);
+    const candidateIds = page.items.map(({ id }) => id);
+    const friendIds = await filterFriendIds(candidateIds, context.viewer);
+    const contacts = [
+        ...page.items.filter(({ id }) => friendIds.includes(id)),
+        ...matchedMembers.filter(({ id }) => !text || candidateIds.includes(id)),
+    ];
+    return { items: uniqBy(contacts, ({ id }) => id), nextCursor: page.nextCursor };
+}
+
+export default { schema, handler: listContacts };

@@ -1,0 +1,35 @@
+/** Trigger: keeps inbox entries and files in step with messages that are sent, unsent or deleted. */
+import { messageBodySchema } from '../../domain/chatSchemas.js';
+import loadRecord from '../../runtime/loadRecord.js';
+import removeAttachment from '../attachments/removeAttachment.js';
+import markAccepted from '../conversations/markAccepted.js';
+import refreshInbox from '../inbox/refreshInbox.js';
+import { ignoreConflict } from '../writeConflicts.js';
+
+/** Covers a message that was queued before its sender learned that vanish mode was on. */
+async function applyVanishMode(ref, message) {
+    const conversation = await loadRecord('conversations', message.conversationId);
+    if (
+        conversation?.vanish &&
+        !message.vanish &&
+        message.createdAt > conversation.vanishChangedAt
+    ) {
+        await ref.update({ vanish: true }).catch(ignoreConflict);
+    }
+}
+
+export default async function handleMessageChange({ id, ref, before, after, changedAt }, context) {
+    const { conversationId, senderId } = after ?? before;
+    const isCreated = !before;
+    const isRemoved = !after || Boolean(after.deletedAt);
+
+    if (isCreated && !messageBodySchema.safeParse(after.body).success) {
+        await ref.delete();
+    } else if (isCreated) {
+        await Promise.all([markAccepted(conversationId, senderId), applyVanishMode(ref, after)]);
+        await refreshInbox({ conversationId, changedAt }, context);
+    } else if (isRemoved) {
+        if (before.media) await removeAttachment(id, context);
+        await refreshInbox({ conversationId, changedAt }, context);
+    }
+}
