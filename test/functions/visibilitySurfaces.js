@@ -1,0 +1,116 @@
+/**
+ * Every server response that can show one member to another. Add a row for each new one:
+ *
+ * level           The least visibility at which it shows the owner: 'profile' or 'content'.
+ * isShown(scene)  Whether `scene.viewer` is shown `scene.owner` or their content.
+ * setUp(scene)    Optional. Runs while both are public and unrelated.
+ * needsFollow     Optional. Limits the row to the cases in which the viewer follows the owner.
+ *
+ * A scene is `{ viewer, owner, post, bystander, bystanderPost }`; `post` is the owner's.
+ */
+import { followMember } from '../support/members.js';
+import { addComment, likePost, publishPost } from '../support/posts.js';
+import { waitForActivity } from '../support/social.js';
+
+function returnNullIfNotFound(error) {
+    if (error.code !== 'functions/not-found') throw error;
+    return null;
+}
+
+/** Creates an `isShown` that looks for the owner's id anywhere in an action's response. */
+function createResponseCheck(area, action, getInput = () => ({})) {
+    return async function isOwnerInResponse(scene) {
+        const response = await scene.viewer
+            .call(area, action, getInput(scene))
+            .catch(returnNullIfNotFound);
+        return JSON.stringify(response).includes(scene.owner.id);
+    };
+}
+
+/** Creates an `isShown` for an action that is refused when the owner is hidden. */
+function createAcceptanceCheck(area, action, getInput) {
+    return async function isAccepted(scene) {
+        const call = scene.viewer.call(area, action, getInput(scene));
+        return Boolean(await call.then(() => true, returnNullIfNotFound));
+    };
+}
+
+export default [
+    {
+        name: 'search',
+        level: 'profile',
+        isShown: createResponseCheck('search', 'searchProfiles', ({ owner }) => ({
+            text: owner.handle,
+        })),
+    },
+    {
+        name: "a third member's followers",
+        level: 'profile',
+        setUp: ({ owner, bystander }) => followMember(owner, bystander),
+        isShown: createResponseCheck('follows', 'listConnections', ({ bystander }) => ({
+            userId: bystander.id,
+            kind: 'followers',
+        })),
+    },
+    {
+        name: "comments on a third member's post",
+        level: 'profile',
+        setUp: ({ owner, bystanderPost }) => addComment(owner, bystanderPost, 'Strong.'),
+        isShown: createResponseCheck('comments', 'listComments', ({ bystanderPost }) => ({
+            postId: bystanderPost.id,
+        })),
+    },
+    {
+        name: 'Activity',
+        level: 'profile',
+        async setUp({ viewer, owner }) {
+            await likePost(owner, await publishPost(viewer));
+            await waitForActivity(viewer, 1);
+        },
+        isShown: createResponseCheck('activity', 'listActivity'),
+    },
+    {
+        name: 'Home',
+        level: 'content',
+        needsFollow: true,
+        isShown: createResponseCheck('feed', 'listHomePosts'),
+    },
+    {
+        name: 'the profile grid',
+        level: 'content',
+        isShown: createResponseCheck('posts', 'listMemberPosts', ({ owner }) => ({
+            userId: owner.id,
+            type: 'photo',
+        })),
+    },
+    {
+        name: 'a post by id',
+        level: 'content',
+        isShown: createResponseCheck('posts', 'getPosts', ({ post }) => ({ postIds: [post.id] })),
+    },
+    {
+        name: "a post's comments",
+        level: 'content',
+        setUp: ({ owner, post }) => addComment(owner, post, 'Thanks, all.'),
+        isShown: createResponseCheck('comments', 'listComments', ({ post }) => ({
+            postId: post.id,
+        })),
+    },
+    {
+        name: "the owner's following list",
+        level: 'content',
+        isShown: createAcceptanceCheck('follows', 'listConnections', ({ owner }) => ({
+            userId: owner.id,
+            kind: 'following',
+        })),
+    },
+    {
+        name: 'reporting a post',
+        level: 'content',
+        isShown: createAcceptanceCheck('moderation', 'submitReport', ({ post }) => ({
+            targetType: 'post',
+            targetId: post.id,
+            reason: 'spam',
+        })),
+    },
+];
