@@ -1,7 +1,7 @@
 /** Runs pickMedia. A denied camera permission is explained in a dialog that links to Settings. */
-import { Linking } from 'react-native';
 import pickMedia from '../../backend/media/pickMedia.js';
 import confirmAction from './confirmAction.js';
+import openSystemSettings from './openSystemSettings.js';
 
 export default async function chooseMedia(options) {
     try {
@@ -14,7 +14,7 @@ export default async function chooseMedia(options) {
             confirmLabel: 'Open Settings',
             cancelLabel: 'Not now',
         });
-        if (shouldOpenSettings) await Linking.openSettings();
+        if (shouldOpenSettings) await openSystemSettings();
         return [];
     }
 }

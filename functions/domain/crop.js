@@ -1,6 +1,8 @@
 /** Crop geometry. A crop is `{ x, y, width, height }` in fractions of the upright source. */
 import { clamp } from 'es-toolkit/math';
 
+export const CARD_ASPECT_RATIO = 4 / 5;
+export const FULL_SCREEN_ASPECT_RATIO = 9 / 16;
 export const MAX_ZOOM = 5;
 
 /** Returns the largest centered crop of `source` whose shape is `aspectRatio` (width / height). */

@@ -16,7 +16,7 @@ function FilteredPhoto({ uri, placeholderUri, matrix, onLoad }) {
 
     return (
         <View aria-hidden style={[styles.photo, loadedUri === uri && styles.loaded]}>
-            {/* With a matrix this only reports loading, which the SVG image cannot do on failure. */}
+            {/* With a matrix this is hidden, and only reports that the photo has loaded. */}
             <Image
                 source={uri}
                 placeholder={placeholderUri}
@@ -25,7 +25,6 @@ function FilteredPhoto({ uri, placeholderUri, matrix, onLoad }) {
                 accessibilityLabel=""
                 style={[StyleSheet.absoluteFill, matrix && styles.hidden]}
                 onLoad={handleLoad}
-                onError={() => onLoad?.()}
             />
             {matrix && (
                 <Svg key={uri} width="100%" height="100%">

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme.js';
 import AppText from '../AppText.js';
 
-export default function MediaPill({ icon: Icon, label, style }) {
+export default function MediaPill({ icon: Icon, iconVariant = 'Bold', label, style }) {
     return (
         <View style={[styles.pill, Boolean(label) && styles.labelled, style]}>
             {Icon && (
                 <View>
-                    <Icon size={label ? 14 : 16} variant="Bold" color={colors.onPhoto} />
+                    <Icon size={label ? 14 : 16} variant={iconVariant} color={colors.onPhoto} />
                 </View>
             )}
             {Boolean(label) && (

@@ -1,24 +1,17 @@
-/** A post's picture, filling its card. */
-import { Image } from 'expo-image';
-import { Pressable, StyleSheet } from 'react-native';
-import getMediaUrl from '../../../backend/media/getMediaUrl.js';
+/** A post's photos, video or comparison, filling its card, and its music. */
+import MusicPlayer from '../media/MusicPlayer.js';
+import CompareSlider from './CompareSlider.js';
+import PhotoPager from './PhotoPager.js';
+import ReelPreview from './ReelPreview.js';
 
-export default function PostMedia({ post, onPress }) {
-    const [photo] = post.media;
+const COMPONENTS_BY_TYPE = { reel: ReelPreview, transformation: CompareSlider };
+
+export default function PostMedia({ post, isActive, onPress }) {
+    const Media = COMPONENTS_BY_TYPE[post.type] ?? PhotoPager;
     return (
-        <Pressable
-            accessible={false}
-            tabIndex={-1}
-            style={StyleSheet.absoluteFill}
-            onPress={onPress}
-        >
-            <Image
-                source={getMediaUrl(photo.id)}
-                recyclingKey={photo.id}
-                accessible
-                accessibilityLabel={`Photo by ${post.author.handle}`}
-                style={StyleSheet.absoluteFill}
-            />
-        </Pressable>
+        <>
+            <Media post={post} isActive={isActive} onPress={onPress} />
+            <MusicPlayer trackId={post.musicTrackId} isActive={isActive} />
+        </>
     );
 }
