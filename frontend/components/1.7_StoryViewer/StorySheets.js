@@ -1,0 +1,40 @@
+/** The sheets over a story. `name` is the open one: options, report, viewers, caption or null. */
+import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
+import AppText from '../AppText.js';
+import OptionsSheet from '../OptionsSheet.js';
+import ReportSheet from '../report/ReportSheet.js';
+import Sheet from '../Sheet.js';
+import StoryViewerList from './StoryViewerList.js';
+
+export default function StorySheets({ story, name, onChange }) {
+    const closeSheet = () => onChange(null);
+    const options = [
+        { icon: Flag, label: 'Report', isDestructive: true, onPress: () => onChange('report') },
+    ];
+    return (
+        <>
+            <OptionsSheet isOpen={name === 'options'} options={options} onClose={closeSheet} />
+            {name === 'report' && (
+                <ReportSheet
+                    title="Report story"
+                    targetType="post"
+                    targetId={story.id}
+                    member={story.author}
+                    onClose={closeSheet}
+                />
+            )}
+            <Sheet
+                isOpen={name === 'viewers'}
+                title="Viewers"
+                size="tall"
+                tallHeight="60%"
+                onClose={closeSheet}
+            >
+                <StoryViewerList storyId={story.id} />
+            </Sheet>
+            <Sheet isOpen={name === 'caption'} title="Caption" onClose={closeSheet}>
+                <AppText selectable>{story.caption}</AppText>
+            </Sheet>
+        </>
+    );
+}
