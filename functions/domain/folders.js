@@ -3,12 +3,22 @@ import { createTextSchema } from './commonSchemas.js';
 
 export const MAX_FOLDER_NAME_GRAPHEMES = 40;
 
-export const folderNameSchema = createTextSchema({
+const nameSchema = createTextSchema({
     maxGraphemes: MAX_FOLDER_NAME_GRAPHEMES,
     requiredMessage: 'Give the folder a name.',
 });
 
-/** Reduces a post to the fields that its thumbnail needs. */
+const normalizeName = (name) => name.normalize().toLowerCase();
+
+/** @param takenNames The names of the member's other folders. */
+export function createFolderNameSchema(takenNames) {
+    return nameSchema.refine(
+        (name) => !takenNames.map(normalizeName).includes(normalizeName(name)),
+        'You already have a folder with this name.',
+    );
+}
+
+/** A transformation is shown by its after photo, and any other post by its first item. */
 export function toFolderCover({ id, type, media }) {
-    return { id, type, media };
+    return { postId: id, item: media[type === 'transformation' ? 1 : 0] };
 }

@@ -2,21 +2,17 @@
 import { useNavigation } from '@react-navigation/native';
 import Flash from 'iconsax-react-nativejs/dist/esm/Flash';
 import { StyleSheet, View } from 'react-native';
-import getStreakQuery from '../../../backend/streaks/getStreakQuery.js';
 import { getCurrentStreak } from '../../../functions/domain/streak.js';
-import { toLocalDate } from '../../../functions/domain/time.js';
-import useLiveQuery from '../../hooks/useLiveQuery.js';
-import useNow from '../../hooks/useNow.js';
-import useSession from '../../hooks/useSession.js';
+import useStreak from '../../hooks/useStreak.js';
+import useToday from '../../hooks/useToday.js';
 import { colors, radii, spacing } from '../../theme.js';
 import AppText from '../AppText.js';
 import Touchable from '../Touchable.js';
 
 export default function StreakPill() {
     const navigation = useNavigation();
-    const { userId } = useSession();
-    const { data: streak } = useLiveQuery(getStreakQuery(userId));
-    const dayCount = getCurrentStreak(streak, toLocalDate(useNow()));
+    const { streak } = useStreak();
+    const dayCount = getCurrentStreak(streak, useToday());
     if (streak === undefined) return null;
 
     return (

@@ -1,0 +1,28 @@
+/** Applies a Saved write that the server has accepted to the cached folders and posts. */
+import queryClient from '../cache/queryClient.js';
+import updateCachedLists from '../cache/updateCachedLists.js';
+import foldersQuery from './foldersQuery.js';
+import getSavedPostsQuery, { SAVED_POSTS_KEY } from './getSavedPostsQuery.js';
+import { applyWriteToFolderPosts, applyWriteToFolders, applyWriteToPost } from './savedWrites.js';
+
+/** Loads a folder that has never been opened, so that the new save can be seen offline. */
+function prefetchFolder(folderId) {
+    const { queryKey, fetchPage } = getSavedPostsQuery(folderId);
+    if (queryClient.getQueryData(queryKey)) return;
+    queryClient.prefetchInfiniteQuery({
+        queryKey,
+        queryFn: ({ pageParam }) => fetchPage(pageParam),
+        initialPageParam: null,
+    });
+}
+
+export default async function cacheSavedWrite(write) {
+    await updateCachedLists(SAVED_POSTS_KEY, (posts, queryKey) =>
+        applyWriteToFolderPosts(posts, write, queryKey.at(-1)),
+    );
+    await updateCachedLists(['posts'], (posts) => posts.map((post) => applyWriteToPost(post, write)));
+    await updateCachedLists(foldersQuery.queryKey, (folders) => applyWriteToFolders(folders, write));
+
+    queryClient.invalidateQueries({ queryKey: foldersQuery.queryKey });
+    if (write.payload.folderId) prefetchFolder(write.payload.folderId);
+}
