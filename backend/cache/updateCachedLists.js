@@ -9,7 +9,10 @@ export default async function updateCachedLists(queryKey, updateItems) {
     await queryClient.cancelQueries(filters);
 
     for (const [key, data] of queryClient.getQueriesData({ queryKey })) {
-        const pages = data?.pages?.map((page) => ({ ...page, items: updateItems(page.items, key) }));
+        const pages = data?.pages?.map((page) => ({
+            ...page,
+            items: updateItems(page.items, key),
+        }));
         if (!isEqual(pages, data?.pages)) queryClient.setQueryData(key, { ...data, pages });
     }
     queryClient.refetchQueries({ predicate: (query) => fetchingQueries.includes(query) });

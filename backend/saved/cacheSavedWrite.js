@@ -20,8 +20,12 @@ export default async function cacheSavedWrite(write) {
     await updateCachedLists(SAVED_POSTS_KEY, (posts, queryKey) =>
         applyWriteToFolderPosts(posts, write, queryKey.at(-1)),
     );
-    await updateCachedLists(['posts'], (posts) => posts.map((post) => applyWriteToPost(post, write)));
-    await updateCachedLists(foldersQuery.queryKey, (folders) => applyWriteToFolders(folders, write));
+    await updateCachedLists(['posts'], (posts) =>
+        posts.map((post) => applyWriteToPost(post, write)),
+    );
+    await updateCachedLists(foldersQuery.queryKey, (folders) =>
+        applyWriteToFolders(folders, write),
+    );
 
     queryClient.invalidateQueries({ queryKey: foldersQuery.queryKey });
     if (write.payload.folderId) prefetchFolder(write.payload.folderId);

@@ -25,7 +25,8 @@ function createOperation({ commit, ...messages }) {
 
 export default {
     createFolder: createOperation({
-        commit: ({ id, userId, payload }) => createRecord(`saveFolders/${id}`, { userId, ...payload }),
+        commit: ({ id, userId, payload }) =>
+            createRecord(`saveFolders/${id}`, { userId, ...payload }),
         failureTitle: "Your folder wasn't created.",
     }),
     renameFolder: createOperation({

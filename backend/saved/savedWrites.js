@@ -36,7 +36,8 @@ export function applyWriteToFolders(folders, { type, id, payload }) {
 
 export function applyWriteToPost(post, { type, id, payload }) {
     if (type === 'savePost' && id === post.id) return { ...post, savedFolderId: payload.folderId };
-    if (type === 'deleteFolder' && id === post.savedFolderId) return { ...post, savedFolderId: null };
+    if (type === 'deleteFolder' && id === post.savedFolderId)
+        return { ...post, savedFolderId: null };
     return post;
 }
 

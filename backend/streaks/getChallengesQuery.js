@@ -9,6 +9,11 @@ export default function getChallengesQuery(userId) {
     return {
         queryKey: ['challenges', userId],
         fetchPage: (cursor) =>
-            fetchPage('challenges', { filters, orderField: 'createdAt', cursor, pageSize: PAGE_SIZE }),
+            fetchPage('challenges', {
+                filters,
+                orderField: 'createdAt',
+                cursor,
+                pageSize: PAGE_SIZE,
+            }),
     };
 }

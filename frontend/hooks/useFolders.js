@@ -8,6 +8,9 @@ import useSavedWrites from './useSavedWrites.js';
 export default function useFolders(queryOptions) {
     const list = usePagedList({ ...foldersQuery, ...queryOptions });
     const writes = useSavedWrites();
-    const items = useMemo(() => writes.reduce(applyWriteToFolders, list.items), [writes, list.items]);
+    const items = useMemo(
+        () => writes.reduce(applyWriteToFolders, list.items),
+        [writes, list.items],
+    );
     return { ...list, items };
 }

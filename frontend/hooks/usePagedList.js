@@ -53,6 +53,7 @@ export default function usePagedList({ fetchPage, ...queryOptions }) {
         isPending: isPending || (items.length === 0 && hasNextPage && !error),
         isRefreshing: isRefreshing && !isPaused,
         isLoadingMore: isFetchingNextPage,
+        hasNextPage,
         refresh,
         loadMore,
         refetch,

@@ -7,5 +7,9 @@ const MAX_SIZE = 236;
 const WINDOW_HEIGHT_RATIO = 0.28;
 
 export default function useRingSize() {
-    return clamp(Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO), MIN_SIZE, MAX_SIZE);
+    return clamp(
+        Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO),
+        MIN_SIZE,
+        MAX_SIZE,
+    );
 }

@@ -3,9 +3,11 @@ import HealthSync from '../components/3.1_Tracker/HealthSync.js';
 import MatchPromptHost from '../components/4.2_Swipe/MatchPromptHost.js';
 import NotificationListener from '../components/NotificationListener.js';
 import usePreloadVideoToolkit from '../hooks/usePreloadVideoToolkit.js';
+import useStreakHaptic from '../hooks/useStreakHaptic.js';
 
 export default function MemberListeners() {
     usePreloadVideoToolkit();
+    useStreakHaptic();
     return (
         <>
             <NotificationListener />

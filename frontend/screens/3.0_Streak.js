@@ -39,7 +39,11 @@ export default function Streak() {
                 <TodaySection today={today} isActive={activeDates.includes(today)} />
                 {challenge?.state === 'active' && <AbandonButton challenge={challenge} />}
                 <MonthCard activeDates={activeDates} today={today} />
-                <PastChallenges activeDates={activeDates} today={today} excludedId={challenge?.id} />
+                <PastChallenges
+                    activeDates={activeDates}
+                    today={today}
+                    excludedId={challenge?.id}
+                />
             </ScrollView>
         </>
     );

@@ -27,7 +27,12 @@ export default function SavedFolder({ navigation, route }) {
             <ScreenHeader
                 title={folder?.name ?? 'Saved'}
                 right={
-                    folder && <FolderOptionsButton folder={folder} onDeleted={() => navigation.popTo('Saved')} />
+                    folder && (
+                        <FolderOptionsButton
+                            folder={folder}
+                            onDeleted={() => navigation.popTo('Saved')}
+                        />
+                    )
                 }
             />
             <SavedSyncStatus />
@@ -38,7 +43,9 @@ export default function SavedFolder({ navigation, route }) {
                 renderItem={({ item: post }) => (
                     <SavedTile
                         post={post}
-                        onOpen={() => navigation.navigate('SavedPosts', { folderId, postId: post.id })}
+                        onOpen={() =>
+                            navigation.navigate('SavedPosts', { folderId, postId: post.id })
+                        }
                         onMove={() => setPostToMove(post)}
                     />
                 )}
@@ -54,7 +61,11 @@ export default function SavedFolder({ navigation, route }) {
                 }
             />
             {postToMove && (
-                <SaveSheet post={postToMove} savedFolderId={folderId} onClose={() => setPostToMove(null)} />
+                <SaveSheet
+                    post={postToMove}
+                    savedFolderId={folderId}
+                    onClose={() => setPostToMove(null)}
+                />
             )}
         </Screen>
     );

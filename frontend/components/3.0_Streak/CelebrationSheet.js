@@ -14,7 +14,13 @@ export default function CelebrationSheet({ challenge, onClose }) {
     return (
         <Sheet isOpen title="You filled the ring" onClose={onClose}>
             <Card style={styles.card}>
-                <ProgressRing aria-hidden size={132} progress={1} color={colors.sky} trackColor={colors.darkSurface}>
+                <ProgressRing
+                    aria-hidden
+                    size={132}
+                    progress={1}
+                    color={colors.sky}
+                    trackColor={colors.darkSurface}
+                >
                     <Confetti />
                     <Cup size={60} variant="Bold" color={colors.onDarkAccent} />
                 </ProgressRing>

@@ -23,7 +23,12 @@ export default function ChallengeCompleted({ challenge, onChooseLength }) {
                 title="Challenge completed"
                 message={`You showed up ${challenge.lengthDays} days in a row.`}
             />
-            <Button isWide label="Start a new challenge" variant="tinted" onPress={onChooseLength} />
+            <Button
+                isWide
+                label="Start a new challenge"
+                variant="tinted"
+                onPress={onChooseLength}
+            />
             {isCelebrating && (
                 <CelebrationSheet challenge={challenge} onClose={() => setIsCelebrating(false)} />
             )}

@@ -35,7 +35,12 @@ export default function ChallengeFailed({ challenge, onChooseLength }) {
                     style={styles.action}
                     onPress={() => restart.mutate(challenge.lengthDays)}
                 />
-                <Button label="Change length" variant="tinted" style={styles.action} onPress={onChooseLength} />
+                <Button
+                    label="Change length"
+                    variant="tinted"
+                    style={styles.action}
+                    onPress={onChooseLength}
+                />
             </View>
         </>
     );

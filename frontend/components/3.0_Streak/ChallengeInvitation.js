@@ -11,7 +11,13 @@ export default function ChallengeInvitation({ onChooseLength }) {
     return (
         <Card style={styles.card}>
             <View style={styles.row}>
-                <ProgressRing aria-hidden size={84} progress={0.7} color={colors.sky} trackColor={colors.darkSurface}>
+                <ProgressRing
+                    aria-hidden
+                    size={84}
+                    progress={0.7}
+                    color={colors.sky}
+                    trackColor={colors.darkSurface}
+                >
                     <Cup size={34} variant="Bold" color={colors.onDarkAccent} />
                 </ProgressRing>
                 <View style={styles.copy}>

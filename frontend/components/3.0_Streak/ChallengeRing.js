@@ -27,7 +27,11 @@ export default function ChallengeRing({ challenge: { daysMet, lengthDays, state 
             <AppText variant="display" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {daysMet}
             </AppText>
-            <AppText variant="bodyMedium" color={colors.secondaryText} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <AppText
+                variant="bodyMedium"
+                color={colors.secondaryText}
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
                 of {lengthDays} days
             </AppText>
         </ProgressRing>

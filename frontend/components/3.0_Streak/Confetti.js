@@ -7,7 +7,12 @@ import { colors, motion, overlayColors } from '../../theme.js';
 import ConfettiPiece from './ConfettiPiece.js';
 
 const PIECE_COUNT = 36;
-const PIECE_COLORS = [colors.sky, overlayColors.yellow.color, colors.liked, overlayColors.green.color];
+const PIECE_COLORS = [
+    colors.sky,
+    overlayColors.yellow.color,
+    colors.liked,
+    overlayColors.green.color,
+];
 const BURST_ANIMATION = { duration: 1400, easing: Easing.out(Easing.exp) };
 /** Successive multiples of this angle spread evenly without looking regular. */
 const GOLDEN_ANGLE = Math.PI * (3 - Math.sqrt(5));

@@ -6,13 +6,27 @@ import { colors, radii } from '../../theme.js';
 
 function describeDay(date, today, isActive) {
     const status = isActive ? 'posted' : date <= today && 'no post';
-    return compact([dayjs(date).format('dddd D MMMM'), date === today && 'today', status]).join(', ');
+    return compact([dayjs(date).format('dddd D MMMM'), date === today && 'today', status]).join(
+        ', ',
+    );
 }
 
 export default function DayMark({ date, today, isActive, style, children }) {
     return (
-        <View accessible role="img" aria-label={describeDay(date, today, isActive)} style={styles.cell}>
-            <View style={[styles.circle, style, date === today && styles.today, isActive && styles.active]}>
+        <View
+            accessible
+            role="img"
+            aria-label={describeDay(date, today, isActive)}
+            style={styles.cell}
+        >
+            <View
+                style={[
+                    styles.circle,
+                    style,
+                    date === today && styles.today,
+                    isActive && styles.active,
+                ]}
+            >
                 {children}
             </View>
         </View>

@@ -26,7 +26,9 @@ export default function MonthCard({ activeDates, today }) {
                     <AppText variant="heading" role="heading" aria-level={2}>
                         {firstDay.format('MMMM YYYY')}
                     </AppText>
-                    <AppText variant="label">{formatQuantity(monthDates.length, 'active day')}</AppText>
+                    <AppText variant="label">
+                        {formatQuantity(monthDates.length, 'active day')}
+                    </AppText>
                 </View>
                 <IconButton
                     icon={ArrowLeft2}

@@ -20,7 +20,12 @@ export default function PastChallengeRow({ challenge }) {
     const progress = `${challenge.daysMet} of ${challenge.lengthDays}`;
     const dates = formatChallengeDates(challenge);
     return (
-        <Card accessible role="group" aria-label={[title, label, progress, dates].join(', ')} style={styles.row}>
+        <Card
+            accessible
+            role="group"
+            aria-label={[title, label, progress, dates].join(', ')}
+            style={styles.row}
+        >
             <Icon size={24} variant="Bold" color={color} />
             <View style={styles.title}>
                 <AppText variant="name">{title}</AppText>

@@ -30,7 +30,12 @@ export default function PastChallenges({ activeDates, today, excludedId }) {
                 />
             )}
             {list.hasNextPage && (
-                <Button label="Show earlier" variant="plain" isLoading={list.isLoadingMore} onPress={list.loadMore} />
+                <Button
+                    label="Show earlier"
+                    variant="plain"
+                    isLoading={list.isLoadingMore}
+                    onPress={list.loadMore}
+                />
             )}
         </>
     );

@@ -1,7 +1,12 @@
 /** A ring that fills clockwise from the top to `progress`, 0 to 1, around its children. */
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { Easing, useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+    Easing,
+    useAnimatedProps,
+    useSharedValue,
+    withTiming,
+} from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 const STROKE_RATIO = 0.085;
@@ -9,7 +14,14 @@ const FILL_ANIMATION = { duration: 900, easing: Easing.out(Easing.cubic) };
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-export default function ProgressRing({ size, progress, color, trackColor, children, ...viewProps }) {
+export default function ProgressRing({
+    size,
+    progress,
+    color,
+    trackColor,
+    children,
+    ...viewProps
+}) {
     const strokeWidth = size * STROKE_RATIO;
     const radius = (size - strokeWidth) / 2;
     const circumference = 2 * Math.PI * radius;

@@ -6,7 +6,12 @@ import Banner from '../Banner.js';
 export default function QueuedPostBanner({ entry }) {
     const { type } = entry.payload;
     if (entry.state !== 'failed') {
-        return <Banner icon={Clock} message={`Your ${type} is pending. Today counts once it uploads.`} />;
+        return (
+            <Banner
+                icon={Clock}
+                message={`Your ${type} is pending. Today counts once it uploads.`}
+            />
+        );
     }
     return (
         <Banner

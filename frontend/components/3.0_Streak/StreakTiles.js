@@ -18,7 +18,12 @@ export default function StreakTiles({ streak, today }) {
                 value={current}
                 unit={pluralize(current, 'day')}
             />
-            <StatTile icon={Cup} label="Best streak" value={streak.best} unit={pluralize(streak.best, 'day')} />
+            <StatTile
+                icon={Cup}
+                label="Best streak"
+                value={streak.best}
+                unit={pluralize(streak.best, 'day')}
+            />
         </View>
     );
 }

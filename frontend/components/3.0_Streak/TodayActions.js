@@ -21,7 +21,11 @@ export default function TodayActions() {
     return (
         <>
             <View style={styles.buttons}>
-                <Button label="Post today" style={styles.button} onPress={() => navigation.navigate('Create')} />
+                <Button
+                    label="Post today"
+                    style={styles.button}
+                    onPress={() => navigation.navigate('Create')}
+                />
                 <Button
                     label="Rest day"
                     icon={Moon}

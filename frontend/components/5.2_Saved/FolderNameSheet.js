@@ -2,7 +2,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { createFolderNameSchema, MAX_FOLDER_NAME_GRAPHEMES } from '../../../functions/domain/folders.js';
+import {
+    createFolderNameSchema,
+    MAX_FOLDER_NAME_GRAPHEMES,
+} from '../../../functions/domain/folders.js';
 import describeError from '../../helper/describeError.js';
 import runConfirmedAction from '../../helper/runConfirmedAction.js';
 import useFolders from '../../hooks/useFolders.js';
@@ -10,7 +13,11 @@ import Button from '../Button.js';
 import FormField from '../FormField.js';
 import Sheet from '../Sheet.js';
 
-const DISCARD_DIALOG = { title: 'Discard this name?', confirmLabel: 'Discard', cancelLabel: 'Keep editing' };
+const DISCARD_DIALOG = {
+    title: 'Discard this name?',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+};
 
 export default function FolderNameSheet({ title, submitLabel, folder, onSubmit, onClose }) {
     const { items: folders } = useFolders({ refetchOnMount: false });
@@ -46,7 +53,12 @@ export default function FolderNameSheet({ title, submitLabel, folder, onSubmit, 
                 enterKeyHint="done"
                 onSubmitEditing={submitName}
             />
-            <Button label={submitLabel} size="large" isLoading={formState.isSubmitting} onPress={submitName} />
+            <Button
+                label={submitLabel}
+                size="large"
+                isLoading={formState.isSubmitting}
+                onPress={submitName}
+            />
         </Sheet>
     );
 }

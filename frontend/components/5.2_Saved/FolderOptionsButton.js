@@ -28,13 +28,22 @@ export default function FolderOptionsButton({ folder, onDeleted }) {
 
     return (
         <>
-            <IconButton icon={More} label="Folder options" onPress={() => setSheetName('options')} />
+            <IconButton
+                icon={More}
+                label="Folder options"
+                onPress={() => setSheetName('options')}
+            />
             <OptionsSheet
                 isOpen={sheetName === 'options'}
                 title="Folder options"
                 options={[
                     { label: 'Rename folder', icon: Edit2, onPress: () => setSheetName('rename') },
-                    { label: 'Delete folder', icon: Trash, isDestructive: true, onPress: confirmDelete },
+                    {
+                        label: 'Delete folder',
+                        icon: Trash,
+                        isDestructive: true,
+                        onPress: confirmDelete,
+                    },
                 ]}
                 onClose={closeSheet}
             />

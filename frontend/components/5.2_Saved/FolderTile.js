@@ -9,7 +9,13 @@ export const FOLDER_TILE_PADDING = 6;
 
 export default function FolderTile({ folder, onPress }) {
     return (
-        <Touchable isWide role="link" label={describeFolder(folder)} style={styles.tile} onPress={onPress}>
+        <Touchable
+            isWide
+            role="link"
+            label={describeFolder(folder)}
+            style={styles.tile}
+            onPress={onPress}
+        >
             <FolderCover cover={folder.cover} iconSize={44} style={styles.cover} />
             <FolderCaption folder={folder} style={styles.caption} />
         </Touchable>

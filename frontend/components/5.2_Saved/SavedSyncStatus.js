@@ -6,7 +6,9 @@ import OutboxRow from '../1_Home/OutboxRow.js';
 import OfflineBanner from '../OfflineBanner.js';
 
 export default function SavedSyncStatus() {
-    const [failed] = useOutboxEntries(({ lane, state }) => lane === SAVED_LANE && state === 'failed');
+    const [failed] = useOutboxEntries(
+        ({ lane, state }) => lane === SAVED_LANE && state === 'failed',
+    );
     return (
         <>
             <OfflineBanner message="You're offline. Changes will sync later." />

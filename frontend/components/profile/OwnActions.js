@@ -1,12 +1,10 @@
 /** The buttons on the member's own profile. */
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { getMemberPath } from '../../../functions/domain/paths.js';
-import copyLink from '../../helper/copyLink.js';
 import { spacing } from '../../theme.js';
 import Button from '../Button.js';
 
-export default function OwnActions({ profile }) {
+export default function OwnActions() {
     const navigation = useNavigation();
     return (
         <View style={styles.buttons}>
@@ -17,10 +15,10 @@ export default function OwnActions({ profile }) {
                 onPress={() => navigation.navigate('EditProfile')}
             />
             <Button
-                label="Copy link"
+                label="Saved"
                 variant="tinted"
                 style={styles.button}
-                onPress={() => copyLink(getMemberPath(profile))}
+                onPress={() => navigation.navigate('Saved')}
             />
         </View>
     );
