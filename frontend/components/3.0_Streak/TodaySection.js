@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { formatTimeLeftToday } from '../../helper/streakCalendar.js';
 import useNow from '../../hooks/useNow.js';
 import useQueuedPost from '../../hooks/useQueuedPost.js';
-import { colors, spacing } from '../../theme.js';
+import { colors } from '../../theme.js';
 import AppText from '../AppText.js';
 import QueuedPostBanner from './QueuedPostBanner.js';
 import TodayActions from './TodayActions.js';
