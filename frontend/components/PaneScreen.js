@@ -1,6 +1,8 @@
 /** A tab that shows one of its `panes` under a segmented control. The route holds which. */
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
+import renderScreenLayout from '../navigation/renderScreenLayout.js';
 import { spacing } from '../theme.js';
 import Screen from './Screen.js';
 import SegmentedControl from './SegmentedControl.js';
@@ -20,7 +22,8 @@ export default function PaneScreen({ panes }) {
                 style={styles.segments}
                 onChange={(pane) => navigation.setParams({ pane })}
             />
-            <Pane />
+            {/* A pane that crashes leaves the control, and so the other panes, usable. */}
+            <Fragment key={value}>{renderScreenLayout({ route, children: <Pane /> })}</Fragment>
         </Screen>
     );
 }
