@@ -10,5 +10,5 @@ export default async function loadReportedMessage(messageId, { viewer }) {
     if (!message) return null;
     const kind = message.kind === 'voice' ? 'audio' : 'image';
     const media = message.media && attachment ? [{ id: attachment.fileId, kind }] : [];
-    return { ownerId: message.senderId, text: message.body, media };
+    return { userId: message.senderId, text: message.body, media };
 }

@@ -9,8 +9,10 @@ import * as z from 'zod';
 import { idSchema } from '../../domain/commonSchemas.js';
 import { toRecord } from '../../domain/records.js';
 import { MINUTE_MS } from '../../domain/time.js';
+import toMemberSummary from '../../domain/toMemberSummary.js';
 import UserError from '../../domain/UserError.js';
 import { db } from '../../runtime/firebase.js';
+import loadRecord from '../../runtime/loadRecord.js';
 import withTemporaryDirectory from '../../video/withTemporaryDirectory.js';
 import { getAttachmentRef, getMessageRef } from '../chatRefs.js';
 import loadVisibleMessage from '../messages/loadVisibleMessage.js';
@@ -58,8 +60,11 @@ async function openViewOnce(input, context) {
         throw new UserError('This photo is unavailable.', { code: 'not-found' });
     }
     const fileId = await claimView(input, context);
-    const dataUri = await readAsDataUri(fileId, context.services.mediaStore);
-    return { dataUri, senderId: message.senderId };
+    const [dataUri, senderProfile] = await Promise.all([
+        readAsDataUri(fileId, context.services.mediaStore),
+        loadRecord('profiles', message.senderId),
+    ]);
+    return { dataUri, sender: toMemberSummary(senderProfile) };
 }
 
 export default { schema, handler: openViewOnce };

@@ -1,0 +1,25 @@
+/** Changes to a conversation. Each needs a connection. */
+import { joinIds } from '../../functions/domain/records.js';
+import callAction from '../firebase/callAction.js';
+import updateRecord from '../firebase/updateRecord.js';
+import { cacheConversation } from './conversationQueries.js';
+
+export async function openDirectChat(userId) {
+    return cacheConversation(await callAction('chat', 'openDirectChat', { userId }));
+}
+
+export function acceptRequest(conversationId) {
+    return callAction('chat', 'acceptRequest', { conversationId });
+}
+
+export function deleteRequest(conversationId) {
+    return callAction('chat', 'deleteRequest', { conversationId });
+}
+
+export function setVanishMode(conversationId, vanish) {
+    return callAction('chat', 'setVanishMode', { conversationId, vanish });
+}
+
+export function setConversationMuted({ id, userId }, isMuted) {
+    return updateRecord(`inboxEntries/${joinIds(id, userId)}`, { isMuted });
+}

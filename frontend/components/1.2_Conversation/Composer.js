@@ -1,0 +1,90 @@
+/** Writes a message: text, a photo or a voice note, optionally as a reply. Unsent text is kept. */
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+    enqueueMessage,
+    enqueuePhoto,
+    enqueueVoiceNote,
+} from '../../../backend/chat/messageActions.js';
+import describeError from '../../helper/describeError.js';
+import useDraftText from '../../hooks/useDraftText.js';
+import { spacing } from '../../theme.js';
+import AppText from '../AppText.js';
+import SendButton from '../chat/SendButton.js';
+import FormError from '../FormError.js';
+import ComposerInput from './ComposerInput.js';
+import PhotoButton from './PhotoButton.js';
+import RecordButton from './RecordButton.js';
+import ReplyBar from './ReplyBar.js';
+import VoiceRecorder from './VoiceRecorder.js';
+
+export default function Composer({ conversation, replyTo, onClearReply }) {
+    const [text, setText] = useDraftText(`message:${conversation.id}`);
+    const [errorMessage, setErrorMessage] = useState(null);
+    const [isRecording, setIsRecording] = useState(false);
+    const { isTextOnly, vanish } = conversation;
+    const replyToId = replyTo?.id ?? null;
+    const hasText = text.trim() !== '';
+
+    async function sendText() {
+        if (!hasText) return;
+        setErrorMessage(null);
+        setText('');
+        try {
+            await enqueueMessage(conversation, { body: text, replyToId });
+            onClearReply();
+        } catch (error) {
+            setText(text);
+            setErrorMessage(describeError(error));
+        }
+    }
+
+    async function sendPhoto(photo, fields) {
+        await enqueuePhoto(conversation, photo, { ...fields, replyToId });
+        onClearReply();
+    }
+
+    async function sendVoiceNote(recording) {
+        await enqueueVoiceNote(conversation, recording, { replyToId });
+        onClearReply();
+    }
+
+    return (
+        <View style={styles.composer}>
+            {isTextOnly && (
+                <AppText variant="caption" style={styles.hint}>
+                    Text only until they accept your request.
+                </AppText>
+            )}
+            {replyTo && (
+                <ReplyBar message={replyTo} conversation={conversation} onCancel={onClearReply} />
+            )}
+            <FormError message={errorMessage} />
+            {isRecording ? (
+                <VoiceRecorder onSend={sendVoiceNote} onClose={() => setIsRecording(false)} />
+            ) : (
+                <View style={styles.row}>
+                    {!isTextOnly && <PhotoButton onSend={sendPhoto} />}
+                    <ComposerInput
+                        placeholder={vanish ? 'Vanishing message' : 'Message'}
+                        value={text}
+                        replyToId={replyToId}
+                        onChangeText={setText}
+                        onSend={sendText}
+                    />
+                    {hasText || isTextOnly ? (
+                        <SendButton label="Send" disabled={!hasText} onPress={sendText} />
+                    ) : (
+                        <RecordButton onStart={() => setIsRecording(true)} />
+                    )}
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    composer: { gap: spacing.sm, paddingVertical: spacing.md, paddingHorizontal: spacing.sm },
+    hint: { textAlign: 'center' },
+    row: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
+});

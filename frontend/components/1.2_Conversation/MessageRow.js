@@ -1,0 +1,87 @@
+/** One message with its sender, reactions and delivery state. */
+import { isEqual } from 'es-toolkit';
+import More from 'iconsax-react-nativejs/dist/esm/More';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { findParticipant, getSenderName } from '../../../functions/domain/messageText.js';
+import { colors, spacing } from '../../theme.js';
+import AppText from '../AppText.js';
+import Avatar from '../Avatar.js';
+import IconButton from '../IconButton.js';
+import MessageBubble from './MessageBubble.js';
+import MessageStatus from './MessageStatus.js';
+import ReactionPill from './ReactionPill.js';
+import SwipeToReply from './SwipeToReply.js';
+
+const AVATAR_SIZE = 28;
+
+function MessageRow({ row, conversation, receipt, isHighlighted, onReply, onOpenOptions, onJump }) {
+    const { message, quotedMessage, isRunStart, isRunEnd } = row;
+    const isOwn = message.senderId === conversation.userId;
+    const showsSender = conversation.kind === 'group' && !isOwn;
+    const hasOptions = !message.outboxEntry && !message.deletedAt;
+    const openOptions = hasOptions ? () => onOpenOptions(message.id) : undefined;
+
+    return (
+        <View style={[styles.row, isRunEnd && styles.runEnd, isHighlighted && styles.highlighted]}>
+            <SwipeToReply isEnabled={hasOptions} onReply={() => onReply(message.id)}>
+                <View style={[isOwn ? styles.own : styles.other, showsSender && styles.indented]}>
+                    {showsSender && isRunStart && (
+                        <AppText variant="tiny" numberOfLines={1} style={styles.senderName}>
+                            {getSenderName(message.senderId, conversation)}
+                        </AppText>
+                    )}
+                    <View style={[styles.line, isOwn && styles.ownLine]}>
+                        {showsSender && isRunEnd && (
+                            <Avatar
+                                member={findParticipant(message.senderId, conversation)}
+                                size={AVATAR_SIZE}
+                                style={styles.avatar}
+                            />
+                        )}
+                        <MessageBubble
+                            message={message}
+                            quotedMessage={quotedMessage}
+                            conversation={conversation}
+                            onOpenOptions={openOptions}
+                            onJump={onJump}
+                        />
+                        {hasOptions && !message.body && (
+                            <IconButton
+                                icon={More}
+                                iconSize={16}
+                                label="Message options"
+                                color={colors.idleIcon}
+                                onPress={openOptions}
+                            />
+                        )}
+                    </View>
+                    <ReactionPill
+                        message={message}
+                        conversation={conversation}
+                        onPress={openOptions}
+                    />
+                    {isOwn && !message.deletedAt && (
+                        <MessageStatus outboxEntry={message.outboxEntry} receipt={receipt} />
+                    )}
+                </View>
+            </SwipeToReply>
+        </View>
+    );
+}
+
+// Every snapshot creates new objects for unchanged messages, so props are compared by value.
+export default memo(MessageRow, isEqual);
+
+const styles = StyleSheet.create({
+    row: { paddingHorizontal: spacing.gutter, paddingVertical: 2 },
+    runEnd: { paddingBottom: spacing.sm },
+    highlighted: { backgroundColor: colors.skySoft },
+    own: { alignItems: 'flex-end' },
+    other: { alignItems: 'flex-start' },
+    indented: { paddingLeft: AVATAR_SIZE + spacing.sm },
+    senderName: { marginLeft: spacing.md, marginBottom: 2 },
+    line: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
+    ownLine: { flexDirection: 'row-reverse' },
+    avatar: { position: 'absolute', bottom: 0, left: -(AVATAR_SIZE + spacing.sm) },
+});

@@ -1,0 +1,41 @@
+/** Calls `onReply` when its children are dragged to the right. Reply is also in a message's options. */
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+    clamp,
+    useAnimatedStyle,
+    useSharedValue,
+    withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import playHaptic from '../../helper/playHaptic.js';
+import { motion } from '../../theme.js';
+
+const REPLY_DISTANCE = 56;
+const ACTIVATION_DISTANCE = 16;
+const MAX_VERTICAL_DRIFT = 10;
+
+export default function SwipeToReply({ isEnabled, onReply, children }) {
+    const offset = useSharedValue(0);
+    const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+    function startReply() {
+        playHaptic();
+        onReply();
+    }
+
+    const pan = Gesture.Pan()
+        .enabled(isEnabled)
+        .activeOffsetX(ACTIVATION_DISTANCE)
+        .failOffsetY([-MAX_VERTICAL_DRIFT, MAX_VERTICAL_DRIFT])
+        .onUpdate(({ translationX }) => offset.set(clamp(translationX, 0, REPLY_DISTANCE)))
+        .onEnd(({ translationX }) => {
+            if (translationX >= REPLY_DISTANCE) scheduleOnRN(startReply);
+        })
+        .onFinalize(() => offset.set(withTiming(0, { duration: motion.fadeMs })));
+
+    return (
+        <GestureDetector gesture={pan} touchAction="pan-y">
+            <Animated.View style={offsetStyle}>{children}</Animated.View>
+        </GestureDetector>
+    );
+}

@@ -1,0 +1,50 @@
+/** A chat's one audio player: one voice note plays at a time, and it survives list recycling. */
+import { useIsFocused } from '@react-navigation/native';
+import { noop } from 'es-toolkit';
+import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { createContext, useEffect, useState } from 'react';
+import showToast from '../../helper/showToast.js';
+
+const PLAYER_OPTIONS = { updateInterval: 100 };
+const END_TOLERANCE_SEC = 0.1;
+
+export const VoicePlayerContext = createContext(null);
+
+export default function VoicePlayerProvider({ children }) {
+    const player = useAudioPlayer(null, PLAYER_OPTIONS);
+    const { playing, currentTime, duration, error } = useAudioPlayerStatus(player);
+    const isFocused = useIsFocused();
+    const [activeUri, setActiveUri] = useState(null);
+    const hasEnded = !playing && duration > 0 && currentTime >= duration - END_TOLERANCE_SEC;
+
+    useEffect(() => {
+        setAudioModeAsync({ playsInSilentMode: true }).catch(noop);
+    }, []);
+
+    useEffect(() => {
+        if (!isFocused) player.pause();
+    }, [isFocused, player]);
+
+    useEffect(() => {
+        if (error) showToast("That voice note couldn't be played. Check your connection.");
+    }, [error]);
+
+    /** Without `startSec`, the active note resumes and any other starts from its beginning. */
+    async function play(uri, startSec) {
+        if (uri !== activeUri || error) {
+            player.replace(uri);
+            setActiveUri(uri);
+        }
+        if (startSec !== undefined || hasEnded) await player.seekTo(startSec ?? 0);
+        player.play();
+    }
+
+    const value = {
+        activeUri,
+        isPlaying: playing,
+        positionSec: hasEnded ? 0 : currentTime,
+        play,
+        pause: () => player.pause(),
+    };
+    return <VoicePlayerContext value={value}>{children}</VoicePlayerContext>;
+}

@@ -1,0 +1,51 @@
+/** Turns messages, oldest first, into the rows of a chat: separators, notices and bubbles. */
+import dayjs from 'dayjs';
+import { HOUR_MS } from '../../../functions/domain/time.js';
+
+const MAX_GAP_MS = HOUR_MS;
+const DAYS_PER_WEEK = 7;
+
+export function formatMessageTime(timestamp, now) {
+    const time = dayjs(timestamp);
+    const ageDays = dayjs(now).startOf('day').diff(time.startOf('day'), 'day');
+    if (ageDays <= 0) return time.format('[Today] HH:mm');
+    if (ageDays === 1) return time.format('[Yesterday] HH:mm');
+    if (ageDays < DAYS_PER_WEEK) return time.format('dddd HH:mm');
+    return time.format(time.isSame(now, 'year') ? 'D MMM HH:mm' : 'D MMM YYYY HH:mm');
+}
+
+function hasTimeGap(earlier, later) {
+    const isSameDay = dayjs(earlier.createdAt).isSame(later.createdAt, 'day');
+    return !isSameDay || later.createdAt - earlier.createdAt > MAX_GAP_MS;
+}
+
+/** A run is a series of bubbles from one sender with nothing between them. */
+function isSameRun(earlier, later) {
+    const areBubbles = [earlier, later].every((message) => message && message.kind !== 'notice');
+    return areBubbles && earlier.senderId === later.senderId && !hasTimeGap(earlier, later);
+}
+
+/** While `hasOlder`, the first message gets no separator, so loading older ones removes no row. */
+export default function buildMessageRows(messages, { hasOlder, firstUnreadId }) {
+    const messagesById = new Map(messages.map((message) => [message.id, message]));
+
+    return messages.flatMap((message, index) => {
+        const { id, kind, createdAt, replyToId } = message;
+        const [previous, next] = [messages[index - 1], messages[index + 1]];
+        const hasSeparator = previous ? hasTimeGap(previous, message) : !hasOlder;
+        const rows = [
+            hasSeparator && { id: `time:${id}`, type: 'time', createdAt },
+            id === firstUnreadId && { id: `unread:${id}`, type: 'unread' },
+            {
+                id,
+                type: kind,
+                message,
+                quotedMessage: messagesById.get(replyToId),
+                isRunStart: !isSameRun(previous, message),
+                isRunEnd: !isSameRun(message, next),
+                isLast: !next,
+            },
+        ];
+        return rows.filter(Boolean);
+    });
+}

@@ -1,0 +1,29 @@
+/** Returns `openChat(userId)`, which opens the one direct chat with a member. */
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { openDirectChat } from '../../../backend/chat/conversationActions.js';
+import { findCachedConversation } from '../../../backend/chat/conversationQueries.js';
+import { getDirectConversationId } from '../../../functions/domain/chat.js';
+import showError from '../../helper/showError.js';
+import useSession from '../useSession.js';
+
+export default function useOpenDirectChat() {
+    const navigation = useNavigation();
+    const { userId } = useSession();
+
+    const { mutate, isPending } = useMutation({
+        mutationFn: async (otherUserId) =>
+            findCachedConversation(getDirectConversationId(userId, otherUserId)) ??
+            openDirectChat(otherUserId),
+        onError: showError,
+    });
+
+    function showConversation({ id }) {
+        navigation.dispatch(StackActions.push('Conversation', { conversationId: id }));
+    }
+
+    return {
+        openChat: (otherUserId) => mutate(otherUserId, { onSuccess: showConversation }),
+        isOpening: isPending,
+    };
+}
