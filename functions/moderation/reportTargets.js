@@ -3,6 +3,7 @@
  * the reporter cannot see the target. Otherwise it returns `{ userId, text, media }`: the member
  * responsible, and the content to copy. A media item is `{ id, kind, thumbnailId?, … }`.
  */
+import loadReportedMessage from '../chat/loadReportedMessage.js';
 import loadPostViews from '../posts/loadPostViews.js';
 import loadVisibleProfiles from '../profiles/loadVisibleProfiles.js';
 import loadRecord from '../runtime/loadRecord.js';
@@ -33,4 +34,5 @@ export default {
     post: loadReportedPost,
     comment: loadReportedComment,
     user: loadReportedProfile,
+    message: loadReportedMessage,
 };

@@ -12,7 +12,7 @@ import {
 } from '../../helper/chat/conversationText.js';
 import showError from '../../helper/showError.js';
 import useOpenMember from '../../hooks/useOpenMember.js';
-import { colors, spacing } from '../../theme.js';
+import { spacing } from '../../theme.js';
 import AppText from '../AppText.js';
 import ConversationAvatar from '../chat/ConversationAvatar.js';
 import IconButton from '../IconButton.js';

@@ -12,7 +12,7 @@ import PostThumbnail from '../media/PostThumbnail.js';
 import Touchable from '../Touchable.js';
 
 function getRoute(post) {
-    if (post.type === 'story') return ['StoryViewer', { userId: post.authorId }];
+    if (post.type === 'story') return ['Story', { userId: post.authorId, storyId: post.id }];
     return [post.type === 'reel' ? 'Reels' : 'Post', { postId: post.id }];
 }
 

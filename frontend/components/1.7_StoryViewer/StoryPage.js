@@ -15,7 +15,7 @@ import StoryByline from './StoryByline.js';
 import StoryCaption from './StoryCaption.js';
 import StoryControls from './StoryControls.js';
 import StoryMedia from './StoryMedia.js';
-import StoryReplyPill from './StoryReplyPill.js';
+import StoryReplyPill from '../chat/StoryReplyPill.js';
 import StorySegments from './StorySegments.js';
 import StorySheets from './StorySheets.js';
 import StoryTapZones from './StoryTapZones.js';

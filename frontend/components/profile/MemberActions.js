@@ -4,6 +4,7 @@ import useSession from '../../hooks/useSession.js';
 import { spacing } from '../../theme.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
+import MessageButton from '../chat/MessageButton.js';
 import FollowButton from '../follows/FollowButton.js';
 import FollowRequestButtons from '../follows/FollowRequestButtons.js';
 
@@ -21,6 +22,7 @@ export default function MemberActions({ profile }) {
             )}
             <View style={styles.buttons}>
                 <FollowButton member={profile} size="medium" style={styles.fill} />
+                <MessageButton member={profile} style={styles.fill} />
             </View>
         </>
     );
