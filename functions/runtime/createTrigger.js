@@ -10,6 +10,8 @@ import runHandlers from './runHandlers.js';
 export default function createTrigger({ collectionName, handlers, options }, services) {
     const document = `${collectionName}/{id}`;
     return onDocumentWritten({ ...options, document, retry: true }, async ({ params, data }) => {
+        // The emulator also reports the deletion of a document that did not exist.
+        if (!data.before.exists && !data.after.exists) return;
         const change = {
             id: params.id,
             ref: db.collection(collectionName).doc(params.id),

@@ -11,11 +11,21 @@ import SearchField from '../SearchField.js';
 import PickerRow from './PickerRow.js';
 import SelectedMembers from './SelectedMembers.js';
 
-export default function MemberPickerList({ selectedMembers, maxCount = Infinity, onChange }) {
+/** `getQuery(searchedText)` and `emptyMessage` replace the default list of members. */
+export default function MemberPickerList({
+    selectedMembers,
+    maxCount = Infinity,
+    getQuery,
+    emptyMessage,
+    onChange,
+}) {
     const { userId } = useSession();
-    const { fieldProps, searchedText, list } = useSearch((text) =>
-        text ? getProfileSearchQuery(text) : getConnectionsQuery(userId, 'following'),
-    );
+    const getDefaultQuery = (text) =>
+        text ? getProfileSearchQuery(text) : getConnectionsQuery(userId, 'following');
+    const { fieldProps, searchedText, list } = useSearch(getQuery ?? getDefaultQuery);
+    const defaultEmptyMessage = searchedText
+        ? 'No one found. Check the spelling.'
+        : 'Search by name or handle.';
     const isSelected = (member) => selectedMembers.some(({ id }) => id === member.id);
 
     function toggleMember(member) {
@@ -40,14 +50,7 @@ export default function MemberPickerList({ selectedMembers, maxCount = Infinity,
                     />
                 )}
                 emptyState={
-                    <EmptyState
-                        icon={People}
-                        message={
-                            searchedText
-                                ? 'No one found. Check the spelling.'
-                                : 'Search by name or handle.'
-                        }
-                    />
+                    <EmptyState icon={People} message={emptyMessage ?? defaultEmptyMessage} />
                 }
             />
         </>
