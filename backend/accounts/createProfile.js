@@ -1,4 +1,5 @@
 /** Finishes Profile Setup. `photo` is the result of preparePhoto, or null. */
+import waitForUser from '../auth/waitForUser.js';
 import callAction from '../firebase/callAction.js';
 import uploadProfilePhoto from './uploadProfilePhoto.js';
 
@@ -7,4 +8,5 @@ export default async function createProfile({ photo, ...fields }) {
         ...fields,
         photo: photo && (await uploadProfilePhoto(photo)),
     });
+    await waitForUser(({ status }) => status === 'active');
 }

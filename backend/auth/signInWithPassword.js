@@ -7,16 +7,17 @@ import fetchRecord from '../firebase/fetchRecord.js';
 import { getFirebase } from '../services/registry.js';
 import requestSession from './requestSession.js';
 import rethrowAuthError from './rethrowAuthError.js';
+import waitForUser from './waitForUser.js';
 
 async function signInWithEmail(email, password) {
     const { user } = await signInWithEmailAndPassword(getFirebase().auth, email, password).catch(
         rethrowAuthError,
     );
-    if (await fetchRecord(`users/${user.uid}`)) return;
-    await cancelSignUp();
-    throw new UserError("That sign-up wasn't finished. Sign up again.", {
-        code: 'permission-denied',
-    });
+    if ((await fetchRecord(`users/${user.uid}`)) === null) {
+        await cancelSignUp();
+        throw new UserError("That sign-up wasn't finished. Sign up again.");
+    }
+    await waitForUser();
 }
 
 export default async function signInWithPassword({ address, password }) {

@@ -6,8 +6,9 @@ import { getFirebase } from '../services/registry.js';
 import rethrowAuthError from './rethrowAuthError.js';
 import sendCode from './sendCode.js';
 import signOut from './signOut.js';
+import waitForUser from './waitForUser.js';
 
-/** Returns false if Auth already holds the email, possibly for someone who never proved it. */
+/** Returns false if the email is already held, possibly by someone who never proved it. */
 async function createEmailAccount({ address, password, ...registration }) {
     try {
         await createUserWithEmailAndPassword(getFirebase().auth, address, password);
@@ -19,8 +20,10 @@ async function createEmailAccount({ address, password, ...registration }) {
         await callAction('accounts', 'registerUser', registration);
     } catch (error) {
         await signOut();
+        if (error.code === 'already-exists') return false;
         throw error;
     }
+    await waitForUser();
     return true;
 }
 

@@ -7,7 +7,7 @@ export default function PasswordReset() {
         <CodeFlow
             hasNewPassword
             title="Reset your password"
-            message="We'll send you a code, then you choose a new password."
+            message="We'll email or text you a code first."
             purpose="reset"
             submitLabel="Reset password"
             onSubmit={resetPassword}

@@ -1,6 +1,7 @@
 /** Home: stories, then the member's own and followed posts, newest first. */
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import homePostsQuery from '../../backend/feed/homePostsQuery.js';
+import ConfirmEmailPrompt from '../components/1_Home/ConfirmEmailPrompt.js';
 import HomeHeader from '../components/1_Home/HomeHeader.js';
 import OutboxList from '../components/1_Home/OutboxList.js';
 import StoryTray from '../components/1_Home/StoryTray.js';
@@ -22,6 +23,7 @@ export default function Home() {
         <Screen>
             <HomeHeader />
             <OfflineBanner />
+            <ConfirmEmailPrompt />
             <PostDeck
                 list={list}
                 header={

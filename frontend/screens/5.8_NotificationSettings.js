@@ -27,7 +27,7 @@ const ROW_PROPS = {
     match: { icon: Lovely },
     gymInvitation: { icon: Buildings2 },
     spotRequest: { icon: Weight, description: 'When someone at your gym needs a spot.' },
-    streakReminder: { icon: Flash, description: 'One evening nudge when your streak is at risk.' },
+    streakReminder: { icon: Flash, description: 'In the evening, if your streak is at risk.' },
 };
 
 export default function NotificationSettings() {

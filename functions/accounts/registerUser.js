@@ -1,5 +1,7 @@
 /** Checks the age of an email account that the Auth SDK created, and creates its User document. */
+import findUserByAddress from '../auth/findUserByAddress.js';
 import { registrationSchema } from '../domain/accountSchemas.js';
+import { ADDRESS_TAKEN_MESSAGE } from '../domain/authSchemas.js';
 import UserError from '../domain/UserError.js';
 import { auth } from '../runtime/firebase.js';
 import createUserDocument from './createUserDocument.js';
@@ -13,6 +15,9 @@ async function loadSignUpEmail({ viewer, token }) {
         throw new UserError('Sign up with an email or phone number.', {
             code: 'permission-denied',
         });
+    }
+    if (await findUserByAddress(authUser.email)) {
+        throw new UserError(ADDRESS_TAKEN_MESSAGE, { code: 'already-exists' });
     }
     return authUser.email;
 }

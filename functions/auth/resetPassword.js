@@ -10,7 +10,7 @@ const schema = passwordChangeSchema.extend({ address: addressSchema, code: codeS
 
 async function resetPassword({ address, code, password }, context) {
     const user = await authenticateByCode({ address, purpose: 'reset', code }, context);
-    await savePassword(user, password);
+    await savePassword(user, password, context);
     await revokeSessions(user.id);
     await db.doc(`users/${user.id}`).update({ isAddressConfirmed: true });
     return createSession(user.id);

@@ -2,12 +2,13 @@
 import { isEmail } from '../domain/authSchemas.js';
 import { FORMAT_VERSION } from '../domain/records.js';
 import { auth, db } from '../runtime/firebase.js';
+import bindAddress from './bindAddress.js';
 import { hashSecret, PASSWORD_PARAMETERS } from './secretHashes.js';
 
-export default async function savePassword({ id, address }, password) {
+export default async function savePassword({ id, address }, password, context) {
+    await bindAddress(id, address, context);
     if (isEmail(address)) {
-        // Setting the email again undoes a change made through the Auth SDK.
-        await auth.updateUser(id, { email: address, password });
+        await auth.updateUser(id, { password });
     } else {
         const hash = await hashSecret(password, PASSWORD_PARAMETERS);
         await db.doc(`passwords/${id}`).set({ v: FORMAT_VERSION, hash });

@@ -6,6 +6,7 @@ import { registrationSchema } from './accountSchemas.js';
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MIN = 10;
 export const MIN_PASSWORD_LENGTH = 8;
+export const ADDRESS_TAKEN_MESSAGE = 'You already have an account. Go back and sign in instead.';
 export const WRONG_PASSWORD_MESSAGE = "Those details don't match. Check them and try again.";
 
 const MAX_PASSWORD_LENGTH = 128;

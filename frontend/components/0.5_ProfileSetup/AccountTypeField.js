@@ -16,7 +16,11 @@ const ACCOUNT_TYPES = {
 };
 
 export default function AccountTypeField({ control }) {
-    const { value, onChange } = useController({ control, name: 'type' }).field;
+    const { value, onChange } = useController({
+        control,
+        name: 'type',
+        rules: { deps: ['name'] },
+    }).field;
     return (
         <View style={styles.field}>
             <AppText variant="labelStrong">{LABEL}</AppText>

@@ -28,7 +28,7 @@ export default function PrivacySettings() {
             <SettingSwitch
                 icon={Lock1}
                 label="Private account"
-                description="Only followers you approve see what you post."
+                description="Only followers you approve can see your posts and stories."
                 value={profile.isPrivate}
                 onSave={setPrivate}
             />

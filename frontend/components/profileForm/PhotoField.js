@@ -14,6 +14,7 @@ import { colors, radii, spacing } from '../../theme.js';
 import AppText from '../AppText.js';
 import FormError from '../FormError.js';
 import MediaSourceSheet from '../media/MediaSourceSheet.js';
+import { FIELD_MUTATION_KEY } from '../SubmitButton.js';
 import Touchable from '../Touchable.js';
 
 const PHOTO_SIZE = 96;
@@ -22,6 +23,7 @@ export default function PhotoField({ control }) {
     const { value: photo, onChange } = useController({ control, name: 'photo' }).field;
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const choosing = useMutation({
+        mutationKey: FIELD_MUTATION_KEY,
         async mutationFn(source) {
             const [asset] = await chooseMedia({ source });
             if (asset) onChange(await preparePhoto(asset, { aspectRatio: 1 }));
