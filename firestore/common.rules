@@ -17,7 +17,7 @@ function isSessionValid(user) {
     let claims = request.auth.token;
     let provider = claims.firebase.sign_in_provider;
     return (provider == 'custom' || (provider == 'password' && claims.email == user.address))
-        && claims.auth_time >= user.get('minAuthTimeSec', 0);
+        && claims.get('verifiedAtSec', claims.auth_time) >= user.get('minAuthTimeSec', 0);
 }
 
 // Reads the server-written status, because an ID token outlives a ban by up to an hour.

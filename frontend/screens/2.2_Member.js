@@ -33,11 +33,7 @@ export default function Member({ route }) {
                 <>
                     <OfflineBanner />
                     <ProfileBody profile={profile} posts={posts}>
-                        {isOwn ? (
-                            <OwnActions profile={profile} />
-                        ) : (
-                            <MemberActions profile={profile} />
-                        )}
+                        {isOwn ? <OwnActions /> : <MemberActions profile={profile} />}
                     </ProfileBody>
                 </>
             ) : (

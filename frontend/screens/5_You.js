@@ -55,7 +55,7 @@ export default function You({ navigation }) {
             </ScreenHeader>
             <OfflineBanner />
             <ProfileBody profile={profile} posts={posts}>
-                <OwnActions profile={profile} />
+                <OwnActions />
             </ProfileBody>
         </Screen>
     );
