@@ -6,7 +6,6 @@
  * failureTitle    If set, Home lists the failed entry under this title, with Retry and Discard.
  * timeoutMs
  */
-import blockOperations from '../blocks/operations.js';
 import chatOperations from '../chat/operations.js';
 import commentOperations from '../comments/operations.js';
 import followOperations from '../follows/operations.js';
@@ -17,7 +16,6 @@ import savedOperations from '../saved/operations.js';
 import storyOperations from '../stories/operations.js';
 
 export default {
-    ...blockOperations,
     ...chatOperations,
     ...commentOperations,
     ...followOperations,

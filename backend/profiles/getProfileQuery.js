@@ -3,6 +3,7 @@
  * follow of them) and `followerStatus` (theirs of the viewer): none, requested or active.
  */
 import { joinIds } from '../../functions/domain/records.js';
+import queryClient from '../cache/queryClient.js';
 import watchRecord from '../firebase/watchRecord.js';
 import sessionStore from '../session/sessionStore.js';
 
@@ -41,8 +42,18 @@ function watchProfile(userId, onProfile, onError) {
 }
 
 export default function getProfileQuery(userId) {
-    return {
-        queryKey: ['profile', userId],
-        subscribe: (onProfile, onError) => watchProfile(userId, onProfile, onError),
-    };
+    const queryKey = ['profile', userId];
+
+    function subscribe(onProfile, onError) {
+        let hasReported = false;
+        function reportProfile(profile) {
+            // After a block, the deleted follow's snapshot must not bring the profile back.
+            const isHiddenByBlock = hasReported && queryClient.getQueryData(queryKey) === null;
+            hasReported = true;
+            if (!isHiddenByBlock) onProfile(profile);
+        }
+        return watchProfile(userId, reportProfile, onError);
+    }
+
+    return { queryKey, subscribe };
 }

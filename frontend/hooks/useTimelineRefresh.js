@@ -1,10 +1,10 @@
-/** Refetches what depends on the member's follows once the server has updated their timeline. */
+/** Refetches Home and its stories once a follow or an unfollow has reached the timeline. */
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import homePostsQuery from '../../backend/feed/homePostsQuery.js';
+import refreshStories from '../../backend/stories/refreshStories.js';
 import useSession from './useSession.js';
-
-const DEPENDENT_QUERY_NAMES = ['posts', 'stories'];
 
 /** `pause` defers the refetch until `resume` is called or the screen loses focus. */
 export default function useTimelineRefresh() {
@@ -18,9 +18,8 @@ export default function useTimelineRefresh() {
     useEffect(() => {
         if (isPaused || appliedVersionRef.current === version) return;
         appliedVersionRef.current = version;
-        queryClient.invalidateQueries({
-            predicate: ({ queryKey }) => DEPENDENT_QUERY_NAMES.includes(queryKey[0]),
-        });
+        queryClient.invalidateQueries({ queryKey: homePostsQuery.queryKey });
+        refreshStories();
     }, [isPaused, version, queryClient]);
 
     return { isPaused, pause: () => setIsPaused(true), resume };

@@ -4,6 +4,7 @@ import homePostsQuery from '../../backend/feed/homePostsQuery.js';
 import ConfirmEmailPrompt from '../components/1_Home/ConfirmEmailPrompt.js';
 import HomeHeader from '../components/1_Home/HomeHeader.js';
 import OutboxList from '../components/1_Home/OutboxList.js';
+import ShowFeedButton from '../components/1_Home/ShowFeedButton.js';
 import StoryTray from '../components/1_Home/StoryTray.js';
 import SuggestedAccounts from '../components/1_Home/SuggestedAccounts.js';
 import EmptyState from '../components/EmptyState.js';
@@ -38,10 +39,11 @@ export default function Home() {
                             icon={People}
                             message="Follow people or gyms to fill your feed."
                         />
-                        <SuggestedAccounts timelineRefresh={timelineRefresh} />
+                        <SuggestedAccounts onFollow={timelineRefresh.pause} />
                     </>
                 }
             />
+            {timelineRefresh.isPaused && <ShowFeedButton onPress={timelineRefresh.resume} />}
         </Screen>
     );
 }

@@ -8,12 +8,15 @@ import ScreenHeader from '../components/ScreenHeader.js';
 import usePagedList from '../hooks/usePagedList.js';
 
 export default function SinglePost({ route }) {
-    const list = usePagedList(getPostQuery(route.params.postId));
+    const { postId, sheet } = route.params;
+    const list = usePagedList(getPostQuery(postId));
     return (
         <Screen>
             <ScreenHeader title="Post" />
             <PostDeck
+                key={`${postId}:${sheet}`}
                 list={list}
+                initialFocusedPostId={sheet === 'comments' ? postId : null}
                 emptyState={<EmptyState icon={GallerySlash} message="This post is unavailable." />}
             />
         </Screen>

@@ -1,6 +1,6 @@
 /** Creates a trigger handler that tells a post's author about a like or a comment. */
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
-import { getPostPath } from '../domain/paths.js';
+import { getCommentsPath, getPostPath } from '../domain/paths.js';
 import deleteByQuery from '../runtime/deleteByQuery.js';
 import { db } from '../runtime/firebase.js';
 import loadRecord from '../runtime/loadRecord.js';
@@ -28,7 +28,7 @@ export default function createPostActivityRecorder(kind) {
             actorId,
             kind,
             sourcePath: ref.path,
-            path: getPostPath(postId),
+            path: kind === 'comment' ? getCommentsPath(postId) : getPostPath(postId),
             postId,
             text: text ? toExcerpt(text) : null,
         };

@@ -1,6 +1,6 @@
 /** Trigger: tells members that a post tags them, if they may see it, and withdraws removed tags. */
 import { xor } from 'es-toolkit/array';
-import { getPostPath } from '../domain/paths.js';
+import { getPostPath, getStoryPath } from '../domain/paths.js';
 import loadVisibleAuthors from '../profiles/loadVisibleAuthors.js';
 import recordActivity from './recordActivity.js';
 
@@ -9,7 +9,7 @@ function listTaggedUserIds(post) {
 }
 
 export default async function recordTagActivity({ id, ref, before, after }, context) {
-    const { authorId } = after ?? before;
+    const { authorId, isStory } = after ?? before;
 
     async function recordTag(userId) {
         // recordActivity checks for blocks.
@@ -21,7 +21,7 @@ export default async function recordTagActivity({ id, ref, before, after }, cont
             sourcePath: ref.path,
             isSourceActive: (post) =>
                 authors.has(authorId) && listTaggedUserIds(post).includes(userId),
-            path: getPostPath(id),
+            path: isStory ? getStoryPath({ id, authorId }) : getPostPath(id),
             postId: id,
         };
         await recordActivity(activity, context);

@@ -140,8 +140,7 @@ test('an author edits a caption and then deletes the post', async ({ openApp }) 
 test('an author reports and removes a comment under their post', async ({ openApp }) => {
     const { author, viewer, post } = await createAuthorAndViewer();
     const commentId = await addComment(viewer, post, 'Buy my pills');
-    const page = await openApp(author, `/post/${post.id}`);
-    await page.getByRole('button', { name: /^Comments/ }).click();
+    const page = await openApp(author, `/post/${post.id}?sheet=comments`);
     const optionsButton = getButton(page, `Options for ${viewer.handle}'s comment`);
 
     await optionsButton.click();

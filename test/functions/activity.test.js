@@ -97,7 +97,10 @@ test('a second event for one comment sends no second push', async () => {
     await followMember(actor, author);
 
     expect(await waitForPush(author, 'follow')).toMatchObject([
-        { body: `@${actor.handle} commented: Great depth.`, path: `/post/${post.id}` },
+        {
+            body: `@${actor.handle} commented: Great depth.`,
+            path: `/post/${post.id}?sheet=comments`,
+        },
         { body: `@${actor.handle} started following you.`, path: `/member/${actor.id}` },
     ]);
 });

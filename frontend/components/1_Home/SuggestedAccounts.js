@@ -1,37 +1,32 @@
-/** Accounts to follow on an empty Home. They stay until the member asks for their feed. */
+/** Search and accounts to follow, on an empty Home. */
 import { StyleSheet, View } from 'react-native';
 import suggestedAccountsQuery from '../../../backend/search/suggestedAccountsQuery.js';
 import usePagedList from '../../hooks/usePagedList.js';
-import { sizes, spacing } from '../../theme.js';
-import Button from '../Button.js';
+import { spacing } from '../../theme.js';
 import SuggestedAccountRow from '../follows/SuggestedAccountRow.js';
 import QueryState from '../QueryState.js';
 import SearchButton from '../SearchButton.js';
 import SectionTitle from '../SectionTitle.js';
 
-/** @param timelineRefresh The result of useTimelineRefresh. */
-export default function SuggestedAccounts({ timelineRefresh: { isPaused, pause, resume } }) {
+export default function SuggestedAccounts({ onFollow }) {
     const list = usePagedList(suggestedAccountsQuery);
-    const feedButton = <Button label="Show my feed" size="small" onPress={resume} />;
-
     return (
         <View style={styles.section}>
-            <SearchButton />
-            {list.items.length === 0 && !isPaused ? (
-                <QueryState query={list} />
+            <SearchButton style={styles.search} />
+            {list.items.length > 0 ? (
+                <SectionTitle>Suggested for you</SectionTitle>
             ) : (
-                <SectionTitle right={isPaused && feedButton} style={styles.title}>
-                    Suggested for you
-                </SectionTitle>
+                <QueryState query={list} />
             )}
             {list.items.map((member) => (
-                <SuggestedAccountRow key={member.id} member={member} onFollow={pause} />
+                <SuggestedAccountRow key={member.id} member={member} onFollow={onFollow} />
             ))}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    section: { paddingHorizontal: spacing.gutter },
-    title: { minHeight: sizes.header },
+    // The bottom padding lets the last row scroll clear of ShowFeedButton.
+    section: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+    search: { marginBottom: spacing.md },
 });

@@ -1,10 +1,13 @@
 /** A follower, a followed account or a request, with the button that fits the list. */
+import { StyleSheet } from 'react-native';
 import confirmRemoveFollower from '../../helper/confirmRemoveFollower.js';
 import describeMember from '../../helper/describeMember.js';
 import useOpenMember from '../../hooks/useOpenMember.js';
-import Button from '../Button.js';
+import { colors, spacing } from '../../theme.js';
+import CloseIcon from '../CloseIcon.js';
 import FollowButton from '../follows/FollowButton.js';
 import FollowRequestButtons from '../follows/FollowRequestButtons.js';
+import IconButton from '../IconButton.js';
 import MemberRow from '../MemberRow.js';
 
 export default function ConnectionRow({ member, kind, isOwnList }) {
@@ -15,13 +18,16 @@ export default function ConnectionRow({ member, kind, isOwnList }) {
         if (kind === 'requests') return <FollowRequestButtons key={member.id} member={member} />;
         if (kind === 'following' || !isOwnList) return <FollowButton member={member} />;
         return (
-            <Button
-                label="Remove"
-                accessibilityLabel={`Remove ${member.handle}`}
-                variant="neutral"
-                size="small"
-                onPress={() => confirmRemoveFollower(member)}
-            />
+            <>
+                <FollowButton member={member} />
+                <IconButton
+                    icon={CloseIcon}
+                    label={`Remove ${member.handle}`}
+                    color={colors.secondaryText}
+                    style={styles.removeButton}
+                    onPress={() => confirmRemoveFollower(member)}
+                />
+            </>
         );
     }
 
@@ -35,3 +41,5 @@ export default function ConnectionRow({ member, kind, isOwnList }) {
         />
     );
 }
+
+const styles = StyleSheet.create({ removeButton: { marginHorizontal: -spacing.sm } });

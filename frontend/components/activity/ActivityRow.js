@@ -19,7 +19,7 @@ export default function ActivityRow({ activity }) {
             <Touchable isWide role="link" style={styles.subject} onPress={() => linkTo(path)}>
                 <Avatar member={actor} />
                 <View style={styles.copy}>
-                    <AppText variant="secondary" color={colors.text} numberOfLines={3}>
+                    <AppText variant="secondary" color={colors.text} numberOfLines={4}>
                         <AppText variant="link" color={colors.text}>
                             {actor.handle}
                         </AppText>{' '}

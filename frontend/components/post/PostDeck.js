@@ -15,12 +15,18 @@ const VIEWABILITY = { itemVisiblePercentThreshold: 60, minimumViewTime: 100 };
 const NO_SCROLL_ANCHOR = { disabled: true };
 
 /** @param list The result of usePagedList. `emptyState` shows when it has no posts. */
-export default function PostDeck({ list, header, emptyState, initialPostId }) {
+export default function PostDeck({
+    list,
+    header,
+    emptyState,
+    initialPostId,
+    initialFocusedPostId = null,
+}) {
     const listRef = useRef(null);
     const bottomInset = useBottomInset();
     const isScreenFocused = useIsFocused();
     const [visiblePostId, setVisiblePostId] = useState(null);
-    const [focusedPostId, setFocusedPostId] = useState(null);
+    const [focusedPostId, setFocusedPostId] = useState(initialFocusedPostId);
     useScrollToTop(listRef);
 
     const focusedPost = list.items.find((post) => post.id === focusedPostId);

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ACCOUNT_TYPE_BADGES } from '../../helper/describeMember.js';
 import { colors, spacing } from '../../theme.js';
 import AppText from '../AppText.js';
-import Avatar from '../Avatar.js';
+import StoryAvatar from '../StoryAvatar.js';
 import ConnectionCount from './ConnectionCount.js';
 
 export const PROFILE_AVATAR_SIZE = 92;
@@ -20,7 +20,7 @@ export default function ProfileSummary({ profile, isLocked }) {
                     label="Followers"
                     count={profile.followerCount}
                 />
-                <Avatar member={profile} size={PROFILE_AVATAR_SIZE} />
+                <StoryAvatar member={profile} size={PROFILE_AVATAR_SIZE} />
                 <ConnectionCount
                     {...countProps}
                     kind="following"
