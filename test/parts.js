@@ -6,7 +6,7 @@ import { runCommand } from '../dev/stack/processes.js';
 import { ALL_EMULATORS } from '../dev/stack/startStack.js';
 import checkIndexes from './checks/checkIndexes.js';
 import checkProductionExport from './checks/checkProductionExport.js';
-import serveWebBuild from './support/serveWebBuild.js';
+import { exportWebBuild, serveWebBuild } from './support/webBuild.js';
 
 const NATIVE_MODULES = {
     NODE_OPTIONS: '--experimental-vm-modules --disable-warning=ExperimentalWarning',
@@ -66,7 +66,9 @@ async function runPlaywright(project, { args, stateDirectory }) {
 }
 
 async function runBrowserTests(options) {
-    await serveWebBuild(path.join(options.stateDirectory, 'web'));
+    const webDirectory = path.join(options.stateDirectory, 'web');
+    await exportWebBuild(webDirectory);
+    await serveWebBuild(webDirectory);
     return sumCounts([
         await runPlaywright('parallel', options),
         await runPlaywright('clock', options),

@@ -17,6 +17,7 @@ export default function createLoopbackMediaStore({ standInsUrl, auth, uploadFile
         if (status !== HTTP_CREATED) {
             throw new Error(`Upload failed with status ${status}: ${body}`);
         }
+        onProgress?.(1);
         const { id } = JSON.parse(body);
         return { id, url: getUrl(id) };
     }

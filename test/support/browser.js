@@ -13,6 +13,7 @@ export function getLaunchOptions() {
             `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
             '--no-proxy-server',
             '--disable-gpu',
+            '--font-render-hinting=none',
             '--use-fake-device-for-media-stream',
             '--use-fake-ui-for-media-stream',
         ],

@@ -8,18 +8,20 @@ import serverServices from '../../dev/standIns/serverServices.js';
 const THUMBNAIL_WIDTH = 90;
 
 /** The Node counterpart of dev/standIns/uploadFile.js. `localUri` is a blob: URL. */
-async function uploadFile(url, localUri, { headers }) {
+async function uploadFile(url, localUri, { headers, signal }) {
     const body = await (await fetch(localUri)).blob();
-    const response = await fetch(url, { method: 'POST', headers, body });
+    const response = await fetch(url, { method: 'POST', headers, body, signal });
     return { status: response.status, body: await response.text() };
+}
+
+export function createAppMediaStore({ auth }) {
+    return createLoopbackMediaStore({ standInsUrl: getUrl('standIns'), auth, uploadFile });
 }
 
 /** Uploads `bytes` with the member's ID token. Resolves with the media id. */
 export async function uploadMedia(member, bytes, { kind, contentType }) {
-    const standInsUrl = getUrl('standIns');
-    const mediaStore = createLoopbackMediaStore({ standInsUrl, auth: member.auth, uploadFile });
     const localUri = URL.createObjectURL(new Blob([bytes], { type: contentType }));
-    const { id } = await mediaStore.upload(localUri, kind);
+    const { id } = await createAppMediaStore(member).upload(localUri, kind);
     URL.revokeObjectURL(localUri);
     return id;
 }

@@ -5,11 +5,14 @@ import { SetupError } from '../../dev/stack/lifecycle.js';
 import listenOnPort from '../../dev/stack/listenOnPort.js';
 import { runCommand } from '../../dev/stack/processes.js';
 
-export default async function serveWebBuild(outputDirectory) {
+export async function exportWebBuild(outputDirectory) {
     const args = ['export', '--platform', 'web', '--output-dir', outputDirectory, 'dev'];
     if ((await runCommand('expo', args, { isQuiet: true })) !== 0) {
         throw new SetupError('The web export of the dev entry failed.');
     }
+}
+
+export async function serveWebBuild(outputDirectory) {
     const server = express()
         .use(express.static(outputDirectory))
         .use((request, response) => response.sendFile('index.html', { root: outputDirectory }));
