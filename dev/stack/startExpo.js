@@ -20,6 +20,8 @@ export default async function startExpo({ stateDirectory, lanAddress }) {
     await startService('expo', [...args, lanAddress ? '--lan' : '--localhost'], {
         env: {
             REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
+            // Lazy bundles are requested relative to dev/, which does not contain the app.
+            EXPO_NO_METRO_LAZY: '1',
             // Makes "localhost" resolve to the IPv4 address that the rest of the stack uses.
             NODE_OPTIONS: '--dns-result-order=ipv4first',
         },

@@ -3,13 +3,16 @@ import { sortBy, takeWhile } from 'es-toolkit';
 
 // The report does not distinguish an equality filter from an ascending sort or range, and only the
 // latter needs a composite index. These are the fields that queries compare only for equality.
-const EQUALITY_FIELD_PATTERN =
-    /Id$|^is[A-Z]|^(status|state|type|kind|category|cell|parentCell|discoverable|enabled)$/;
+const EQUALITY_FIELD_PATTERNS = [
+    /(Id|Path|Type)$/,
+    /^is[A-Z]/,
+    /^searchPrefixes\./,
+    /^(status|state|type|kind|category|handle|address|cell|parentCell|discoverable|enabled)$/,
+];
 
 function isEqualityFilter({ fieldPath, order, arrayConfig }) {
-    return (
-        Boolean(arrayConfig) || (order === 'ASCENDING' && EQUALITY_FIELD_PATTERN.test(fieldPath))
-    );
+    const isEqualityField = EQUALITY_FIELD_PATTERNS.some((pattern) => pattern.test(fieldPath));
+    return Boolean(arrayConfig) || (order === 'ASCENDING' && isEqualityField);
 }
 
 /** Firestore accepts the leading equality fields of an index in any order. */

@@ -28,7 +28,10 @@ export function testServerNotifier(notifier, readPayloads) {
     test("a notification arrives once on each of the member's devices", async () => {
         const tokens = [randomUUID(), randomUUID()];
         await notifier.send(randomUUID(), payload, tokens);
-        expect(await Promise.all(tokens.map((token) => readPayloads(token)))).toEqual([[payload], [payload]]);
+        expect(await Promise.all(tokens.map((token) => readPayloads(token)))).toEqual([
+            [payload],
+            [payload],
+        ]);
     });
 
     test('sending to a member with no devices resolves', async () => {

@@ -13,10 +13,13 @@ export default function testAppMediaStore({ createStore, createFile, readUrl }) 
 
     const uploadImage = (options) => store.upload(createFile('content'), 'image', options);
 
-    test.each(['image', 'video', 'audio'])('an uploaded %s is readable at its URL', async (kind) => {
-        const { url } = await store.upload(createFile(`${kind} content`), kind);
-        expect(await readUrl(url)).toBe(`${kind} content`);
-    });
+    test.each(['image', 'video', 'audio'])(
+        'an uploaded %s is readable at its URL',
+        async (kind) => {
+            const { url } = await store.upload(createFile(`${kind} content`), kind);
+            expect(await readUrl(url)).toBe(`${kind} content`);
+        },
+    );
 
     test('getUrl returns the URL synchronously from the id', async () => {
         const { id, url } = await uploadImage();

@@ -37,7 +37,9 @@ export default function testServerMediaStore(store) {
     });
 
     test('download rejects for an unknown id', async () => {
-        await expect(store.download(randomUUID(), path.join(directory, 'output'))).rejects.toThrow();
+        await expect(
+            store.download(randomUUID(), path.join(directory, 'output')),
+        ).rejects.toThrow();
     });
 
     test('the file is readable at its URL', async () => {

@@ -28,7 +28,9 @@ describe("the server's senders", () => {
     testMailer(mailer, readOutbox);
     testSmsSender(sms, readOutbox);
     testServerNotifier(notifier, async (token) => {
-        const response = await fetch(`${getUrl('standIns')}/deliveries/${token}`, { method: 'POST' });
+        const response = await fetch(`${getUrl('standIns')}/deliveries/${token}`, {
+            method: 'POST',
+        });
         return (await response.json()).map(({ payload }) => payload);
     });
 });

@@ -2,7 +2,13 @@
 import expoPreset from 'jest-expo/jest-preset.js';
 
 // Packages outside jest-expo's own list that publish only ES modules or JSX.
-const UNTRANSPILED_PACKAGES = ['iconsax-react-nativejs', '@freakycoder', '@gorhom', '@shopify'];
+const UNTRANSPILED_PACKAGES = [
+    'iconsax-react-nativejs',
+    '@freakycoder',
+    '@gorhom',
+    '@shopify',
+    'mediabunny',
+];
 
 export default {
     rootDir: '../..',
