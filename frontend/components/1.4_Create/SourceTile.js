@@ -1,58 +1,27 @@
-/** A large button that opens the camera or the gallery. */
+/** A tile that starts taking or picking a photo or video. */
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme.js';
 import AppText from '../AppText.js';
 import Touchable from '../Touchable.js';
 
+export const IMPORTING_LABEL = 'Getting it ready…';
+
 const BADGE_SIZE = 56;
 
-export default function SourceTile({
-    icon: Icon,
-    label,
-    description,
-    isPrimary = false,
-    isLoading,
-    style,
-    ...touchableProps
-}) {
-    const iconColor = isPrimary ? colors.onAction : colors.action;
+export default function SourceTile({ icon: Icon, label, description, isLoading, style, ...touchableProps }) {
     return (
-        <Touchable
-            isWide
-            label={label}
-            accessibilityHint={description}
-            aria-busy={isLoading}
-            style={[styles.tile, isPrimary && styles.primaryTile, style]}
-            {...touchableProps}
-        >
-            <View style={[styles.badge, isPrimary && styles.primaryBadge]}>
-                {isLoading ? (
-                    <ActivityIndicator aria-hidden color={iconColor} />
-                ) : (
-                    <Icon size={28} variant="Bold" color={iconColor} />
-                )}
+        <Touchable isWide label={label} accessibilityHint={description} aria-busy={isLoading} style={[styles.tile, style]} {...touchableProps}>
+            <View style={styles.badge}>
+                {isLoading ? <ActivityIndicator aria-hidden color={colors.action} /> : <Icon size={28} variant="Bold" color={colors.action} />}
             </View>
-            <AppText variant={isPrimary ? 'heading' : 'name'}>{label}</AppText>
-            <AppText variant={isPrimary ? 'secondary' : 'caption'} style={styles.description}>
-                {isLoading ? 'Getting it ready…' : description}
-            </AppText>
+            <AppText variant="name">{label}</AppText>
+            <AppText variant="caption">{isLoading ? IMPORTING_LABEL : description}</AppText>
         </Touchable>
     );
 }
 
 const styles = StyleSheet.create({
-    tile: {
-        alignItems: 'center',
-        gap: 2,
-        padding: spacing.lg,
-        borderRadius: radii.card,
-        backgroundColor: colors.surface,
-    },
-    primaryTile: {
-        paddingVertical: spacing.xxl,
-        borderRadius: radii.post,
-        backgroundColor: colors.tint,
-    },
+    tile: { alignItems: 'center', gap: 2, paddingVertical: spacing.lg, borderRadius: radii.card, backgroundColor: colors.surface },
     badge: {
         width: BADGE_SIZE,
         height: BADGE_SIZE,
@@ -62,6 +31,4 @@ const styles = StyleSheet.create({
         borderRadius: BADGE_SIZE * radii.avatarRatio,
         backgroundColor: colors.background,
     },
-    primaryBadge: { backgroundColor: colors.action },
-    description: { textAlign: 'center' },
 });

@@ -1,9 +1,9 @@
 /** The gallery and camera buttons. `onSelect` receives the options for pickMedia. */
 import Camera from 'iconsax-react-nativejs/dist/esm/Camera';
-import Gallery from 'iconsax-react-nativejs/dist/esm/Gallery';
 import Video from 'iconsax-react-nativejs/dist/esm/Video';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme.js';
+import GalleryTile from './GalleryTile.js';
 import SourceTile from './SourceTile.js';
 
 // Android's camera opens for either a photo or a video, so each kind has its own button.
@@ -16,14 +16,10 @@ export default function SourceTiles({ kinds, maxCount, description, pendingOptio
     const isBusy = Boolean(pendingOptions);
     return (
         <>
-            <SourceTile
-                isPrimary
-                icon={Gallery}
-                label="Gallery"
+            <GalleryTile
                 description={description}
                 isLoading={pendingOptions?.source === 'gallery'}
                 disabled={isBusy}
-                style={styles.gallery}
                 onPress={() => onSelect({ source: 'gallery', kinds, maxCount })}
             />
             <View style={styles.cameras}>
@@ -45,7 +41,6 @@ export default function SourceTiles({ kinds, maxCount, description, pendingOptio
 }
 
 const styles = StyleSheet.create({
-    gallery: { flexGrow: 1 },
     cameras: { flexDirection: 'row', gap: spacing.md },
     camera: { flex: 1 },
 });

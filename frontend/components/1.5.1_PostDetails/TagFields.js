@@ -33,7 +33,7 @@ export default function TagFields({ draft }) {
     return (
         <>
             <View>
-                <AppText variant="label">Category in Explore</AppText>
+                <AppText variant="labelStrong">Category in Explore</AppText>
                 <ChipRow
                     isWrapped
                     label="Category"

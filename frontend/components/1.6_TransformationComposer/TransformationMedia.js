@@ -13,6 +13,7 @@ import confirmAction from '../../helper/confirmAction.js';
 import showError from '../../helper/showError.js';
 import useMediaImport from '../../hooks/useMediaImport.js';
 import { spacing } from '../../theme.js';
+import { IMPORTING_LABEL } from '../1.4_Create/SourceTile.js';
 import FormError from '../FormError.js';
 import LinkRow from '../LinkRow.js';
 import MediaSourceSheet from '../media/MediaSourceSheet.js';
@@ -22,7 +23,7 @@ import PhotoSlot from './PhotoSlot.js';
 const SLOT_TITLES = { before: 'Before photo', after: 'After photo', highlight: 'Highlight reel' };
 
 function describeHighlight(highlight, isLoading) {
-    if (isLoading) return 'Getting it ready…';
+    if (isLoading) return IMPORTING_LABEL;
     if (!highlight) return `Optional, up to ${MAX_VIDEO_SEC} seconds`;
     return `${Math.round(getTrimDuration(highlight.trim))} s selected`;
 }

@@ -34,7 +34,8 @@ export default function PhotoPager({ post: { media, author }, isActive, onPress 
                 ref={scrollRef}
                 horizontal
                 pagingEnabled
-                scrollEnabled={count > 1}
+                alwaysBounceHorizontal={false}
+tabIndex={count > 1 ? 0 : -1}
                 showsHorizontalScrollIndicator={false}
                 scrollEventThrottle={32}
                 style={StyleSheet.absoluteFill}
