@@ -11,6 +11,8 @@ const ECHOES = [
     { stepDelay: 3, gain: 0.3, pan: -0.8 },
     { stepDelay: 6, gain: 0.16, pan: 0.8 },
 ];
+// AAC encodes the first and last frames against silence. The downbeat masks a fade this short.
+const EDGE_FADE_SEC = 0.002;
 const TARGET_RMS = 0.15;
 const PEAK_LIMIT = 0.78;
 
@@ -63,6 +65,11 @@ function normalizeMix(mix) {
     return mix.map((sample) => PEAK_LIMIT * Math.tanh((sample * TARGET_RMS) / rms / PEAK_LIMIT));
 }
 
+function fadeEdges(mix) {
+    const fadeLength = 2 * EDGE_FADE_SEC * SAMPLE_RATE;
+    return mix.map((sample, index) => sample * Math.min(1, index / fadeLength, (mix.length - 1 - index) / fadeLength));
+}
+
 /** @returns Interleaved left and right samples. */
 export default function renderScore(score, bpm) {
     const stepCount = score.barCount * STEPS_PER_BAR;
@@ -85,5 +92,5 @@ export default function renderScore(score, bpm) {
             }
         }
     }
-    return normalizeMix(mix);
+    return fadeEdges(normalizeMix(mix));
 }
