@@ -1,6 +1,6 @@
 /** Encodes a photo as WebP within a byte limit, lowering its quality first and then its size. */
 import { SaveFormat } from 'expo-image-manipulator';
-import { limitPixelCount } from '../../functions/domain/crop.js';
+import { FULL_CROP, limitPixelCount, toPixelRect } from '../../functions/domain/crop.js';
 import renderImage from './renderImage.js';
 
 const QUALITIES = [0.8, 0.6];
@@ -19,14 +19,17 @@ async function saveAtBestQuality(image, maxBytes) {
     return file;
 }
 
-/** @param source `{ uri, width, height }`. `rect` is an optional crop in pixels. */
-export default async function encodePhoto(source, { rect, maxPixelCount, maxBytes }) {
-    const size = limitPixelCount(rect ?? source, maxPixelCount);
-    const { byteLength, ...file } = await renderImage(source.uri, { rect, size }, (image) =>
-        saveAtBestQuality(image, maxBytes),
-    );
-    if (byteLength <= maxBytes) return file;
+/**
+ * @param source A URI or a bitmap.
+ * @param rect The part of `source` to encode, in pixels.
+ */
+export default function encodePhoto(source, rect, { maxPixelCount, maxBytes }) {
+    const size = limitPixelCount(rect, maxPixelCount);
+    return renderImage(source, { rect, size }, async (image) => {
+        const { byteLength, ...file } = await saveAtBestQuality(image, maxBytes);
+        if (byteLength <= maxBytes) return file;
 
-    const pixelCount = size.width * size.height * (maxBytes / byteLength) * SHRINK_MARGIN;
-    return encodePhoto(source, { rect, maxPixelCount: pixelCount, maxBytes });
+        const pixelCount = size.width * size.height * (maxBytes / byteLength) * SHRINK_MARGIN;
+        return encodePhoto(image, toPixelRect(FULL_CROP, file), { maxPixelCount: pixelCount, maxBytes });
+    });
 }

@@ -1,5 +1,5 @@
 /** Makes the two files that are uploaded for a picked photo: upright, cropped, without EXIF. */
-import { createCrop, toPixelRect } from '../../functions/domain/crop.js';
+import { createCrop, FULL_CROP, toPixelRect } from '../../functions/domain/crop.js';
 import { MAX_PHOTO_BYTES, MAX_THUMBNAIL_BYTES } from '../../functions/domain/mediaLimits.js';
 import encodePhoto from './encodePhoto.js';
 
@@ -13,9 +13,9 @@ const THUMBNAIL_LIMITS = { maxPixelCount: 360 * 450, maxBytes: MAX_THUMBNAIL_BYT
  */
 export default async function preparePhoto(
     asset,
-    { aspectRatio = asset.width / asset.height, crop = createCrop(asset, aspectRatio) } = {},
+    { aspectRatio, crop = aspectRatio ? createCrop(asset, aspectRatio) : FULL_CROP } = {},
 ) {
-    const photo = await encodePhoto(asset, { ...PHOTO_LIMITS, rect: toPixelRect(crop, asset) });
-    const thumbnail = await encodePhoto(photo, THUMBNAIL_LIMITS);
+    const photo = await encodePhoto(asset.uri, toPixelRect(crop, asset), PHOTO_LIMITS);
+    const thumbnail = await encodePhoto(photo.uri, toPixelRect(FULL_CROP, photo), THUMBNAIL_LIMITS);
     return { ...photo, kind: 'image', thumbnailUri: thumbnail.uri };
 }

@@ -1,11 +1,11 @@
-/** Decodes a photo upright, crops and resizes it, and lends the bitmap to `saveImage`. */
+/** Decodes a photo upright, crops and resizes it, calls `saveImage(bitmap)`, then frees it. */
 import { ImageManipulator } from 'expo-image-manipulator';
 import UserError from '../../functions/domain/UserError.js';
 import { UNREADABLE_PHOTO_MESSAGE } from './validatePickedPhoto.js';
 
 /** Files saved from the bitmap have no EXIF data, and so no location. */
-export default async function renderImage(uri, { rect, size }, saveImage) {
-    const context = ImageManipulator.manipulate(uri);
+export default async function renderImage(source, { rect, size }, saveImage) {
+    const context = ImageManipulator.manipulate(source);
     let image;
     try {
         if (rect) context.crop(rect);

@@ -4,6 +4,7 @@ import { clamp } from 'es-toolkit/math';
 export const CARD_ASPECT_RATIO = 4 / 5;
 export const FULL_SCREEN_ASPECT_RATIO = 9 / 16;
 export const MAX_ZOOM = 5;
+export const FULL_CROP = { x: 0, y: 0, width: 1, height: 1 };
 
 /** Returns the largest centered crop of `source` whose shape is `aspectRatio` (width / height). */
 export function createCrop(source, aspectRatio) {
