@@ -30,6 +30,9 @@ export default function encodePhoto(source, rect, { maxPixelCount, maxBytes }) {
         if (byteLength <= maxBytes) return file;
 
         const pixelCount = size.width * size.height * (maxBytes / byteLength) * SHRINK_MARGIN;
-        return encodePhoto(image, toPixelRect(FULL_CROP, file), { maxPixelCount: pixelCount, maxBytes });
+        return encodePhoto(image, toPixelRect(FULL_CROP, file), {
+            maxPixelCount: pixelCount,
+            maxBytes,
+        });
     });
 }

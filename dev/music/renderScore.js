@@ -67,7 +67,10 @@ function normalizeMix(mix) {
 
 function fadeEdges(mix) {
     const fadeLength = 2 * EDGE_FADE_SEC * SAMPLE_RATE;
-    return mix.map((sample, index) => sample * Math.min(1, index / fadeLength, (mix.length - 1 - index) / fadeLength));
+    return mix.map(
+        (sample, index) =>
+            sample * Math.min(1, index / fadeLength, (mix.length - 1 - index) / fadeLength),
+    );
 }
 
 /** @returns Interleaved left and right samples. */

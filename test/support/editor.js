@@ -53,3 +53,24 @@ export function waitForPublishedPost(member) {
         return post && { id: post.id, ...post.data() };
     });
 }
+
+/** Spreads two fingers from the center of `locator` to nearly its full width. */
+export async function pinchOpen(locator) {
+    await locator.hover();
+    const { x, y, width, height } = await locator.boundingBox();
+    const session = await locator.page().context().newCDPSession(locator.page());
+    const dispatchTouch = (type, offsets) =>
+        session.send('Input.dispatchTouchEvent', {
+            type,
+            touchPoints: offsets.map((offset, id) => ({
+                id,
+                x: x + width * (0.5 + offset),
+                y: y + height / 2,
+            })),
+        });
+
+    await dispatchTouch('touchStart', [-0.05, 0.05]);
+    for (let offset = 0.07; offset < 0.45; offset += 0.03)
+        await dispatchTouch('touchMove', [-offset, offset]);
+    await dispatchTouch('touchEnd', []);
+}

@@ -7,12 +7,25 @@ import { MUSIC_TRACKS } from '../../functions/domain/musicTracks.js';
 const BEATS_PER_BAR = 4;
 
 function decodeLeftChannel(path) {
-    const ffmpegArguments = ['-v', 'error', '-i', path, '-af', 'pan=mono|c0=c0', '-f', 'f32le', '-'];
-    const bytes = execFileSync(process.env.FFMPEG_PATH || 'ffmpeg', ffmpegArguments, { maxBuffer: 2e7 });
+    const ffmpegArguments = [
+        '-v',
+        'error',
+        '-i',
+        path,
+        '-af',
+        'pan=mono|c0=c0',
+        '-f',
+        'f32le',
+        '-',
+    ];
+    const bytes = execFileSync(process.env.FFMPEG_PATH || 'ffmpeg', ffmpegArguments, {
+        maxBuffer: 2e7,
+    });
     return new Float32Array(new Uint8Array(bytes).buffer);
 }
 
-const getPeak = (samples) => samples.reduce((peak, sample) => (sample * sample > peak ? sample * sample : peak), 0) ** 0.5;
+const getPeak = (samples) =>
+    samples.reduce((peak, sample) => (sample * sample > peak ? sample * sample : peak), 0) ** 0.5;
 
 describe.each(Object.keys(MUSIC_TRACKS))('the loop %s', (trackId) => {
     const path = `assets/music/${trackId}.m4a`;

@@ -21,7 +21,11 @@ export default function GalleryArtwork({ isLoading }) {
                 <Play {...iconProps} />
             </View>
             <View style={[cardStyle, styles.front]}>
-                {isLoading ? <ActivityIndicator size="large" color={colors.onAction} /> : <Gallery {...iconProps} size={height / 3} />}
+                {isLoading ? (
+                    <ActivityIndicator size="large" color={colors.onAction} />
+                ) : (
+                    <Gallery {...iconProps} size={height / 3} />
+                )}
             </View>
         </View>
     );
@@ -29,8 +33,26 @@ export default function GalleryArtwork({ isLoading }) {
 
 const styles = StyleSheet.create({
     artwork: { marginBottom: spacing.xl },
-    card: { alignItems: 'center', justifyContent: 'center', borderWidth: 4, borderColor: colors.background, borderRadius: radii.card },
-    left: { position: 'absolute', top: '8%', left: '-68%', backgroundColor: colors.sky, transform: [{ rotate: '-12deg' }, { scale: 0.86 }] },
-    right: { position: 'absolute', top: '8%', left: '68%', backgroundColor: colors.dark, transform: [{ rotate: '12deg' }, { scale: 0.86 }] },
+    card: {
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderWidth: 4,
+        borderColor: colors.background,
+        borderRadius: radii.card,
+    },
+    left: {
+        position: 'absolute',
+        top: '8%',
+        left: '-68%',
+        backgroundColor: colors.sky,
+        transform: [{ rotate: '-12deg' }, { scale: 0.86 }],
+    },
+    right: {
+        position: 'absolute',
+        top: '8%',
+        left: '68%',
+        backgroundColor: colors.dark,
+        transform: [{ rotate: '12deg' }, { scale: 0.86 }],
+    },
     front: { backgroundColor: colors.action, boxShadow: shadows.floating },
 });

@@ -8,7 +8,14 @@ import { IMPORTING_LABEL } from './SourceTile.js';
 
 export default function GalleryTile({ description, isLoading, ...touchableProps }) {
     return (
-        <Touchable isWide label="Gallery" accessibilityHint={description} aria-busy={isLoading} style={styles.tile} {...touchableProps}>
+        <Touchable
+            isWide
+            label="Gallery"
+            accessibilityHint={description}
+            aria-busy={isLoading}
+            style={styles.tile}
+            {...touchableProps}
+        >
             <GalleryArtwork isLoading={isLoading} />
             <AppText variant="title">Gallery</AppText>
             <AppText variant="secondary">{isLoading ? IMPORTING_LABEL : description}</AppText>
@@ -17,5 +24,13 @@ export default function GalleryTile({ description, isLoading, ...touchableProps 
 }
 
 const styles = StyleSheet.create({
-    tile: { flexGrow: 1, alignItems: 'center', gap: 2, overflow: 'hidden', padding: spacing.xl, borderRadius: radii.post, backgroundColor: colors.tint },
+    tile: {
+        flexGrow: 1,
+        alignItems: 'center',
+        gap: 2,
+        overflow: 'hidden',
+        padding: spacing.xl,
+        borderRadius: radii.post,
+        backgroundColor: colors.tint,
+    },
 });

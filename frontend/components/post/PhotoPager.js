@@ -35,7 +35,7 @@ export default function PhotoPager({ post: { media, author }, isActive, onPress 
                 horizontal
                 pagingEnabled
                 alwaysBounceHorizontal={false}
-tabIndex={count > 1 ? 0 : -1}
+                tabIndex={count > 1 ? 0 : -1}
                 showsHorizontalScrollIndicator={false}
                 scrollEventThrottle={32}
                 style={StyleSheet.absoluteFill}
