@@ -7,6 +7,8 @@ import { registerServices } from '../../backend/services/registry.js';
 import renderScreenLayout from '../../frontend/navigation/renderScreenLayout.js';
 import { summarizeError } from '../../functions/domain/crashReports.js';
 
+jest.useFakeTimers();
+
 function createError(message, stackLine) {
     return Object.assign(new TypeError(message), { stack: `TypeError: ${message}\n${stackLine}` });
 }

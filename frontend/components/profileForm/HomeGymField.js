@@ -32,7 +32,7 @@ export default function HomeGymField({ control }) {
 
     const text = gymId ? (pickedGym?.name ?? storedName ?? 'Your gym') : 'Find your gym';
     return (
-        <FieldFrame label={LABEL} hint="Optional. It shows on your profile." error={error?.message}>
+        <FieldFrame label={LABEL} hint="Optional. Other members can see it." error={error?.message}>
             <Touchable
                 isWide
                 label={`${LABEL}, ${text}`}
