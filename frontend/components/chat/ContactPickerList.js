@@ -2,10 +2,16 @@
 import getContactsQuery from '../../../backend/chat/getContactsQuery.js';
 import MemberPickerList from '../pickers/MemberPickerList.js';
 
-export default function ContactPickerList(listProps) {
+export default function ContactPickerList({ excludedIds = [], ...listProps }) {
+    const filterPage = (page) => ({
+        ...page,
+        items: page.items.filter(({ id }) => !excludedIds.includes(id)),
+    });
+    const select = (data) => ({ ...data, pages: data.pages.map(filterPage) });
+
     return (
         <MemberPickerList
-            getQuery={getContactsQuery}
+            getQuery={(text) => ({ ...getContactsQuery(text), select })}
             emptyMessage="No one to add. You can add matches, and friends who follow you back."
             {...listProps}
         />
