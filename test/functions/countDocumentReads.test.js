@@ -5,7 +5,6 @@ import { createUniqueName } from '../support/members.js';
 const collection = adminDb.collection(createUniqueName('counted'));
 
 beforeAll(() => Promise.all(['a', 'b', 'c'].map((id) => collection.doc(id).set({ id }))));
-afterAll(() => adminDb.recursiveDelete(collection));
 
 test.each([
     ['a query', 3, () => collection.get()],
