@@ -21,6 +21,7 @@ export default function getReelsQuery(postId) {
         },
         // A refetch could insert newer reels ahead of the one being watched.
         refetchOnWindowFocus: false,
+        refetchOnReconnect: false,
         gcTime: 0,
         meta: { persist: false },
     };

@@ -8,6 +8,7 @@ import ReelPage from '../components/1.8_Reels/ReelPage.js';
 import ReelsHeader from '../components/1.8_Reels/ReelsHeader.js';
 import ViewerScreen from '../components/media/ViewerScreen.js';
 import ViewerState from '../components/media/ViewerState.js';
+import PagedListFooter from '../components/PagedListFooter.js';
 import CommentsSheet from '../components/post/CommentsSheet.js';
 import useLayoutSize from '../hooks/useLayoutSize.js';
 import usePagedList from '../hooks/usePagedList.js';
@@ -74,6 +75,11 @@ export default function Reels({ route }) {
                         onEndReachedThreshold={3}
                     />
                 )}
+                {list.error && (
+                    <View style={styles.error}>
+                        <PagedListFooter list={list} />
+                    </View>
+                )}
             </View>
             <CommentsSheet
                 post={reels.find((reel) => reel.id === commentsReelId)}
@@ -83,4 +89,7 @@ export default function Reels({ route }) {
     );
 }
 
-const styles = StyleSheet.create({ pager: { flex: 1 } });
+const styles = StyleSheet.create({
+    pager: { flex: 1 },
+    error: { position: 'absolute', top: 56, left: 0, right: 0 },
+});

@@ -80,3 +80,16 @@ export function rotateClip(bytes) {
     QUARTER_TURN_MATRIX.forEach((value, index) => rotated.writeInt32BE(value, offset + 4 * index));
     return rotated;
 }
+
+/** Writes `bytes` repeated until `durationSec` to `outputPath`, without re-encoding. */
+export function writeRepeatedClip(bytes, durationSec, outputPath) {
+    return withTemporaryDirectory(async (directory) => {
+        const path = join(directory, 'clip.mp4');
+        await writeFile(path, bytes);
+        await runProgram(
+            FFMPEG,
+            ['-stream_loop', '-1', '-i', path],
+            ['-t', String(durationSec), '-c', 'copy', outputPath],
+        );
+    });
+}

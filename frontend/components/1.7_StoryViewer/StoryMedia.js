@@ -2,17 +2,23 @@
 import { noop } from 'es-toolkit/function';
 import { useState } from 'react';
 import markStorySeen from '../../../backend/stories/markStorySeen.js';
+import useIsOnline from '../../hooks/useIsOnline.js';
 import useStoryTimer from '../../hooks/useStoryTimer.js';
+import MediaStatus from '../media/MediaStatus.js';
 import MediaView from '../media/MediaView.js';
 import MusicPlayer from '../media/MusicPlayer.js';
 
 const PHOTO_DURATION_MS = 5000;
 const PHOTO_WITH_MUSIC_DURATION_MS = 10_000;
+const OFFLINE_MESSAGE = 'This story will load when you reconnect.';
 
 /** @param playback The result of usePlaybackProgress. */
 export default function StoryMedia({ story, playback, isPlaying, onEnd }) {
     const [isLoaded, setIsLoaded] = useState(false);
+    const isOnline = useIsOnline();
     const [item] = story.media;
+    const isPhotoPending = item.kind === 'image' && !isLoaded;
+    const needsConnection = isPhotoPending && !isOnline;
 
     useStoryTimer({
         progress: playback.progress,
@@ -36,6 +42,8 @@ export default function StoryMedia({ story, playback, isPlaying, onEnd }) {
     return (
         <>
             <MediaView
+                // Remounting repeats the photo's request when the connection returns.
+                key={needsConnection}
                 item={item}
                 fit="contain"
                 label={`Story by ${story.author.handle}`}
@@ -47,6 +55,7 @@ export default function StoryMedia({ story, playback, isPlaying, onEnd }) {
                 onProgress={handleVideoProgress}
                 onEnd={onEnd}
             />
+            {isPhotoPending && <MediaStatus message={needsConnection && OFFLINE_MESSAGE} />}
             <MusicPlayer trackId={story.musicTrackId} isActive={isPlaying && isLoaded} />
         </>
     );

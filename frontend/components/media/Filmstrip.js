@@ -31,6 +31,7 @@ export default function Filmstrip({ uri, video, trim, color, onChange }) {
     return (
         <View aria-hidden style={styles.filmstrip}>
             <View
+                testID="trim-frames"
                 style={styles.frames}
                 onLayout={({ nativeEvent }) => setStripWidth(nativeEvent.layout.width)}
             >

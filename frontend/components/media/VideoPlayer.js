@@ -5,16 +5,11 @@
 import { onlineManager } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 import useIsForeground from '../../hooks/useIsForeground.js';
 import useIsOnline from '../../hooks/useIsOnline.js';
-import { colors, radii, spacing } from '../../theme.js';
-import AppText from '../AppText.js';
+import MediaStatus from './MediaStatus.js';
 import VideoSurface from './VideoSurface.js';
-
-/** Delayed, so that a video which starts promptly shows no spinner. */
-const SPINNER_ENTRY = FadeIn.delay(400);
 
 function getFailureMessage(uri, isOnline) {
     if (!uri.startsWith('http')) {
@@ -60,33 +55,12 @@ export default function VideoPlayer({ uri, posterUri, isPlaying, style, ...surfa
             {Boolean(posterUri) && !hasFrame && (
                 <Image source={posterUri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
             )}
-            <View style={styles.overlay}>
-                {hasFailed && (
-                    <View role="status" style={styles.notice}>
-                        <AppText variant="onPhoto" style={styles.message}>
-                            {getFailureMessage(uri, isOnline)}
-                        </AppText>
-                    </View>
-                )}
-                {!hasFailed && isPlaying && isBuffering && (
-                    <Animated.View entering={SPINNER_ENTRY}>
-                        <ActivityIndicator aria-label="Loading video" color={colors.onPhoto} />
-                    </Animated.View>
-                )}
-            </View>
+            {hasFailed && <MediaStatus message={getFailureMessage(uri, isOnline)} />}
+            {!hasFailed && isPlaying && isBuffering && <MediaStatus />}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
     player: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-    overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
-    notice: {
-        maxWidth: 220,
-        margin: spacing.sm,
-        padding: spacing.md,
-        borderRadius: radii.bubble,
-        backgroundColor: colors.darkPill,
-    },
-    message: { textAlign: 'center' },
 });
