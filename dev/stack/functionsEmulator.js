@@ -1,5 +1,6 @@
 /** Controls the running Functions emulator. */
 import { utimesSync, watch } from 'node:fs';
+import { uniqBy } from 'es-toolkit';
 import { PROJECT_ID } from '../project.js';
 import { getUrl } from './environment.js';
 import { SetupError } from './lifecycle.js';
@@ -10,7 +11,8 @@ let triggerGeneration = 0;
 /** Starts one worker for every function, so that no first call waits for a cold start. */
 export async function warmFunctions() {
     const { backends } = await (await fetch(`${getUrl('functions')}/backends`)).json();
-    const definitions = backends.flatMap((backend) => backend.functionTriggers);
+    // The list has one entry per trigger generation.
+    const definitions = uniqBy(backends[0].functionTriggers, ({ name }) => name);
     if (definitions.length === 0) {
         throw new SetupError('dev/functions/index.js failed to load. The error is above.');
     }
