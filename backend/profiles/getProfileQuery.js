@@ -2,12 +2,18 @@
  * The live query of a profile, or of null when it is hidden. It adds `followStatus` (the viewer's
  * follow of them) and `followerStatus` (theirs of the viewer): none, requested or active.
  */
+import { noop } from 'es-toolkit/function';
+import { idSchema } from '../../functions/domain/commonSchemas.js';
 import { joinIds } from '../../functions/domain/records.js';
 import queryClient from '../cache/queryClient.js';
 import watchRecord from '../firebase/watchRecord.js';
 import sessionStore from '../session/sessionStore.js';
 
 function watchProfile(userId, onProfile, onError) {
+    if (!idSchema.safeParse(userId).success) {
+        onProfile(null);
+        return noop;
+    }
     const viewerId = sessionStore.getState().userId;
     const paths = {
         profile: `profiles/${userId}`,

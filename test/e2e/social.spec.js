@@ -1,7 +1,7 @@
 import { adminDb, waitForDocument } from '../support/admin.js';
 import { expect, test } from '../support/fixtures.js';
 import { createMember, createUniqueName, followMember } from '../support/members.js';
-import { addComment, likePost, publishPost } from '../support/posts.js';
+import { addComment, publishPost } from '../support/posts.js';
 
 const CAPTION = 'Paused squats at 100.';
 const UNAVAILABLE_MESSAGE = 'This account is unavailable.';
@@ -61,6 +61,11 @@ test('a block hides both members from each other until it is lifted', async ({ o
     await expect(page.getByText('No one is blocked')).toBeVisible();
 });
 
+test('a malformed profile link shows the unavailable state', async ({ openApp }) => {
+    const page = await openApp(await createMember(), '/member/a%2Fb');
+    await expect(page.getByText(UNAVAILABLE_MESSAGE)).toBeVisible();
+});
+
 test('a member is found by an unaccented prefix and opened', async ({ openApp }) => {
     const surname = createUniqueName('Nowak');
     const { viewer } = await createAuthorAndViewer({ name: `Łucja ${surname}` });
@@ -106,16 +111,16 @@ test('a follow made offline is sent on reconnecting', async ({ openApp }) => {
     await expect(getButton(page, 'Followers, 1')).toBeVisible();
 });
 
-test('opening Activity clears the badge, and a row opens its post', async ({ openApp }) => {
+test('opening Activity clears the badge, and a row opens its subject', async ({ openApp }) => {
     const { author, viewer, post } = await createAuthorAndViewer();
-    await likePost(viewer, post);
+    await addComment(viewer, post, 'Great depth.');
     const page = await openApp(author);
 
     await getButton(page, 'Activity, 1 unread').click();
-    await page.getByRole('link', { name: `${viewer.handle} liked your post` }).click();
-    await expect(page).toHaveURL(`/post/${post.id}`);
+    await page.getByRole('link', { name: `${viewer.handle} commented` }).click();
+    await expect(page.getByRole('dialog', { name: 'Comments' })).toContainText('Great depth.');
 
-    await getButton(page, 'Back').click();
+    await page.goBack();
     await expect(getButton(page, 'Activity')).toBeVisible();
 });
 
