@@ -15,7 +15,7 @@ export default function TodaySection({ today, isActive }) {
     if (isActive) {
         return (
             <AppText variant="bodyMedium" color={colors.success} style={styles.status}>
-                Today counts. Tomorrow starts in {timeLeft}.
+                Today counts. Next day in {timeLeft}.
             </AppText>
         );
     }

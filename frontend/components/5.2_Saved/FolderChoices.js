@@ -1,5 +1,8 @@
 /** The member's folders as a single choice, inside the save sheet. */
+import FolderAdd from 'iconsax-react-nativejs/dist/esm/FolderAdd';
+import { StyleSheet } from 'react-native';
 import useFolders from '../../hooks/useFolders.js';
+import { spacing } from '../../theme.js';
 import EmptyState from '../EmptyState.js';
 import PagedSheetList from '../PagedSheetList.js';
 import FolderChoiceRow from './FolderChoiceRow.js';
@@ -7,7 +10,7 @@ import FolderChoiceRow from './FolderChoiceRow.js';
 export default function FolderChoices({ selectedId, onSelect }) {
     return (
         <PagedSheetList
-            list={useFolders()}
+            list={useFolders()} contentContainerStyle={styles.content}
             renderItem={({ item: folder }) => (
                 <FolderChoiceRow
                     folder={folder}
@@ -17,10 +20,15 @@ export default function FolderChoices({ selectedId, onSelect }) {
             )}
             emptyState={
                 <EmptyState
-                    title="No folders yet"
+                    icon={FolderAdd} style={styles.empty} title="No folders yet"
                     message="Make one for this post. Only you can see what you save."
                 />
             }
         />
     );
 }
+
+const styles = StyleSheet.create({
+ content: { flexGrow: 1 },
+ empty: { paddingVertical: spacing.lg },
+});
