@@ -2,7 +2,7 @@
  * Consistency challenges, derived from a streak's `activeDates`. A streak's `recentChallenges`
  * are its latest challenge, last, and earlier ones that a late upload can still change.
  */
-import { calculateStreak, MAX_UPLOAD_DELAY_MS } from './streak.js';
+import { calculateStreak, countDaysBetween, MAX_UPLOAD_DELAY_MS } from './streak.js';
 import { addDays, DAY_MS } from './time.js';
 import UserError from './UserError.js';
 
@@ -22,7 +22,9 @@ function countDaysMet({ startDate, lengthDays, replacedOn }, activeDates) {
     const eligibleDates = activeDates
         .filter((date) => date >= startDate && (!replacedOn || date < replacedOn))
         .slice(0, lengthDays);
-    const gapIndex = eligibleDates.findIndex((date, index) => date !== addDays(startDate, index));
+    const gapIndex = eligibleDates.findIndex(
+        (date, index) => countDaysBetween(startDate, date) !== index,
+    );
     return gapIndex === -1 ? eligibleDates.length : gapIndex;
 }
 

@@ -1,5 +1,5 @@
 /** Derives a streak from the set of local dates on which a member published. */
-import { addDays, HOUR_MS, toLocalDate } from './time.js';
+import { addDays, DAY_MS, HOUR_MS, toLocalDate } from './time.js';
 
 export const MAX_UPLOAD_DELAY_MS = 48 * HOUR_MS;
 
@@ -10,6 +10,10 @@ export function getCreditedDate({ tappedAt, utcOffsetMin }, receivedAt) {
     return toLocalDate(isTapTimeValid ? tappedAt : receivedAt, utcOffsetMin);
 }
 
+export function countDaysBetween(earlierDate, laterDate) {
+    return (Date.parse(laterDate) - Date.parse(earlierDate)) / DAY_MS;
+}
+
 /** `current` is the length of the run that ends on `lastActiveDate`. */
 export function calculateStreak(dates) {
     const activeDates = [...new Set(dates)].sort();
@@ -17,7 +21,7 @@ export function calculateStreak(dates) {
     let best = 0;
     let lastActiveDate = null;
     for (const date of activeDates) {
-        current = lastActiveDate === addDays(date, -1) ? current + 1 : 1;
+        current = countDaysBetween(lastActiveDate ?? date, date) === 1 ? current + 1 : 1;
         best = Math.max(best, current);
         lastActiveDate = date;
     }

@@ -5,7 +5,8 @@ import { createMember, createUniqueName } from '../support/members.js';
 
 const getChip = (page, name) => page.getByRole('radio', { name });
 const getTile = (page, post) => page.getByRole('link', { name: post.caption });
-const publishTile = (author, category) => publishRankedPost(author, { category, caption: createUniqueName('caption') });
+const publishTile = (author, category) =>
+    publishRankedPost(author, { category, caption: createUniqueName('caption') });
 
 test('a tile loads only a thumbnail, and opens the deck at its post', async ({ openApp }) => {
     const [author, viewer] = await Promise.all([createMember(), createMember()]);

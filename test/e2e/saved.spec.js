@@ -24,11 +24,17 @@ async function chooseFolderOption(page, optionName) {
 async function createSavedPost() {
     const [author, saver] = await Promise.all([createMember(), createMember()]);
     const folderId = await createFolder(saver, 'Legs');
-    const savePath = await savePost(saver, await publishPost(author, { caption: CAPTION }), folderId);
+    const savePath = await savePost(
+        saver,
+        await publishPost(author, { caption: CAPTION }),
+        folderId,
+    );
     return { author, saver, folderId, savePath };
 }
 
-test('acceptance 11: a saved post is in its folder until the folder is deleted', async ({ openApp }) => {
+test('acceptance 11: a saved post is in its folder until the folder is deleted', async ({
+    openApp,
+}) => {
     const [author, saver] = await Promise.all([createMember(), createMember()]);
     await followMember(saver, author);
     const post = await publishPost(author, { caption: CAPTION });

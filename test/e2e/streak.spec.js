@@ -11,29 +11,36 @@ const IN_UTC = { timezoneId: 'UTC' };
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getGroup = (page, name) => page.getByRole('group', { name });
-const getRing = (page, progress) => page.getByRole('progressbar', { name: `Challenge, ${progress} days` });
+const getRing = (page, progress) =>
+    page.getByRole('progressbar', { name: `Challenge, ${progress} days` });
 
-test('acceptance 4: a missed day fails the challenge and offers a restart', { tag: '@clock' }, async ({ openApp }) => {
-    const member = await createMember();
-    await publishPost(member);
-    const page = await openApp(member, STREAK_PATH, IN_UTC);
-    await getButton(page, 'Start a challenge').click();
-    await getButton(page, 'Start 30-day challenge').click();
-    await expect(getRing(page, '1 of 30')).toBeVisible();
-    await page.getByRole('tab', { name: 'Tracker' }).click();
+test(
+    'acceptance 4: a missed day fails the challenge and offers a restart',
+    { tag: '@clock' },
+    async ({ openApp }) => {
+        const member = await createMember();
+        await publishPost(member);
+        const page = await openApp(member, STREAK_PATH, IN_UTC);
+        await getButton(page, 'Start a challenge').click();
+        await getButton(page, 'Start 30-day challenge').click();
+        await expect(getRing(page, '1 of 30')).toBeVisible();
+        await page.getByRole('tab', { name: 'Tracker' }).click();
 
-    await advanceClock(2 * DAY_MS);
-    await page.clock.setSystemTime(await getServerTime());
-    await page.getByRole('tab', { name: 'Streak' }).click();
+        await advanceClock(2 * DAY_MS);
+        await page.clock.setSystemTime(await getServerTime());
+        await page.getByRole('tab', { name: 'Streak' }).click();
 
-    await expect(page.getByRole('heading', { name: 'Challenge failed' })).toBeVisible();
-    await expect(getGroup(page, 'Current streak, 0 days')).toBeVisible();
-    await getButton(page, 'Restart challenge').click();
-    await expect(getRing(page, '0 of 30')).toBeVisible();
-    await expect(getGroup(page, '30-day challenge, Failed, 1 of 30')).toBeVisible();
-});
+        await expect(page.getByRole('heading', { name: 'Challenge failed' })).toBeVisible();
+        await expect(getGroup(page, 'Current streak, 0 days')).toBeVisible();
+        await getButton(page, 'Restart challenge').click();
+        await expect(getRing(page, '0 of 30')).toBeVisible();
+        await expect(getGroup(page, '30-day challenge, Failed, 1 of 30')).toBeVisible();
+    },
+);
 
-test('a Rest day tapped offline becomes a story that extends the streak with a haptic', async ({ openApp }) => {
+test('a Rest day tapped offline becomes a story that extends the streak with a haptic', async ({
+    openApp,
+}) => {
     const member = await createMember();
     await seedStreak(member, { firstDaysAgo: 2, dayCount: 2, lengthDays: 45 });
     const page = await openApp(member, STREAK_PATH, IN_UTC);
@@ -50,10 +57,14 @@ test('a Rest day tapped offline becomes a story that extends the streak with a h
     await page.context().setOffline(false);
 
     await expect(getGroup(page, 'Current streak, 3 days')).toBeVisible();
-    await expect(getGroup(page, 'This week').getByRole('img', { name: 'today, posted' })).toBeVisible();
+    await expect(
+        getGroup(page, 'This week').getByRole('img', { name: 'today, posted' }),
+    ).toBeVisible();
     await expect.poll(() => vibrations).toHaveLength(1);
     const posts = await adminDb.collection('posts').where('authorId', '==', member.id).get();
-    expect(posts.docs.map((post) => post.data())).toMatchObject([{ type: 'story', state: 'published' }]);
+    expect(posts.docs.map((post) => post.data())).toMatchObject([
+        { type: 'story', state: 'published' },
+    ]);
 });
 
 test('a completed challenge is celebrated once', async ({ openApp }) => {

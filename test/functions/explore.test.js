@@ -18,7 +18,8 @@ let viewer;
 let post;
 
 const setPrivate = (isPrivate) => updateDoc(doc(author.db, `profiles/${author.id}`), { isPrivate });
-const deliverPublishEvent = (published) => rankPost({ id: published.id, before: null, after: published });
+const deliverPublishEvent = (published) =>
+    rankPost({ id: published.id, before: null, after: published });
 
 async function listAuthorPostIds({ cursor, listedCategory = category } = {}) {
     const posts = await listExplorePosts(viewer, listedCategory, cursor);
@@ -28,7 +29,8 @@ async function listAuthorPostIds({ cursor, listedCategory = category } = {}) {
 /** Resolves with the post's raised score. */
 async function likeAndWaitForScore() {
     await likePost(viewer, post);
-    return (await waitForDocument(`exploreEntries/${post.id}`, ({ score }) => score > post.score)).score;
+    return (await waitForDocument(`exploreEntries/${post.id}`, ({ score }) => score > post.score))
+        .score;
 }
 
 beforeEach(async () => {

@@ -15,7 +15,8 @@ let folderId;
 let savePath;
 
 const listFolders = async (member = saver) => (await member.call('saved', 'listFolders')).items;
-const loadFolderPage = (member, cursor) => member.call('saved', 'listSavedPosts', { folderId, cursor });
+const loadFolderPage = (member, cursor) =>
+    member.call('saved', 'listSavedPosts', { folderId, cursor });
 const listSavedPosts = async (member = saver) => (await loadFolderPage(member)).items;
 
 async function getSavedFolderId(member) {
@@ -33,7 +34,12 @@ test('a folder has a count, and its newest save as its cover', async () => {
     const newer = await publishPost(author);
     await savePost(saver, newer, folderId);
     expect(await listFolders()).toEqual([
-        { id: folderId, name: 'Legs', postCount: 2, cover: { postId: newer.id, item: newer.media[0] } },
+        {
+            id: folderId,
+            name: 'Legs',
+            postCount: 2,
+            cover: { postId: newer.id, item: newer.media[0] },
+        },
     ]);
 });
 
@@ -75,14 +81,22 @@ test('a save is unavailable, with no thumbnail, once its private author removes 
 
     await author.call('follows', 'removeFollower', { userId: saver.id });
 
-    expect(await listSavedPosts()).toEqual([{ id: post.id, savedFolderId: folderId, isUnavailable: true }]);
+    expect(await listSavedPosts()).toEqual([
+        { id: post.id, savedFolderId: folderId, isUnavailable: true },
+    ]);
     expect(await listFolders()).toMatchObject([{ cover: null }]);
 });
 
 test('25 saves with one timestamp are each listed once', async () => {
     const postIds = range(25).map(() => randomUUID());
     const shared = { userId: saver.id, folderId, createdAt: Date.now() };
-    await createDocuments(postIds.map((postId) => ({ ...shared, postId, path: `savedItems/${joinIds(postId, saver.id)}` })));
+    await createDocuments(
+        postIds.map((postId) => ({
+            ...shared,
+            postId,
+            path: `savedItems/${joinIds(postId, saver.id)}`,
+        })),
+    );
 
     const firstPage = await loadFolderPage(saver);
     const secondPage = await loadFolderPage(saver, firstPage.nextCursor);

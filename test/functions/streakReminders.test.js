@@ -33,7 +33,11 @@ beforeEach(async () => {
 test("a streak at risk is reminded at 19:00 in the member's time zone", async () => {
     expect(await runSweepsAt('2026-03-29T18:55+02:00')).toEqual([]);
     expect(await runSweepsAt('2026-03-29T19:01+02:00')).toMatchObject([
-        { kind: 'streakReminder', title: 'Your 1-day streak ends at midnight', path: '/progress/streak' },
+        {
+            kind: 'streakReminder',
+            title: 'Your 1-day streak ends at midnight',
+            path: '/progress/streak',
+        },
     ]);
 });
 

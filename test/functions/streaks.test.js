@@ -60,14 +60,19 @@ describe('a challenge', () => {
     });
 
     test('is started once by two simultaneous requests', async () => {
-        const results = await Promise.allSettled([startChallenge(member), startChallenge(member, { lengthDays: 75 })]);
+        const results = await Promise.allSettled([
+            startChallenge(member),
+            startChallenge(member, { lengthDays: 75 }),
+        ]);
         const errors = results.flatMap(({ reason }) => reason?.message ?? []);
         expect(errors).toEqual([expect.stringContaining('You already have an active challenge.')]);
         expect((await readStreak()).recentChallenges).toHaveLength(1);
     });
 
     test('of an unlisted length is refused', async () => {
-        await expect(startChallenge(member, { lengthDays: 1 })).rejects.toThrow('Choose one of the challenge lengths.');
+        await expect(startChallenge(member, { lengthDays: 1 })).rejects.toThrow(
+            'Choose one of the challenge lengths.',
+        );
     });
 
     test('is stored as failed when it is restarted after a miss', async () => {
@@ -100,7 +105,9 @@ describe('a challenge', () => {
 
     test('cannot be abandoned by another member', async () => {
         const challengeId = await startChallenge(member);
-        await expect(abandonChallenge(await createMember(), challengeId)).rejects.toThrow('already ended');
+        await expect(abandonChallenge(await createMember(), challengeId)).rejects.toThrow(
+            'already ended',
+        );
         expect((await readChallenge(challengeId)).state).toBe('active');
     });
 });

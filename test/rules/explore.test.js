@@ -13,8 +13,10 @@ describe.each([
     ['another member', 'ben'],
     ['a signed-out caller', null],
 ])('%s', (_, callerId) => {
-    test('cannot list the ranking', () => assertFails(getDocs(collection(getDb(callerId), 'exploreEntries'))));
+    test('cannot list the ranking', () =>
+        assertFails(getDocs(collection(getDb(callerId), 'exploreEntries'))));
     test('cannot change a score', () =>
         assertFails(updateDoc(doc(getDb(callerId), 'exploreEntries/post1'), { score: 2 })));
-    test('cannot add an entry', () => assertFails(setDoc(doc(getDb(callerId), 'exploreEntries/post2'), ENTRY)));
+    test('cannot add an entry', () =>
+        assertFails(setDoc(doc(getDb(callerId), 'exploreEntries/post2'), ENTRY)));
 });

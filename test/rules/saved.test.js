@@ -1,5 +1,22 @@
-import { collection, deleteDoc, doc, getDoc, getDocs, query, setDoc, updateDoc, where } from 'firebase/firestore';
-import { assertFails, assertSucceeds, buildNewDocument, getDb, seedDocuments, seedMember } from '../support/rules.js';
+import {
+    collection,
+    deleteDoc,
+    doc,
+    getDoc,
+    getDocs,
+    query,
+    setDoc,
+    updateDoc,
+    where,
+} from 'firebase/firestore';
+import {
+    assertFails,
+    assertSucceeds,
+    buildNewDocument,
+    getDb,
+    seedDocuments,
+    seedMember,
+} from '../support/rules.js';
 
 const FOLDER_PATH = 'saveFolders/legs';
 const FOLDER = { userId: 'ana', name: 'Legs' };
@@ -30,8 +47,11 @@ beforeEach(async () => {
 
 describe('creating a folder', () => {
     test('a member creates their own', () => assertSucceeds(createFolder('ana')));
-    test('a name of 40 emoji is allowed', () => assertSucceeds(createFolder('ana', { name: '🏋🏽‍♀️'.repeat(40) })));
-    test.each(NON_OWNERS)('%s cannot create it for them', (_, callerId) => assertFails(createFolder(callerId)));
+    test('a name of 40 emoji is allowed', () =>
+        assertSucceeds(createFolder('ana', { name: '🏋🏽‍♀️'.repeat(40) })));
+    test.each(NON_OWNERS)('%s cannot create it for them', (_, callerId) =>
+        assertFails(createFolder(callerId)),
+    );
     test('a malformed id is denied', () => assertFails(createFolder('ana', {}, 'saveFolders/a_b')));
     test("another member's folder cannot be overwritten", () =>
         assertFails(createFolder('ana', {}, 'saveFolders/foreign')));
@@ -50,14 +70,19 @@ describe('changing a folder', () => {
     test('its owner renames it', () => assertSucceeds(updateFolder('ana', { name: 'Quads' })));
     test('an empty name is denied', () => assertFails(updateFolder('ana', { name: '' })));
     test('its owner cannot be changed', () => assertFails(updateFolder('ana', { userId: 'ben' })));
-    test.each(NON_OWNERS)('%s cannot rename it', (_, callerId) => assertFails(updateFolder(callerId, { name: 'Quads' })));
+    test.each(NON_OWNERS)('%s cannot rename it', (_, callerId) =>
+        assertFails(updateFolder(callerId, { name: 'Quads' })),
+    );
 });
 
 describe('saving a post', () => {
     test('a member saves into their folder', () => assertSucceeds(writeSave('ana')));
-    test.each(NON_OWNERS)('%s cannot save for them', (_, callerId) => assertFails(writeSave(callerId)));
+    test.each(NON_OWNERS)('%s cannot save for them', (_, callerId) =>
+        assertFails(writeSave(callerId)),
+    );
     test.each(['post1_ben', 'post2_ana'])('the forged id %s is denied', (id) =>
-        assertFails(writeSave('ana', {}, `savedItems/${id}`)));
+        assertFails(writeSave('ana', {}, `savedItems/${id}`)),
+    );
 
     test.each([
         ["another member's folder", { folderId: 'foreign' }],
@@ -67,7 +92,10 @@ describe('saving a post', () => {
     ])('%s is denied', (_, overrides) => assertFails(writeSave('ana', overrides)));
 
     test.each([
-        ['a story', { 'posts/post1': { ...POST, type: 'story', expiresAt: new Date('2999-01-01') } }],
+        [
+            'a story',
+            { 'posts/post1': { ...POST, type: 'story', expiresAt: new Date('2999-01-01') } },
+        ],
         ['a pending post', { 'posts/post1': { ...POST, state: 'pending' } }],
         ["a blocker's post", { 'blocks/ben_ana': { blockerId: 'ben', blockedId: 'ana' } }],
         ["a private stranger's post", { 'profiles/ben': { status: 'active', isPrivate: true } }],
@@ -85,16 +113,22 @@ describe('moving a save', () => {
         await assertSucceeds(writeSave('ana', { folderId: 'pull' }));
     });
 
-    test("it cannot move into another member's folder", () => assertFails(writeSave('ana', { folderId: 'foreign' })));
-    test('another member cannot take it over', () => assertFails(writeSave('ben', { userId: 'ben', folderId: 'foreign' })));
+    test("it cannot move into another member's folder", () =>
+        assertFails(writeSave('ana', { folderId: 'foreign' })));
+    test('another member cannot take it over', () =>
+        assertFails(writeSave('ben', { userId: 'ben', folderId: 'foreign' })));
 });
 
 describe.each([FOLDER_PATH, SAVE_PATH])('%s', (path) => {
     beforeEach(() => seedDocuments({ [SAVE_PATH]: SAVE }));
 
     test('its owner reads it', () => assertSucceeds(getDoc(getRef('ana', path))));
-    test.each(NON_OWNERS)('%s cannot read it', (_, callerId) => assertFails(getDoc(getRef(callerId, path))));
-    test.each(NON_OWNERS)('%s cannot delete it', (_, callerId) => assertFails(deleteDoc(getRef(callerId, path))));
+    test.each(NON_OWNERS)('%s cannot read it', (_, callerId) =>
+        assertFails(getDoc(getRef(callerId, path))),
+    );
+    test.each(NON_OWNERS)('%s cannot delete it', (_, callerId) =>
+        assertFails(deleteDoc(getRef(callerId, path))),
+    );
 
     test('its owner can repeat a delete after a lost reply', async () => {
         await assertSucceeds(deleteDoc(getRef('ana', path)));

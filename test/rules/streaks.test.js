@@ -1,5 +1,22 @@
-import { collection, deleteDoc, doc, getDoc, getDocs, query, setDoc, updateDoc, where } from 'firebase/firestore';
-import { assertFails, assertSucceeds, buildNewDocument, getDb, seedDocuments, seedMember } from '../support/rules.js';
+import {
+    collection,
+    deleteDoc,
+    doc,
+    getDoc,
+    getDocs,
+    query,
+    setDoc,
+    updateDoc,
+    where,
+} from 'firebase/firestore';
+import {
+    assertFails,
+    assertSucceeds,
+    buildNewDocument,
+    getDb,
+    seedDocuments,
+    seedMember,
+} from '../support/rules.js';
 
 const STREAK = { current: 3, best: 3 };
 const CHALLENGE = { userId: 'ana', lengthDays: 30, daysMet: 3, state: 'active' };

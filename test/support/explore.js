@@ -11,6 +11,11 @@ export async function publishRankedPost(member, overrides) {
 
 /** Resolves with the posts of every page after `cursor`. */
 export async function listExplorePosts(viewer, category, cursor = null) {
-    const { items, nextCursor } = await viewer.call('explore', 'listExplorePosts', { category, cursor });
-    return nextCursor ? [...items, ...(await listExplorePosts(viewer, category, nextCursor))] : items;
+    const { items, nextCursor } = await viewer.call('explore', 'listExplorePosts', {
+        category,
+        cursor,
+    });
+    return nextCursor
+        ? [...items, ...(await listExplorePosts(viewer, category, nextCursor))]
+        : items;
 }

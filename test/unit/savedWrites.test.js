@@ -1,4 +1,8 @@
-import { applyWriteToFolderPosts, applyWriteToFolders, applyWriteToPost } from '../../backend/saved/savedWrites.js';
+import {
+    applyWriteToFolderPosts,
+    applyWriteToFolders,
+    applyWriteToPost,
+} from '../../backend/saved/savedWrites.js';
 import { createFolderNameSchema, toFolderCover } from '../../functions/domain/folders.js';
 
 const POST = { id: 'post', type: 'photo', media: [{ id: 'photo' }], savedFolderId: 'legs' };
@@ -7,7 +11,11 @@ const FOLDERS = [
     { id: 'pull', name: 'Pull', postCount: 0, cover: null },
 ];
 
-const buildSave = (folderId, post = POST) => ({ type: 'savePost', id: post.id, payload: { post, folderId } });
+const buildSave = (folderId, post = POST) => ({
+    type: 'savePost',
+    id: post.id,
+    payload: { post, folderId },
+});
 
 describe('a queued write', () => {
     test('a move takes the count and cover to the other folder', () => {
@@ -28,7 +36,10 @@ describe('a queued write', () => {
 
     test('an unavailable post does not become a cover', () => {
         const post = { id: 'post', savedFolderId: 'legs', isUnavailable: true };
-        expect(applyWriteToFolders(FOLDERS, buildSave('pull', post))[1]).toMatchObject({ postCount: 1, cover: null });
+        expect(applyWriteToFolders(FOLDERS, buildSave('pull', post))[1]).toMatchObject({
+            postCount: 1,
+            cover: null,
+        });
     });
 
     test('a folder that the server already lists is not added twice', () => {
@@ -47,7 +58,8 @@ describe('a folder name', () => {
     const getError = (name) => schema.safeParse(name).error?.issues[0].message;
 
     test('of 40 emoji is accepted', () => expect(getError('🏋🏽‍♀️'.repeat(40))).toBeUndefined());
-    test('of 41 emoji is refused', () => expect(getError('🏋🏽‍♀️'.repeat(41))).toBe('Use at most 40 characters.'));
+    test('of 41 emoji is refused', () =>
+        expect(getError('🏋🏽‍♀️'.repeat(41))).toBe('Use at most 40 characters.'));
     test('of only spaces is refused', () => expect(getError('  ')).toBe('Give the folder a name.'));
     test('is trimmed', () => expect(schema.parse(' Legs ')).toBe('Legs'));
     test('that differs from another only by case and encoding is refused', () =>

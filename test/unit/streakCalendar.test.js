@@ -1,5 +1,9 @@
 import formatChallengeDates from '../../frontend/helper/formatChallengeDates.js';
-import { formatTimeLeftToday, listMonthWeeks, listWeekDates } from '../../frontend/helper/streakCalendar.js';
+import {
+    formatTimeLeftToday,
+    listMonthWeeks,
+    listWeekDates,
+} from '../../frontend/helper/streakCalendar.js';
 
 test('a Sunday ends the week that began on Monday', () => {
     const dates = listWeekDates('2027-01-03');
@@ -25,5 +29,7 @@ test.each([
 });
 
 test('the dates of a challenge that spans two years name both', () => {
-    expect(formatChallengeDates({ startDate: '2026-12-10', daysMet: 30 })).toBe('10 Dec 2026 – 8 Jan 2027');
+    expect(formatChallengeDates({ startDate: '2026-12-10', daysMet: 30 })).toBe(
+        '10 Dec 2026 – 8 Jan 2027',
+    );
 });

@@ -12,9 +12,12 @@ import {
 import { addDays } from '../../functions/domain/time.js';
 
 const getDate = (dayIndex) => addDays('2026-05-01', dayIndex);
-const startOn = (streak, id, dayIndex) => addChallenge(streak, { id, lengthDays: 30 }, getDate(dayIndex));
+const startOn = (streak, id, dayIndex) =>
+    addChallenge(streak, { id, lengthDays: 30 }, getDate(dayIndex));
 const buildStreak = (dayCount) =>
-    range(dayCount).map(getDate).reduce(addActiveDate, startOn(EMPTY_STREAK, 'first', 0));
+    range(dayCount)
+        .map(getDate)
+        .reduce(addActiveDate, startOn(EMPTY_STREAK, 'first', 0));
 const listStates = (streak) => streak.recentChallenges.map(({ state }) => state);
 
 test.each(CHALLENGE_LENGTHS)('a %i-day challenge completes on its last day', (lengthDays) => {
@@ -35,7 +38,9 @@ test('an abandoned challenge stops counting', () => {
 });
 
 test('a failed challenge cannot be abandoned', () => {
-    expect(() => markChallengeAbandoned(buildStreak(3), 'first', getDate(4))).toThrow('already ended');
+    expect(() => markChallengeAbandoned(buildStreak(3), 'first', getDate(4))).toThrow(
+        'already ended',
+    );
 });
 
 describe('a late upload after a restart', () => {
@@ -52,7 +57,9 @@ describe('a late upload after a restart', () => {
 
 describe('pruneChallenges', () => {
     const listKeptIds = (restartIndex) =>
-        pruneChallenges(startOn(buildStreak(3), 'second', restartIndex).recentChallenges).map(({ id }) => id);
+        pruneChallenges(startOn(buildStreak(3), 'second', restartIndex).recentChallenges).map(
+            ({ id }) => id,
+        );
 
     test('keeps a miss that a late upload can still fill', () => {
         expect(listKeptIds(4)).toEqual(['first', 'second']);

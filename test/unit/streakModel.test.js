@@ -45,9 +45,13 @@ function runImplementation({ hasPostByDay, startIndex, lengthDays, events }) {
 }
 
 /** Shuffles the challenge's start among the posts, some of which arrive more than once. */
-function addEvents({ dayCount, missedIndexes, repeatedIndexes, startIndex, lengthDays }) {
-    const hasPostByDay = range(dayCount).map((dayIndex) => !missedIndexes.includes(dayIndex));
-    const postIndexes = [...range(dayCount), ...repeatedIndexes].filter((index) => hasPostByDay[index]);
+function addEvents({ dayCount, missedDaysAgo, repeatedIndexes, startIndex, lengthDays }) {
+    const hasPostByDay = range(dayCount)
+        .map((daysAgo) => !missedDaysAgo.includes(daysAgo))
+        .reverse();
+    const postIndexes = [...range(dayCount), ...repeatedIndexes].filter(
+        (index) => hasPostByDay[index],
+    );
     const events = [START_EVENT, ...postIndexes.map(toDate)];
     return fc.shuffledSubarray(events, { minLength: events.length }).map((shuffled) => ({
         hasPostByDay,
@@ -60,7 +64,7 @@ function addEvents({ dayCount, missedIndexes, repeatedIndexes, startIndex, lengt
 const histories = fc
     .record({
         dayCount: fc.integer({ min: 1, max: 70 }),
-        missedIndexes: fc.array(fc.nat(69), { maxLength: 5 }),
+        missedDaysAgo: fc.array(fc.oneof(fc.nat(2), fc.nat(69)), { maxLength: 5 }),
         repeatedIndexes: fc.array(fc.nat(69)),
         startIndex: fc.nat(25),
         lengthDays: fc.constantFrom(30, 45),
@@ -76,6 +80,8 @@ test('streak and challenge match the model for any order of arrival, with repeat
 
 test('the generated histories reach every outcome and a lost streak', () => {
     const models = fc.sample(histories, PROPERTY_OPTIONS).map(runModel);
-    expect(new Set(models.map(({ state }) => state))).toEqual(new Set(['active', 'failed', 'completed']));
+    expect(new Set(models.map(({ state }) => state))).toEqual(
+        new Set(['active', 'failed', 'completed']),
+    );
     expect(models.some(({ current, best }) => current === 0 && best > 0)).toBe(true);
 });

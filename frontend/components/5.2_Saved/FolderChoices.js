@@ -10,7 +10,8 @@ import FolderChoiceRow from './FolderChoiceRow.js';
 export default function FolderChoices({ selectedId, onSelect }) {
     return (
         <PagedSheetList
-            list={useFolders()} contentContainerStyle={styles.content}
+            list={useFolders()}
+            contentContainerStyle={styles.content}
             renderItem={({ item: folder }) => (
                 <FolderChoiceRow
                     folder={folder}
@@ -20,7 +21,9 @@ export default function FolderChoices({ selectedId, onSelect }) {
             )}
             emptyState={
                 <EmptyState
-                    icon={FolderAdd} style={styles.empty} title="No folders yet"
+                    icon={FolderAdd}
+                    style={styles.empty}
+                    title="No folders yet"
                     message="Make one for this post. Only you can see what you save."
                 />
             }
@@ -29,6 +32,6 @@ export default function FolderChoices({ selectedId, onSelect }) {
 }
 
 const styles = StyleSheet.create({
- content: { flexGrow: 1 },
- empty: { paddingVertical: spacing.lg },
+    content: { flexGrow: 1 },
+    empty: { paddingVertical: spacing.lg },
 });
