@@ -10,6 +10,7 @@
  */
 import { followMember } from '../support/members.js';
 import { addComment, likePost, publishPost } from '../support/posts.js';
+import { createFolder, savePost } from '../support/saved.js';
 import { waitForActivity } from '../support/social.js';
 
 function returnNullIfNotFound(error) {
@@ -82,6 +83,15 @@ export default [
             userId: owner.id,
             type: 'photo',
         })),
+    },
+    {
+        name: 'a Saved folder',
+        level: 'content',
+        async setUp(scene) {
+            scene.folderId = await createFolder(scene.viewer);
+            await savePost(scene.viewer, scene.post, scene.folderId);
+        },
+        isShown: createResponseCheck('saved', 'listSavedPosts', ({ folderId }) => ({ folderId })),
     },
     {
         name: 'a post by id',
