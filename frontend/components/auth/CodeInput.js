@@ -45,7 +45,7 @@ export default function CodeInput({ control, onComplete }) {
                 caretHidden={value !== ''}
                 InputComponent={AppTextInput}
                 rootStyle={styles.field}
-                textInputStyle={StyleSheet.absoluteFill}
+                textInputStyle={[StyleSheet.absoluteFill, styles.hiddenInput]}
                 renderCell={renderCell}
                 onChangeText={changeText}
             />
@@ -60,6 +60,7 @@ export default function CodeInput({ control, onComplete }) {
 
 const styles = StyleSheet.create({
     field: { gap: spacing.sm },
+    hiddenInput: { color: colors.transparent },
     cell: {
         flex: 1,
         minHeight: 58,
