@@ -9,7 +9,7 @@ export default function usePublishDraft(draft) {
     return useMutation({
         mutationFn: () => publishDraft(draft),
         onSuccess() {
-            navigation.popTo('Tabs', { screen: 'Home' });
+            navigation.popTo('Tabs', { screen: 'Home', params: { queuedPostId: draft.id } });
             return deleteDraft(draft);
         },
     });

@@ -15,7 +15,7 @@ import usePagedList from '../hooks/usePagedList.js';
 import useTabReselect from '../hooks/useTabReselect.js';
 import useTimelineRefresh from '../hooks/useTimelineRefresh.js';
 
-export default function Home() {
+export default function Home({ route }) {
     const list = usePagedList(homePostsQuery);
     const timelineRefresh = useTimelineRefresh();
     useTabReselect(list.refresh);
@@ -27,6 +27,7 @@ export default function Home() {
             <ConfirmEmailPrompt />
             <PostDeck
                 list={list}
+                scrollToTopKey={route.params?.queuedPostId}
                 header={
                     <>
                         <StoryTray isRefreshing={list.isRefreshing} />

@@ -2,6 +2,7 @@
 import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { CARD_ASPECT_RATIO } from '../../../functions/domain/crop.js';
 import useContentWidth from '../../hooks/useContentWidth.js';
 import useDoubleTap from '../../hooks/useDoubleTap.js';
 import usePostLike from '../../hooks/usePostLike.js';
@@ -11,10 +12,8 @@ import PostActions from './PostActions.js';
 import PostByline from './PostByline.js';
 import PostMedia from './PostMedia.js';
 
-export const POST_ASPECT_RATIO = 4 / 5;
-
 function PostCard({ post, isActive, isDimmed, isLast, onFocus }) {
-    const height = useContentWidth() / POST_ASPECT_RATIO;
+    const height = useContentWidth() / CARD_ASPECT_RATIO;
     const like = usePostLike(post);
     const likeAnimationRef = useRef(null);
     const handleMediaPress = useDoubleTap({
@@ -64,5 +63,5 @@ const styles = StyleSheet.create({
         backgroundColor: colors.darkSurface,
     },
     lastCard: { borderBottomLeftRadius: radii.post, borderBottomRightRadius: radii.post },
-    dimmer: { position: 'absolute', inset: 0, backgroundColor: colors.onPhotoMuted },
+    dimmer: { position: 'absolute', inset: 0, zIndex: 1, backgroundColor: colors.onPhotoMuted },
 });

@@ -1,7 +1,7 @@
 /** A paged list of overlapping post cards. Focusing one scrolls it up and opens its comments. */
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import useBottomInset from '../../hooks/useBottomInset.js';
 import { sizes } from '../../theme.js';
 import PagedListFooter from '../PagedListFooter.js';
@@ -14,13 +14,17 @@ import PostSkeleton from './PostSkeleton.js';
 const VIEWABILITY = { itemVisiblePercentThreshold: 60, minimumViewTime: 100 };
 const NO_SCROLL_ANCHOR = { disabled: true };
 
-/** @param list The result of usePagedList. `emptyState` shows when it has no posts. */
+/**
+ * @param list The result of usePagedList. `emptyState` shows when it has no posts.
+ * @param scrollToTopKey Each new truthy value scrolls the list to its header.
+ */
 export default function PostDeck({
     list,
     header,
     emptyState,
     initialPostId,
     initialFocusedPostId = null,
+    scrollToTopKey,
 }) {
     const listRef = useRef(null);
     const bottomInset = useBottomInset();
@@ -28,6 +32,9 @@ export default function PostDeck({
     const [visiblePostId, setVisiblePostId] = useState(null);
     const [focusedPostId, setFocusedPostId] = useState(initialFocusedPostId);
     useScrollToTop(listRef);
+    useEffect(() => {
+        if (scrollToTopKey) listRef.current.scrollToOffset({ offset: 0, animated: false });
+    }, [scrollToTopKey]);
 
     const focusedPost = list.items.find((post) => post.id === focusedPostId);
     const initialIndex = list.items.findIndex((post) => post.id === initialPostId);

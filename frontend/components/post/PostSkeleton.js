@@ -1,8 +1,8 @@
 /** The loading state of a post deck. */
 import { StyleSheet, View } from 'react-native';
+import { CARD_ASPECT_RATIO } from '../../../functions/domain/crop.js';
 import { radii } from '../../theme.js';
 import Skeleton from '../Skeleton.js';
-import { POST_ASPECT_RATIO } from './PostCard.js';
 
 export default function PostSkeleton() {
     return (
@@ -13,5 +13,5 @@ export default function PostSkeleton() {
 }
 
 const styles = StyleSheet.create({
-    card: { width: '100%', aspectRatio: POST_ASPECT_RATIO, borderRadius: radii.post },
+    card: { width: '100%', aspectRatio: CARD_ASPECT_RATIO, borderRadius: radii.post },
 });
