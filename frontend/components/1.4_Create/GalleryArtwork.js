@@ -1,6 +1,6 @@
 /** A fan of three picture cards. The front one shows a spinner while `isLoading`. */
 import Gallery from 'iconsax-react-nativejs/dist/esm/Gallery';
-import Play from 'iconsax-react-nativejs/dist/esm/Play';
+import VideoCircle from 'iconsax-react-nativejs/dist/esm/VideoCircle';
 import Weight from 'iconsax-react-nativejs/dist/esm/Weight';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CARD_ASPECT_RATIO } from '../../../functions/domain/crop.js';
@@ -18,7 +18,7 @@ export default function GalleryArtwork({ isLoading }) {
                 <Weight {...iconProps} />
             </View>
             <View style={[cardStyle, styles.right]}>
-                <Play {...iconProps} />
+                <VideoCircle {...iconProps} />
             </View>
             <View style={[cardStyle, styles.front]}>
                 {isLoading ? (
@@ -43,14 +43,14 @@ const styles = StyleSheet.create({
     left: {
         position: 'absolute',
         top: '8%',
-        left: '-68%',
+        left: '-74%',
         backgroundColor: colors.sky,
         transform: [{ rotate: '-12deg' }, { scale: 0.86 }],
     },
     right: {
         position: 'absolute',
         top: '8%',
-        left: '68%',
+        left: '74%',
         backgroundColor: colors.dark,
         transform: [{ rotate: '12deg' }, { scale: 0.86 }],
     },

@@ -10,6 +10,7 @@ import MediaView from '../media/MediaView.js';
 import MusicPlayer from '../media/MusicPlayer.js';
 import MuteButton from '../media/MuteButton.js';
 import CropGrid from './CropGrid.js';
+import FeedAreaGuide from './FeedAreaGuide.js';
 import TextHandle from './TextHandle.js';
 
 const DRAG_THRESHOLD = 2;
@@ -70,7 +71,7 @@ export default function EditorCanvas({ draft, editor, toolId, onTextTouch }) {
                             renderTextHandle={renderTextHandle}
                         />
                         {toolId === 'crop' && <CropGrid />}
-                        <View style={styles.outline} />
+                        {draft.type === 'reel' && (isTextTool || toolId === 'crop') && <FeedAreaGuide />}
                         {(hasMusic || (item.hasAudio && !item.isMuted)) && (
                             <MuteButton style={styles.muteButton} />
                         )}
@@ -94,14 +95,7 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
         borderRadius: radii.card,
         backgroundColor: colors.darkSurface,
-    },
-    outline: {
-        position: 'absolute',
-        inset: 0,
-        borderWidth: StyleSheet.hairlineWidth,
-        borderColor: colors.hairline,
-        borderRadius: radii.card,
-        pointerEvents: 'none',
+        boxShadow: `0 0 0 1px ${colors.hairline}`,
     },
     muteButton: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
 });

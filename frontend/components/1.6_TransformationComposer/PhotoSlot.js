@@ -1,7 +1,7 @@
 /** The before or after photo of a transformation, or the button that adds it. */
 import { capitalize } from 'es-toolkit/string';
 import GalleryAdd from 'iconsax-react-nativejs/dist/esm/GalleryAdd';
-import Refresh2 from 'iconsax-react-nativejs/dist/esm/Refresh2';
+import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import { StyleSheet, View } from 'react-native';
 import { CARD_ASPECT_RATIO } from '../../../functions/domain/crop.js';
 import { colors, radii, spacing } from '../../theme.js';
@@ -21,7 +21,7 @@ export default function PhotoSlot({ slot, item, isLoading, ...touchableProps }) 
                     {...touchableProps}
                 >
                     <MediaView item={item} />
-                    <MediaPill icon={Refresh2} label={capitalize(slot)} style={styles.pill} />
+                    <MediaPill icon={Edit2} label={capitalize(slot)} style={styles.pill} />
                 </Touchable>
             ) : (
                 <SourceTile

@@ -18,7 +18,7 @@ function getUris(item) {
 /**
  * @param isActive Plays a video. `isPreloaded` mounts its player without playing.
  * @param isSilent Mutes a video whatever the mute switch says, as when its post has music.
- * @param onLoad Called when a photo has loaded or failed.
+ * @param onLoad Called when a photo has loaded.
  * @param playerProps See VideoPlayer.
  */
 export default function MediaSource({

@@ -1,6 +1,6 @@
 /** The pills over a post: its highlight reel, tagged people and music, and the mute button. */
 import Music from 'iconsax-react-nativejs/dist/esm/Music';
-import Play from 'iconsax-react-nativejs/dist/esm/Play';
+import VideoPlay from 'iconsax-react-nativejs/dist/esm/VideoPlay';
 import Profile from 'iconsax-react-nativejs/dist/esm/Profile';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -32,7 +32,7 @@ export default function PostExtras({ post, onSheetOpenChange }) {
         <View style={styles.extras}>
             {highlight && (
                 <Touchable label="Watch highlight reel" onPress={() => changeSheet('highlight')}>
-                    <MediaPill icon={Play} label="Highlight" />
+                    <MediaPill icon={VideoPlay} label="Highlight" />
                 </Touchable>
             )}
             {tagCount > 0 && (
