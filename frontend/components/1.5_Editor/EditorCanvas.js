@@ -71,7 +71,9 @@ export default function EditorCanvas({ draft, editor, toolId, onTextTouch }) {
                             renderTextHandle={renderTextHandle}
                         />
                         {toolId === 'crop' && <CropGrid />}
-                        {draft.type === 'reel' && (isTextTool || toolId === 'crop') && <FeedAreaGuide />}
+                        {draft.type === 'reel' && (isTextTool || toolId === 'crop') && (
+                            <FeedAreaGuide />
+                        )}
                         {(hasMusic || (item.hasAudio && !item.isMuted)) && (
                             <MuteButton style={styles.muteButton} />
                         )}

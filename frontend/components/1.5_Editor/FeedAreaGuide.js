@@ -18,7 +18,16 @@ export default function FeedAreaGuide() {
 }
 
 const styles = StyleSheet.create({
-    band: { position: 'absolute', left: 0, right: 0, height: BAND_HEIGHT, justifyContent: 'center', paddingHorizontal: spacing.sm, backgroundColor: colors.scrim, pointerEvents: 'none' },
+    band: {
+        position: 'absolute',
+        left: 0,
+        right: 0,
+        height: BAND_HEIGHT,
+        justifyContent: 'center',
+        paddingHorizontal: spacing.sm,
+        backgroundColor: colors.scrim,
+        pointerEvents: 'none',
+    },
     top: { top: 0 },
     bottom: { bottom: 0 },
 });
