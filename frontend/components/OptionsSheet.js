@@ -4,10 +4,11 @@ import { spacing } from '../theme.js';
 import LinkRow from './LinkRow.js';
 import Sheet from './Sheet.js';
 
-export default function OptionsSheet({ isOpen, onClose, title = 'Options', options }) {
+export default function OptionsSheet({ isOpen, onClose, title = 'Options', header, options }) {
     return (
         <Sheet isOpen={isOpen} title={title} onClose={onClose}>
             <View style={styles.options}>
+                {header}
                 {options.map(({ onPress, ...option }) => (
                     <LinkRow
                         key={option.label}
