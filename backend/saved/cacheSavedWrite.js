@@ -1,5 +1,6 @@
 /** Applies a Saved write that the server has accepted to the cached folders and posts. */
 import queryClient from '../cache/queryClient.js';
+import updateCachedItem from '../cache/updateCachedItem.js';
 import updateCachedLists from '../cache/updateCachedLists.js';
 import foldersQuery from './foldersQuery.js';
 import getSavedPostsQuery, { SAVED_POSTS_KEY } from './getSavedPostsQuery.js';
@@ -20,9 +21,11 @@ export default async function cacheSavedWrite(write) {
     await updateCachedLists(SAVED_POSTS_KEY, (posts, queryKey) =>
         applyWriteToFolderPosts(posts, write, queryKey.at(-1)),
     );
-    await updateCachedLists(['posts'], (posts) =>
-        posts.map((post) => applyWriteToPost(post, write)),
-    );
+    const updatePost = (post) => applyWriteToPost(post, write);
+    if (write.type === 'savePost') updateCachedItem(write.id, updatePost);
+    if (write.type === 'deleteFolder') {
+        await updateCachedLists(['posts'], (posts) => posts.map(updatePost));
+    }
     await updateCachedLists(foldersQuery.queryKey, (folders) =>
         applyWriteToFolders(folders, write),
     );
