@@ -3,6 +3,9 @@ import pushStatusQuery from '../../backend/notifications/pushStatusQuery.js';
 import { registerServices } from '../../backend/services/registry.js';
 import sessionStore from '../../backend/session/sessionStore.js';
 
+// The SDK is an ES module, which the unit tests do not transform.
+jest.mock('firebase/functions', () => ({}));
+
 beforeEach(() => sessionStore.setState({ userId: 'ana', user: { status: 'active' } }));
 
 test('a refused permission registers no token and is reported as denied', async () => {
