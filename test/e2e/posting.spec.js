@@ -1,6 +1,8 @@
 import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { MAX_PHOTO_BYTES, MAX_THUMBNAIL_BYTES } from '../../functions/domain/mediaLimits.js';
+import { DAY_MS, toLocalDate } from '../../functions/domain/time.js';
+import { advanceClock, resetClock } from '../support/clock.js';
 import {
     addText,
     dragBy,
@@ -273,3 +275,27 @@ test('a transformation needs ordered dates, then compares its photos in the feed
     await getButton(card, 'After, 31 Mar 2025').click();
     await expect.poll(() => readCardColors(card)).toEqual(['white', 'white']);
 });
+
+test(
+    'Retry publishes a post that the server had rejected',
+    { tag: '@clock' },
+    async ({ openApp }) => {
+        const author = await createMember();
+        const page = await openApp(author);
+        const photo = await generateQuadrantPhoto();
+        await startDraft(page, [photo, photo], 'Transformation');
+        await page.getByLabel('Before date').fill('2025-01-06');
+        await page.getByLabel('After date').fill(toLocalDate(Date.now() - DAY_MS));
+        await getButton(page, 'Next').click();
+        await expect(getPreview(page)).toBeVisible();
+
+        await advanceClock(-4 * DAY_MS);
+        await finishDraft(page);
+        await expect(page.getByRole('alert')).toContainText("This date can't be in the future.");
+
+        await resetClock();
+        await page.getByRole('button', { name: 'Retry' }).click();
+        await expect(page.getByRole('article')).toBeVisible();
+        await expect.poll(() => listMediaIds(author)).toHaveLength(4);
+    },
+);
