@@ -4,6 +4,7 @@
  * responsible, and the content to copy. A media item is `{ id, kind, thumbnailId?, … }`.
  */
 import loadReportedMessage from '../chat/loadReportedMessage.js';
+import loadReportedCard from '../dating/cards/loadReportedCard.js';
 import loadPostViews from '../posts/loadPostViews.js';
 import loadVisibleProfiles from '../profiles/loadVisibleProfiles.js';
 import loadRecord from '../runtime/loadRecord.js';
@@ -35,4 +36,5 @@ export default {
     comment: loadReportedComment,
     user: loadReportedProfile,
     message: loadReportedMessage,
+    datingCard: loadReportedCard,
 };

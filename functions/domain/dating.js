@@ -1,0 +1,81 @@
+/** Who may be dealt whom, and what a card shows. */
+import { calculateAge, MIN_AGE } from './age.js';
+import { getCellDistanceKm } from './grid.js';
+import { DAY_MS, toLocalDate } from './time.js';
+
+export const GENDERS = ['woman', 'man', 'nonBinary'];
+export const INTENTS = ['partner', 'romance', 'both'];
+export const PASS_DURATION_MS = 30 * DAY_MS;
+export const GYM_ACCOUNT_MESSAGE = "Gym accounts can't use dating.";
+
+export function getFirstName(name) {
+    return name.trim().split(/\s+/)[0];
+}
+
+/** Uses the UTC date, on which a member who turned 18 east of UTC can still be 17. */
+export function getDatingAge(birthDate, now) {
+    return Math.max(MIN_AGE, calculateAge(birthDate, toLocalDate(now, 0)));
+}
+
+/** Returns every field that a card shows of its member, except the distance band. */
+export function toCardContent({ name, birthDate, intent, bio, photos }, now) {
+    return { name: getFirstName(name), age: getDatingAge(birthDate, now), intent, bio, photos };
+}
+
+function acceptsCandidate(dater, candidate, now) {
+    const age = getDatingAge(candidate.birthDate, now);
+    return (
+        dater.interestedIn.includes(candidate.gender) &&
+        age >= dater.minAge &&
+        age <= dater.maxAge &&
+        getCellDistanceKm(dater.cell, candidate.cell) < dater.maxKm
+    );
+}
+
+function areIntentsCompatible(first, second) {
+    return first === second || first === 'both' || second === 'both';
+}
+
+/** Applies the intent, gender, age and distance filters of both daters. */
+export function areDatersCompatible(first, second, now) {
+    return (
+        areIntentsCompatible(first.intent, second.intent) &&
+        acceptsCandidate(first, second, now) &&
+        acceptsCandidate(second, first, now)
+    );
+}
+
+export function areHiddenByGym(first, second) {
+    const hasSameGym = Boolean(first.homeGymId) && first.homeGymId === second.homeGymId;
+    return hasSameGym && (first.isHiddenFromGym || second.isHiddenFromGym);
+}
+
+/** Returns whether a swipe still keeps its card out of the deck. */
+export function isSwipeActive(swipe, now) {
+    if (!swipe) return false;
+    return swipe.action === 'like' || now - swipe.createdAt < PASS_DURATION_MS;
+}
+
+export function getAudienceKey({ gender, interestedIn, intent }) {
+    const genders = GENDERS.filter((candidate) => interestedIn.includes(candidate));
+    return [gender, genders.join('+'), intent].join(':');
+}
+
+function listSubsets([first, ...rest]) {
+    if (first === undefined) return [[]];
+    return listSubsets(rest).flatMap((subset) => [subset, [first, ...subset]]);
+}
+
+/**
+ * Lists the audience key of every viewer whose gender, interests and intent are compatible with
+ * `dater`, so that one `array-contains` filter applies all three in both directions.
+ */
+export function listAudienceKeys(dater) {
+    const intents = INTENTS.filter((intent) => areIntentsCompatible(intent, dater.intent));
+    const interests = listSubsets(GENDERS).filter((genders) => genders.includes(dater.gender));
+    return dater.interestedIn.flatMap((gender) =>
+        interests.flatMap((interestedIn) =>
+            intents.map((intent) => getAudienceKey({ gender, interestedIn, intent })),
+        ),
+    );
+}
