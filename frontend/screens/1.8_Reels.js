@@ -32,7 +32,7 @@ export default function Reels({ route }) {
         return (
             <ReelPage
                 reel={item}
-                height={height}
+                size={size}
                 isActive={isFocused && index === activeIndex}
                 isPreloaded={isFocused && Math.abs(index - activeIndex) <= 1}
                 onOpenComments={setCommentsReelId}

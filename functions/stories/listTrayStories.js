@@ -4,7 +4,7 @@ import { cursorSchema } from '../domain/commonSchemas.js';
 import loadTimelinePage from '../feed/loadTimelinePage.js';
 import buildStoryItems from './buildStoryItems.js';
 
-const PAGE_SIZE = 24;
+const PAGE_SIZE = 12;
 
 const schema = z.object({ cursor: cursorSchema });
 

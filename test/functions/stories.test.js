@@ -87,12 +87,12 @@ test('a deleted story leaves the tray at once', async () => {
 });
 
 test('the tray pages through stories with one timestamp, each once', async () => {
-    const expectedIds = [story.id, ...(await copyStory(25))];
+    const expectedIds = [story.id, ...(await copyStory(14))];
 
     const firstPage = await listTray(follower);
     const secondPage = await listTray(follower, firstPage.nextCursor);
 
-    expect(firstPage.items).toHaveLength(24);
+    expect(firstPage.items).toHaveLength(12);
     expect([...getIds(firstPage), ...getIds(secondPage)].sort()).toEqual(expectedIds.sort());
 });
 

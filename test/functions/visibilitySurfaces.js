@@ -10,6 +10,7 @@
  */
 import { followMember } from '../support/members.js';
 import { addComment, likePost, publishPost } from '../support/posts.js';
+import { publishStory, viewStory } from '../support/reelsAndStories.js';
 import { createFolder, savePost } from '../support/saved.js';
 import { waitForActivity } from '../support/social.js';
 
@@ -75,6 +76,27 @@ export default [
         level: 'content',
         needsFollow: true,
         isShown: createResponseCheck('feed', 'listHomePosts'),
+    },
+    {
+        name: "the owner's stories",
+        level: 'content',
+        setUp: ({ owner }) => publishStory(owner),
+        isShown: createResponseCheck('stories', 'listAuthorStories', ({ owner }) => ({ authorId: owner.id })),
+    },
+    {
+        name: 'the story tray',
+        level: 'content',
+        needsFollow: true,
+        setUp: ({ owner }) => publishStory(owner),
+        isShown: createResponseCheck('stories', 'listTrayStories'),
+    },
+    {
+        name: "a story's viewers",
+        level: 'profile',
+        async setUp({ viewer, owner }) {
+            await viewStory(owner, await publishStory(viewer, { id: `story-${viewer.id}` }));
+        },
+        isShown: createResponseCheck('stories', 'listStoryViewers', ({ viewer }) => ({ storyId: `story-${viewer.id}` })),
     },
     {
         name: 'the profile grid',

@@ -1,4 +1,4 @@
-/** A dim blur of a media item, which fills the space that the fitted item leaves empty. */
+/** A blur of a media item, which fills the space that the fitted item leaves empty. */
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import getMediaUrl from '../../../backend/media/getMediaUrl.js';
@@ -18,5 +18,5 @@ export default function ReelBackdrop({ item }) {
 
 const styles = StyleSheet.create({
     // It overflows its parent, because a blur fades out at the image's edges.
-    backdrop: { position: 'absolute', inset: -2 * BLUR_RADIUS, opacity: 0.7 },
+    backdrop: { position: 'absolute', inset: -2 * BLUR_RADIUS },
 });

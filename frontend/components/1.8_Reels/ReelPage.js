@@ -14,7 +14,7 @@ import PostActions from '../post/PostActions.js';
 import PostByline from '../post/PostByline.js';
 import ReelBackdrop from './ReelBackdrop.js';
 
-function ReelPage({ reel, height, isActive, isPreloaded, onOpenComments }) {
+function ReelPage({ reel, size, isActive, isPreloaded, onOpenComments }) {
     const [isPaused, setIsPaused] = useState(false);
     const { progress, handleProgress } = usePlaybackProgress();
     const like = usePostLike(reel);
@@ -35,7 +35,7 @@ function ReelPage({ reel, height, isActive, isPreloaded, onOpenComments }) {
         <View
             role="article"
             aria-label={`Reel by ${reel.author.handle}`}
-            style={[styles.page, { height }]}
+            style={[styles.page, { height: size.height }]}
         >
             <ReelBackdrop item={item} />
             <MediaView
@@ -44,6 +44,8 @@ function ReelPage({ reel, height, isActive, isPreloaded, onOpenComments }) {
                 isActive={isPlaying}
                 isPreloaded={isPreloaded}
                 isSilent={Boolean(reel.musicTrackId)}
+                // Keeps the video at the top, so that any spare height lies under the caption.
+                style={{ maxHeight: (size.width * item.height) / item.width }}
                 onProgress={handleProgress}
             />
             {isActive && <MusicPlayer trackId={reel.musicTrackId} isActive={isPlaying} />}
