@@ -7,6 +7,7 @@ import { expect, test } from '../support/fixtures.js';
 import { createMember, followMember } from '../support/members.js';
 import { publishPost } from '../support/posts.js';
 import { publishStory, uploadVideo, viewStory } from '../support/reelsAndStories.js';
+import { generateClip } from '../support/video.js';
 
 const PHOTO_DURATION_MS = 5000;
 const TIMER_TOLERANCE_MS = 500;
@@ -15,10 +16,16 @@ const getTile = (page, author, state = 'new') =>
     getButton(page, `Story by ${author.handle}, ${state}`);
 const getSegments = (page, name) => page.getByRole('img', { name: `Story ${name}` });
 
-async function createFollowedStory() {
+/** A minute-long story, so that it cannot end while a test is still pressing its buttons. */
+async function publishLongStory(author) {
+    const clip = await generateClip({ durationSec: 60, frameRate: 1, outputArguments: ['-an'] });
+    return publishStory(author, { media: [await uploadVideo(author, clip)] });
+}
+
+async function createFollowedStory(publish = publishStory) {
     const [author, follower] = await Promise.all([createMember(), createMember()]);
     await followMember(follower, author);
-    return { author, follower, story: await publishStory(author) };
+    return { author, follower, story: await publish(author) };
 }
 
 test(
@@ -79,7 +86,7 @@ test('a hold pauses a story, and it moves on after the release', async ({ openAp
 });
 
 test('a swipe down closes the viewer', async ({ openApp }) => {
-    const { author, follower } = await createFollowedStory();
+    const { author, follower } = await createFollowedStory(publishLongStory);
     const page = await openApp(follower);
     await getTile(page, author).click();
     await getButton(page, 'Pause').click();
@@ -124,7 +131,7 @@ test('a cached story shows at +23:59 and is gone at +24:00', async ({ openApp })
 });
 
 test('an author sees who viewed their story', async ({ openApp }) => {
-    const { author, follower, story } = await createFollowedStory();
+    const { author, follower, story } = await createFollowedStory(publishLongStory);
     await viewStory(follower, story);
     const page = await openApp(author, `/stories/${author.id}`);
 
@@ -134,7 +141,7 @@ test('an author sees who viewed their story', async ({ openApp }) => {
 });
 
 test('deleting the only story returns to an empty own tile', async ({ openApp }) => {
-    const { author, story } = await createFollowedStory();
+    const { author, story } = await createFollowedStory(publishLongStory);
     const page = await openApp(author);
     await getButton(page, 'Your story, new').click();
 
@@ -146,7 +153,7 @@ test('deleting the only story returns to an empty own tile', async ({ openApp })
 });
 
 test('a story can be reported', async ({ openApp }) => {
-    const { author, follower } = await createFollowedStory();
+    const { author, follower } = await createFollowedStory(publishLongStory);
     const page = await openApp(follower, `/stories/${author.id}`);
 
     await getButton(page, 'Story options').click();

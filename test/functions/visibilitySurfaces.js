@@ -81,7 +81,9 @@ export default [
         name: "the owner's stories",
         level: 'content',
         setUp: ({ owner }) => publishStory(owner),
-        isShown: createResponseCheck('stories', 'listAuthorStories', ({ owner }) => ({ authorId: owner.id })),
+        isShown: createResponseCheck('stories', 'listAuthorStories', ({ owner }) => ({
+            authorId: owner.id,
+        })),
     },
     {
         name: 'the story tray',
@@ -96,7 +98,9 @@ export default [
         async setUp({ viewer, owner }) {
             await viewStory(owner, await publishStory(viewer, { id: `story-${viewer.id}` }));
         },
-        isShown: createResponseCheck('stories', 'listStoryViewers', ({ viewer }) => ({ storyId: `story-${viewer.id}` })),
+        isShown: createResponseCheck('stories', 'listStoryViewers', ({ viewer }) => ({
+            storyId: `story-${viewer.id}`,
+        })),
     },
     {
         name: 'the profile grid',
