@@ -1,4 +1,5 @@
 // The server creates both documents. Their owner changes only the fields that Settings shows.
+// A throttled member can still turn discovery off and go private.
 match /users/{userId} {
     function isMutedKindList(kinds) {
         return kinds is list
@@ -17,12 +18,14 @@ match /users/{userId} {
     allow get: if isCaller(userId);
     allow update: if isOwner(userId)
         && changesOnly(['discoverable', 'mutedNotificationKinds', 'timeZone'])
-        && hasValidSettings(request.resource.data);
+        && hasValidSettings(request.resource.data)
+        && (!isThrottled() || (changesOnly(['discoverable']) && !request.resource.data.discoverable));
 }
 
 match /profiles/{userId} {
     allow get: if isCaller(userId) || canSeeProfile(userId);
     allow update: if isOwner(userId)
         && changesOnly(['isPrivate'])
-        && request.resource.data.isPrivate is bool;
+        && request.resource.data.isPrivate is bool
+        && (!isThrottled() || request.resource.data.isPrivate);
 }

@@ -12,6 +12,7 @@ import feed from './feed/area.js';
 import follows from './follows/area.js';
 import gyms from './gyms/area.js';
 import likes from './likes/area.js';
+import limits from './limits/area.js';
 import location from './location/area.js';
 import media from './media/area.js';
 import moderation from './moderation/area.js';
@@ -36,6 +37,7 @@ export default {
     follows,
     gyms,
     likes,
+    limits,
     location,
     media,
     moderation,

@@ -3,6 +3,7 @@ import findUserByAddress from '../auth/findUserByAddress.js';
 import { registrationSchema } from '../domain/accountSchemas.js';
 import { ADDRESS_TAKEN_MESSAGE } from '../domain/authSchemas.js';
 import UserError from '../domain/UserError.js';
+import { rejectBannedAddress } from '../moderation/bannedAddresses.js';
 import { auth } from '../runtime/firebase.js';
 import createUserDocument from './createUserDocument.js';
 import deleteSignUp from './deleteSignUp.js';
@@ -19,6 +20,7 @@ async function loadSignUpEmail({ viewer, token }) {
     if (await findUserByAddress(authUser.email)) {
         throw new UserError(ADDRESS_TAKEN_MESSAGE, { code: 'already-exists' });
     }
+    await rejectBannedAddress(authUser.email);
     return authUser.email;
 }
 

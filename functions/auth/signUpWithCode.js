@@ -4,6 +4,7 @@ import deleteSignUp from '../accounts/deleteSignUp.js';
 import requireAdult from '../accounts/requireAdult.js';
 import { ADDRESS_TAKEN_MESSAGE, codeSchema, signUpSchema } from '../domain/authSchemas.js';
 import UserError from '../domain/UserError.js';
+import { rejectBannedAddress } from '../moderation/bannedAddresses.js';
 import { db } from '../runtime/firebase.js';
 import consumeCode from './consumeCode.js';
 import createSession from './createSession.js';
@@ -15,6 +16,7 @@ const schema = signUpSchema.extend({ code: codeSchema });
 async function signUpWithCode({ address, password, code, ...registration }, context) {
     requireAdult(registration, context);
     await consumeCode({ address, purpose: 'signUp', code }, context);
+    await rejectBannedAddress(address);
 
     const existingUser = await findUserByAddress(address);
     const isAddressFree = !existingUser || (await deleteSignUp(existingUser.id, context));

@@ -1,13 +1,16 @@
 /** Files a report with a copy of the content, which outlives an edit or a deletion. */
 import * as z from 'zod';
 import { idSchema } from '../domain/commonSchemas.js';
+import { getCaseId } from '../domain/moderation.js';
 import { FORMAT_VERSION } from '../domain/records.js';
 import { reportFormSchema } from '../domain/reportSchemas.js';
 import { HOUR_MS } from '../domain/time.js';
 import UserError from '../domain/UserError.js';
 import { db } from '../runtime/firebase.js';
 import copyReportedFile from './copyReportedFile.js';
+import { getCaseRef } from './moderationRefs.js';
 import reportTargets from './reportTargets.js';
+import saveCase from './saveCase.js';
 
 const schema = reportFormSchema.extend({
     targetType: z.enum(Object.keys(reportTargets)),
@@ -27,11 +30,26 @@ async function hasOpenReport(reporterId, { targetType, targetId }) {
 }
 
 async function copyMediaItem(item, context) {
-    const [id, thumbnailId] = await Promise.all([
-        copyReportedFile(item.id, context),
-        item.thumbnailId ? copyReportedFile(item.thumbnailId, context) : null,
-    ]);
-    return { ...item, id, thumbnailId };
+    const [id, thumbnailId, posterId] = await Promise.all(
+        [item.id, item.thumbnailId, item.posterId].map((mediaId) =>
+            mediaId ? copyReportedFile(mediaId, context) : null,
+        ),
+    );
+    return { ...item, id, thumbnailId, posterId };
+}
+
+function saveReport(report) {
+    const caseId = getCaseId(report);
+    return db.runTransaction(async (transaction) => {
+        saveCase(transaction, await transaction.get(getCaseRef(caseId)), [report]);
+        transaction.create(db.collection('reports').doc(), {
+            ...report,
+            v: FORMAT_VERSION,
+            caseId,
+            state: 'open',
+            createdAt: new Date(report.createdAt),
+        });
+    });
 }
 
 async function submitReport(report, context) {
@@ -43,14 +61,12 @@ async function submitReport(report, context) {
     if (target.userId === viewer.id) throw new UserError("You can't report yourself.");
 
     const media = await Promise.all(target.media.map((item) => copyMediaItem(item, context)));
-    await db.collection('reports').add({
+    await saveReport({
         ...report,
-        v: FORMAT_VERSION,
         reporterId: viewer.id,
         targetUserId: target.userId,
         content: { text: target.text, media: media.filter((item) => item.id !== null) },
-        state: 'open',
-        createdAt: new Date(now),
+        createdAt: now,
     });
 }
 

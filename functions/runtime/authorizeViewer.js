@@ -1,6 +1,7 @@
 /**
  * Loads the caller and checks them against an action's `access` level:
- * 'public', 'signedIn' (an Auth account), 'registered' (age checked), 'member' or 'moderator'.
+ * 'public', 'signedIn' (an Auth account), 'registered' (age checked), 'memberOrBanned',
+ * 'member' or 'moderator'.
  */
 import isSessionValid from '../domain/isSessionValid.js';
 import { toRecord } from '../domain/records.js';
@@ -10,6 +11,7 @@ import { db } from './firebase.js';
 const ACCESS_CHECKS = {
     signedIn: () => true,
     registered: ({ status }) => status === 'onboarding' || status === 'active',
+    memberOrBanned: ({ status }) => status === 'active' || status === 'banned',
     member: ({ status }) => status === 'active',
     moderator: ({ status, type }) => status === 'active' && type === 'moderator',
 };

@@ -10,6 +10,7 @@ import authorizeViewer from './authorizeViewer.js';
 import enforceRateLimit from './enforceRateLimit.js';
 
 const MAX_CALLS_PER_MINUTE = 600;
+const MAX_REQUEST_BYTES = 128 * 1024;
 
 /** Kept in memory per instance, so that reading a list costs no Firestore write. */
 const instanceLimiter = new RateLimiterMemory({ points: MAX_CALLS_PER_MINUTE, duration: 60 });
@@ -22,6 +23,12 @@ async function enforceInstanceLimit(key) {
     });
 }
 
+function enforceSizeLimit(data) {
+    if (Buffer.byteLength(JSON.stringify(data)) > MAX_REQUEST_BYTES) {
+        throw new UserError("That's too much to send at once.", { code: 'invalid-argument' });
+    }
+}
+
 async function runAction(request, actions, services) {
     const actionName = request.data?.action;
     if (typeof actionName !== 'string' || !Object.hasOwn(actions, actionName)) {
@@ -32,6 +39,7 @@ async function runAction(request, actions, services) {
     const rateLimitKey = `${actionName}:${request.auth?.uid ?? ipAddress}`;
 
     await enforceInstanceLimit(rateLimitKey);
+    enforceSizeLimit(request.data);
     const [viewer, now] = await Promise.all([
         authorizeViewer(request.auth?.token, access),
         services.clock.now(),

@@ -1,0 +1,29 @@
+/** Returns a page of the moderation log, newest first, optionally about one handle. */
+import * as z from 'zod';
+import getHandleRef from '../accounts/getHandleRef.js';
+import { handleSchema } from '../domain/accountSchemas.js';
+import { cursorSchema } from '../domain/commonSchemas.js';
+import { db } from '../runtime/firebase.js';
+import loadPage from '../runtime/loadPage.js';
+import buildModerationViews from './buildModerationViews.js';
+
+const PAGE_SIZE = 20;
+
+const schema = z.object({ handle: handleSchema.nullish(), cursor: cursorSchema });
+
+/** Returns null if no member has `handle`. */
+async function queryDecisions(handle) {
+    const decisions = db.collection('moderationDecisions');
+    if (!handle) return decisions;
+    const claim = await getHandleRef(handle).get();
+    return claim.exists ? decisions.where('targetUserId', '==', claim.get('userId')) : null;
+}
+
+async function listDecisions({ handle, cursor }, { viewer }) {
+    const query = await queryDecisions(handle);
+    if (!query) return { items: [], nextCursor: null };
+    const page = await loadPage(query, { orderBy: 'createdAt', cursor, pageSize: PAGE_SIZE });
+    return { items: await buildModerationViews(page.records, viewer), nextCursor: page.nextCursor };
+}
+
+export default { schema, access: 'moderator', handler: listDecisions };
