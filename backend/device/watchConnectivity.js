@@ -2,9 +2,14 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState } from 'react-native';
+import reconnectListeners from '../firebase/reconnectListeners.js';
 
 export default function watchConnectivity() {
-    const setOnline = ({ isConnected }) => onlineManager.setOnline(Boolean(isConnected));
+    function setOnline({ isConnected }) {
+        if (isConnected && !onlineManager.isOnline()) reconnectListeners();
+        onlineManager.setOnline(Boolean(isConnected));
+    }
+
     getNetworkStateAsync().then(setOnline);
     const subscriptions = [
         addNetworkStateListener(setOnline),

@@ -63,7 +63,7 @@ export default function NewGroup({ navigation }) {
             <LinkRow
                 icon={UserAdd}
                 label="Choose people"
-                description={`Friends and matches, up to ${MAX_GROUP_MEMBERS} with you`}
+                description={`Up to ${MAX_GROUP_MEMBERS - 1} friends and matches`}
                 onPress={() => setIsPickerOpen(true)}
             />
             <FormError message={errors.memberIds?.message} />

@@ -2,11 +2,11 @@
 import deleteByQuery from '../runtime/deleteByQuery.js';
 import removeAttachment from './attachments/removeAttachment.js';
 import { getConversationRef, queryByConversation } from './chatRefs.js';
+import updateConversation from './conversations/updateConversation.js';
 
 export default async function removeConversation(conversationId, context) {
-    // Without these two, no member can read the chat or add to it.
-    await getConversationRef(conversationId).delete();
-    await deleteByQuery(queryByConversation('inboxEntries', conversationId));
+    // This deletes the inbox entries, so that no one can read the chat or add to it.
+    await updateConversation(conversationId, () => ({ memberIds: [] }));
 
     const { docs } = await queryByConversation('messageAttachments', conversationId).select().get();
     await Promise.all([
@@ -14,4 +14,6 @@ export default async function removeConversation(conversationId, context) {
         deleteByQuery(queryByConversation('messages', conversationId)),
         deleteByQuery(queryByConversation('presences', conversationId)),
     ]);
+    // The conversation is deleted last, so that a rerun still finds it.
+    await getConversationRef(conversationId).delete();
 }

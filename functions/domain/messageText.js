@@ -27,7 +27,7 @@ const KIND_TEXTS = {
 };
 
 function prefixBody(label, body) {
-    return body ? `${label}: ${body}` : label;
+    return body ? `${label} · ${body}` : label;
 }
 
 function getSubjectName(userId, inboxEntry) {

@@ -2,9 +2,7 @@
  * Sets a counter field to the size of a query. Recounting is idempotent and order-independent.
  * It takes no lock: in a burst one recount wins, and the changes that it covers write nothing.
  */
-import { GrpcStatus } from 'firebase-admin/firestore';
-
-const CONFLICT_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND, GrpcStatus.ABORTED];
+import { isConflict } from './writeConflicts.js';
 
 /** @param changedAt The commit Timestamp of the change to count, if it is known. */
 export default async function updateCounter({ ref, field, query, changedAt }) {
@@ -21,7 +19,7 @@ export default async function updateCounter({ ref, field, query, changedAt }) {
             );
             return;
         } catch (error) {
-            if (!CONFLICT_CODES.includes(error.code)) throw error;
+            if (!isConflict(error)) throw error;
             snapshot = await ref.get();
         }
     }

@@ -33,7 +33,7 @@ export default function VoiceNote({ note: { uri, durationSec, waveform }, palett
                 positionSec={positionSec}
                 durationSec={durationSec}
                 palette={palette}
-                onSeek={(startSec) => uri && player.play(uri, startSec)}
+                onSeek={(targetSec) => uri && player.seek(uri, targetSec)}
             />
             <AppText variant="label" color={palette.text} style={styles.time}>
                 {formatPlaybackTime(positionSec || durationSec)}

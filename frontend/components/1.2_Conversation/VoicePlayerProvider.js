@@ -29,14 +29,21 @@ export default function VoicePlayerProvider({ children }) {
         if (error) showToast("That voice note couldn't be played. Check your connection.");
     }, [error]);
 
-    /** Without `startSec`, the active note resumes and any other starts from its beginning. */
-    async function play(uri, startSec) {
-        if (uri !== activeUri || error) {
-            player.replace(uri);
-            setActiveUri(uri);
-        }
-        if (startSec !== undefined || hasEnded) await player.seekTo(startSec ?? 0);
+    function loadNote(uri) {
+        if (uri === activeUri && !error) return;
+        player.replace(uri);
+        setActiveUri(uri);
+    }
+
+    async function play(uri) {
+        loadNote(uri);
+        if (hasEnded) await player.seekTo(0);
         player.play();
+    }
+
+    async function seek(uri, positionSec) {
+        loadNote(uri);
+        await player.seekTo(positionSec);
     }
 
     const value = {
@@ -44,6 +51,7 @@ export default function VoicePlayerProvider({ children }) {
         isPlaying: playing,
         positionSec: hasEnded ? 0 : currentTime,
         play,
+        seek,
         pause: () => player.pause(),
     };
     return <VoicePlayerContext value={value}>{children}</VoicePlayerContext>;

@@ -1,6 +1,6 @@
 /** The composer while a voice note is recorded, then previewed. Recording starts on mount. */
 import { useMutation } from '@tanstack/react-query';
-import Stop from 'iconsax-react-nativejs/dist/esm/Stop';
+import StopCircle from 'iconsax-react-nativejs/dist/esm/StopCircle';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import { StyleSheet, View } from 'react-native';
 import { MAX_VOICE_NOTE_SEC } from '../../../functions/domain/chatSchemas.js';
@@ -73,9 +73,9 @@ export default function VoiceRecorder({ onSend, onClose }) {
                                 palette={OTHER_PALETTE}
                             />
                             <IconButton
-                                icon={Stop}
+                                icon={StopCircle}
                                 iconVariant="Bold"
-                                iconSize={20}
+                                iconSize={26}
                                 label="Stop recording"
                                 color={colors.danger}
                                 disabled={isTooShort}

@@ -51,7 +51,7 @@ export default function GroupDetails({ group }) {
         <FormScreen title="Group Settings">
             <View style={styles.identity}>
                 <ConversationAvatar conversation={group} size={92} />
-                <AppText variant="title" style={styles.name}>
+                <AppText variant="title" role="heading" style={styles.name}>
                     {group.name}
                 </AppText>
             </View>

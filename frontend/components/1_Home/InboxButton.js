@@ -1,7 +1,7 @@
 /** Opens the Inbox. Its badge counts unread messages, apart from requests and muted chats. */
 import { useNavigation } from '@react-navigation/native';
 import { sumBy } from 'es-toolkit';
-import Messages1 from 'iconsax-react-nativejs/dist/esm/Messages1';
+import Messages from 'iconsax-react-nativejs/dist/esm/Messages';
 import { getUnreadConversationsQuery } from '../../../backend/chat/conversationQueries.js';
 import useInbox from '../../hooks/chat/useInbox.js';
 import useLiveList from '../../hooks/useLiveList.js';
@@ -16,7 +16,7 @@ export default function InboxButton() {
 
     return (
         <IconButton
-            icon={Messages1}
+            icon={Messages}
             label="Inbox"
             badgeCount={sumBy(items, (conversation) => conversation.unreadCount)}
             onPress={() => navigation.navigate('Inbox')}

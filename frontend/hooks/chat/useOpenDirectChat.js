@@ -1,5 +1,5 @@
 /** Returns `openChat(userId)`, which opens the one direct chat with a member. */
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { openDirectChat } from '../../../backend/chat/conversationActions.js';
 import { findCachedConversation } from '../../../backend/chat/conversationQueries.js';
@@ -19,7 +19,8 @@ export default function useOpenDirectChat() {
     });
 
     function showConversation({ id }) {
-        navigation.dispatch(StackActions.push('Conversation', { conversationId: id }));
+        // A chat is never stacked twice: closing one copy would report that the member had left.
+        navigation.navigate('Conversation', { conversationId: id }, { pop: true });
     }
 
     return {

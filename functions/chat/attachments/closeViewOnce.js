@@ -2,7 +2,6 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import loadRecord from '../../runtime/loadRecord.js';
 import { getAttachmentRef } from '../chatRefs.js';
-import { ignoreConflict } from '../writeConflicts.js';
 import openViewOnce from './openViewOnce.js';
 import removeAttachmentIfUnused from './removeAttachmentIfUnused.js';
 

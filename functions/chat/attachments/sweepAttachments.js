@@ -3,7 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { toRecord } from '../../domain/records.js';
 import { DAY_MS } from '../../domain/time.js';
 import { db } from '../../runtime/firebase.js';
-import { ignoreConflict } from '../writeConflicts.js';
+import { ignoreConflict } from '../../runtime/writeConflicts.js';
 import removeAttachmentIfUnused from './removeAttachmentIfUnused.js';
 
 const BATCH_SIZE = 300;

@@ -6,8 +6,8 @@ import { isMessageUnread, isMessageVisible } from '../../domain/chat.js';
 import { toMessagePreview } from '../../domain/messageText.js';
 import { toRecord } from '../../domain/records.js';
 import { db } from '../../runtime/firebase.js';
+import { isConflict } from '../../runtime/writeConflicts.js';
 import { queryByConversation } from '../chatRefs.js';
-import { isConflict } from '../writeConflicts.js';
 import sendMessagePush from './sendMessagePush.js';
 
 const FIRST_PAGE_SIZE = 10;

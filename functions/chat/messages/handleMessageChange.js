@@ -4,7 +4,6 @@ import loadRecord from '../../runtime/loadRecord.js';
 import removeAttachment from '../attachments/removeAttachment.js';
 import markAccepted from '../conversations/markAccepted.js';
 import refreshInbox from '../inbox/refreshInbox.js';
-import { ignoreConflict } from '../writeConflicts.js';
 
 /** Covers a message that was queued before its sender learned that vanish mode was on. */
 async function applyVanishMode(ref, message) {

@@ -1,7 +1,7 @@
 /** Sweep: marks a member whose heartbeat stopped as having left, which fires the presence trigger. */
 import { PRESENCE_LEASE_MS } from '../../domain/chat.js';
 import { db } from '../../runtime/firebase.js';
-import { ignoreConflict } from '../writeConflicts.js';
+import { ignoreConflict } from '../../runtime/writeConflicts.js';
 
 const BATCH_SIZE = 500;
 

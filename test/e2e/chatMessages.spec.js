@@ -1,0 +1,145 @@
+import { range } from 'es-toolkit';
+import createDocuments from '../../dev/seed/createDocuments.js';
+import { MINUTE_MS } from '../../functions/domain/time.js';
+import {
+    buildMessageHistory,
+    createFriendsChat,
+    listMessages,
+    sendMessage,
+    sendText,
+} from '../support/chat.js';
+import {
+    chooseMessageOption,
+    confirmDialog,
+    getMessageList,
+    listBubbleLabels,
+    openChatPages,
+    typeMessage,
+} from '../support/chatPages.js';
+import { getButton } from '../support/editor.js';
+import { expect, test } from '../support/fixtures.js';
+
+const TALL_VIEWPORT = { width: 390, height: 1800 };
+
+test('two members read, react to, reply to and unsend a message', async ({ openApp }) => {
+    const { ana, ben, conversationId } = await createFriendsChat();
+    const [anaPage, benPage] = await openChatPages(openApp, conversationId, [ana, ben]);
+    await benPage.clock.setSystemTime(Date.now() - 10 * MINUTE_MS);
+
+    await test.step('the sender sees that it was seen', async () => {
+        await typeMessage(anaPage, 'Legs at six?');
+        await expect(anaPage.getByText('Seen', { exact: true })).toBeVisible();
+    });
+
+    await test.step('a reaction reaches the other browser', async () => {
+        await chooseMessageOption(benPage, 'Ana: Legs at six?', 'React with 💪');
+        await expect(getButton(anaPage, 'Reactions: 💪')).toBeVisible();
+    });
+
+    await test.step('a reply quotes the message', async () => {
+        await chooseMessageOption(benPage, 'Ana: Legs at six?', 'Reply');
+        await typeMessage(benPage, 'In.');
+        await expect(getButton(anaPage, 'Quoted message: Legs at six?')).toBeVisible();
+    });
+
+    await test.step('the answer from a slow clock follows the question on both', async () => {
+        await expect
+            .poll(() => listBubbleLabels(anaPage))
+            .toEqual(['You: Legs at six?', 'Ben: In.']);
+        await expect
+            .poll(() => listBubbleLabels(benPage))
+            .toEqual(['Ana: Legs at six?', 'You: In.']);
+    });
+
+    await test.step('Copy puts the text on the clipboard', async () => {
+        await anaPage.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+        await chooseMessageOption(anaPage, 'Ben: In.', 'Copy');
+        await expect.poll(() => anaPage.evaluate(() => navigator.clipboard.readText())).toBe('In.');
+    });
+
+    await test.step('unsending removes the text and its quote', async () => {
+        await chooseMessageOption(anaPage, 'You: Legs at six?', 'Unsend');
+        await confirmDialog(anaPage, 'Unsend');
+        await expect(getButton(benPage, 'Quoted message: Message unsent')).toBeVisible();
+        await expect(getMessageList(benPage)).not.toContainText('Legs at six?');
+    });
+});
+
+test('20 messages sent offline arrive once each and in order', async ({ openApp }) => {
+    const { ana, ben, conversationId } = await createFriendsChat();
+    const [anaPage, benPage] = await Promise.all(
+        [ana, ben].map((member) =>
+            openApp(member, `/chat/${conversationId}`, { viewport: TALL_VIEWPORT }),
+        ),
+    );
+    const texts = range(1, 21).map((number) => `Set ${number}`);
+    await expect(anaPage.getByText('No messages yet')).toBeVisible();
+
+    await anaPage.context().setOffline(true);
+    await expect(anaPage.getByText('Reconnecting')).toBeVisible();
+    for (const text of texts) await typeMessage(anaPage, text);
+    await expect(anaPage.getByText('Pending')).toHaveCount(20);
+    await anaPage.context().setOffline(false);
+
+    await expect.poll(() => listBubbleLabels(benPage)).toEqual(texts.map((text) => `Ana: ${text}`));
+    await expect(anaPage.getByText(/Pending|Reconnecting/)).toHaveCount(0);
+    expect(await listBubbleLabels(anaPage)).toEqual(texts.map((text) => `You: ${text}`));
+    expect((await listMessages(conversationId)).map(({ body }) => body)).toEqual(texts);
+});
+
+test('a long chat loads older messages on demand', async ({ openApp }) => {
+    const { ana, ben, conversationId } = await createFriendsChat();
+    const history = buildMessageHistory(conversationId, [ana], 80);
+    await createDocuments(history);
+    const replyToId = history[2].path.replace('messages/', '');
+    await sendMessage(ana, conversationId, { body: 'Remember this?', replyToId });
+    const [page] = await openChatPages(openApp, conversationId, [ben]);
+
+    await test.step('it opens at the newest message', async () => {
+        await expect(getButton(page, 'Ana: Remember this?')).toBeInViewport();
+    });
+
+    await test.step('a page of older messages arrives without a jump', async () => {
+        const oldestLoaded = getButton(page, 'Ana: Message 52');
+        await page.context().setOffline(true);
+        await expect(async () => {
+            await getMessageList(page).evaluate((list) => (list.scrollTop = 0));
+            await expect(oldestLoaded).toBeInViewport({ timeout: 500 });
+        }).toPass();
+        await expect(page.getByText('Reconnecting')).toBeVisible();
+        const { y: initialY } = await oldestLoaded.boundingBox();
+
+        await page.context().setOffline(false);
+        await expect(getButton(page, 'Ana: Message 51')).toBeAttached();
+        await expect
+            .poll(async () => (await oldestLoaded.boundingBox()).y)
+            .toBeCloseTo(initialY, -1);
+    });
+
+    await test.step('a reply jumps to a quoted message that is not loaded yet', async () => {
+        await getButton(page, 'Go to the newest message').click();
+        await expect(getButton(page, 'Ana: Remember this?')).toBeInViewport();
+        await getButton(page, 'Quoted message: Message 3').click();
+        await expect(getButton(page, 'Ana: Message 3')).toBeInViewport();
+    });
+});
+
+test('the badge on Home counts unread messages until the chat is read', async ({ openApp }) => {
+    const { ana, ben, conversationId } = await createFriendsChat();
+    const page = await openApp(ben);
+    await sendText(ana, conversationId, 'One');
+    await sendText(ana, conversationId, 'Two');
+    await expect(getButton(page, 'Inbox, 2 unread')).toBeVisible();
+
+    await page.context().setOffline(true);
+    await getButton(page, 'Inbox, 2 unread').click();
+    await expect(getButton(page, /^Ana, 2 unread, Two/)).toBeVisible();
+    await page.context().setOffline(false);
+
+    await getButton(page, /^Ana, 2 unread/).click();
+    await expect(getButton(page, 'Ana: Two')).toBeVisible();
+    await getButton(page, 'Back').click();
+    await expect(getButton(page, /^Ana, Two/)).toBeVisible();
+    await getButton(page, 'Back').click();
+    await expect(getButton(page, 'Inbox')).toBeVisible();
+});
