@@ -47,7 +47,9 @@ describe('separators', () => {
     });
 
     test('the first loaded message has none while older ones remain', () => {
-        expect(listRowTypes([new Date(NOW)], { hasOlder: true })).toEqual(['text']);
+        expect(listRowTypes([new Date(NOW)], { hasOlder: true, firstUnreadId: '0' })).toEqual([
+            'text',
+        ]);
     });
 });
 

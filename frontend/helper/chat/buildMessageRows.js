@@ -25,17 +25,21 @@ function isSameRun(earlier, later) {
     return areBubbles && earlier.senderId === later.senderId && !hasTimeGap(earlier, later);
 }
 
-/** While `hasOlder`, the first message gets no separator, so loading older ones removes no row. */
+/**
+ * While `hasOlder`, the first message gets no separator. The list anchors its scroll position to
+ * the first visible row, and would jump if loading older messages removed that row.
+ */
 export default function buildMessageRows(messages, { hasOlder, firstUnreadId }) {
     const messagesById = new Map(messages.map((message) => [message.id, message]));
 
     return messages.flatMap((message, index) => {
         const { id, kind, createdAt, replyToId } = message;
         const [previous, next] = [messages[index - 1], messages[index + 1]];
-        const hasSeparator = previous ? hasTimeGap(previous, message) : !hasOlder;
+        const canHaveSeparator = Boolean(previous) || !hasOlder;
+        const startsPeriod = !previous || hasTimeGap(previous, message);
         const rows = [
-            hasSeparator && { id: `time:${id}`, type: 'time', createdAt },
-            id === firstUnreadId && { id: `unread:${id}`, type: 'unread' },
+            canHaveSeparator && startsPeriod && { id: `time:${id}`, type: 'time', createdAt },
+            canHaveSeparator && id === firstUnreadId && { id: `unread:${id}`, type: 'unread' },
             {
                 id,
                 type: kind,

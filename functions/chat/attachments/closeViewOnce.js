@@ -1,6 +1,7 @@
 /** Ends the lease that `requestId` holds on a view-once photo. The last close removes the file. */
 import { FieldPath } from 'firebase-admin/firestore';
 import loadRecord from '../../runtime/loadRecord.js';
+import { ignoreConflict } from '../../runtime/writeConflicts.js';
 import { getAttachmentRef } from '../chatRefs.js';
 import openViewOnce from './openViewOnce.js';
 import removeAttachmentIfUnused from './removeAttachmentIfUnused.js';

@@ -1,6 +1,7 @@
 /** Trigger: keeps inbox entries and files in step with messages that are sent, unsent or deleted. */
 import { messageBodySchema } from '../../domain/chatSchemas.js';
 import loadRecord from '../../runtime/loadRecord.js';
+import { ignoreConflict } from '../../runtime/writeConflicts.js';
 import removeAttachment from '../attachments/removeAttachment.js';
 import markAccepted from '../conversations/markAccepted.js';
 import refreshInbox from '../inbox/refreshInbox.js';
