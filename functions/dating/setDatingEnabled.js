@@ -1,5 +1,5 @@
 /** Turns the caller's dating on or off. Matches and their chats are kept either way. */
-import { z } from 'zod';
+import * as z from 'zod';
 import UserError from '../domain/UserError.js';
 import updateDatingProfile from './updateDatingProfile.js';
 

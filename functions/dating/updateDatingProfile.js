@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { omit } from 'es-toolkit/object';
 import { listAudienceKeys } from '../domain/dating.js';
 import { FORMAT_VERSION } from '../domain/records.js';
+import UserError from '../domain/UserError.js';
 import syncPosition from '../location/syncPosition.js';
 import { db } from '../runtime/firebase.js';
 import { createTokenKey } from './cards/tokens.js';
@@ -43,6 +44,9 @@ export default async function updateDatingProfile(userId, changes = {}, { canCre
         if (!storedProfile && !canCreate) return null;
 
         const datingProfile = { ...NEW_PROFILE, ...storedProfile, ...changes };
+        if (datingProfile.enabled && datingProfile.photos.length === 0) {
+            throw new UserError('Add a photo and save your Dating Profile first.');
+        }
         const card = buildCard({ datingProfile, storedCard, user, position });
         transaction.set(profileRef, datingProfile);
         transaction.set(cardRef, card);

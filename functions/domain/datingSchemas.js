@@ -1,6 +1,6 @@
 /** What a member enters in their Dating Profile. */
 import { uniq } from 'es-toolkit/array';
-import { z } from 'zod';
+import * as z from 'zod';
 import { MIN_AGE } from './age.js';
 import { createTextSchema } from './commonSchemas.js';
 import { GENDERS, INTENTS } from './dating.js';

@@ -1,3 +1,8 @@
+/** Mounted on every screen. Watches for new matches if the member has a dating profile. */
+import useDatingProfile from '../../hooks/dating/useDatingProfile.js';
+import MatchWatcher from './MatchWatcher.js';
+
 export default function MatchPromptHost() {
-    return null;
+    const { data: datingProfile } = useDatingProfile();
+    return datingProfile ? <MatchWatcher datingProfile={datingProfile} /> : null;
 }

@@ -1,5 +1,5 @@
 /** Blocks the member behind a card. The blocker's list shows only the first name. */
-import { z } from 'zod';
+import * as z from 'zod';
 import createBlock from '../../blocks/createBlock.js';
 import { idSchema } from '../../domain/commonSchemas.js';
 import { getFirstName } from '../../domain/dating.js';

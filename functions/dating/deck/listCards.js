@@ -1,6 +1,6 @@
 /** Returns a batch of cards. A batch can be empty while `nextCursor` is not null. */
 import { sortBy } from 'es-toolkit/array';
-import { z } from 'zod';
+import * as z from 'zod';
 import { DISTANCE_BANDS, getBand } from '../../domain/distanceBands.js';
 import { getCell, getCellDistanceKm } from '../../domain/grid.js';
 import listCellFilters from '../../domain/listCellFilters.js';

@@ -1,5 +1,5 @@
 /** Records a like or a pass. The reply is empty, so it reveals nothing of the other's swipe. */
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema } from '../../domain/commonSchemas.js';
 import { FORMAT_VERSION, joinIds } from '../../domain/records.js';
 import { HOUR_MS } from '../../domain/time.js';

@@ -1,5 +1,5 @@
 /** Returns a page of the caller's matches. `card` is null while its member has dating off. */
-import { z } from 'zod';
+import * as z from 'zod';
 import { cursorSchema } from '../../domain/commonSchemas.js';
 import toMemberSummary from '../../domain/toMemberSummary.js';
 import loadVisibleProfiles from '../../profiles/loadVisibleProfiles.js';

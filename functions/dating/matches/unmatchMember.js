@@ -1,5 +1,5 @@
 /** Ends the caller's match with a member. */
-import { z } from 'zod';
+import * as z from 'zod';
 import { idSchema } from '../../domain/commonSchemas.js';
 import endMatch from './endMatch.js';
 

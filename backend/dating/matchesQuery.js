@@ -1,0 +1,7 @@
+/** The paged query behind Matches. */
+import callAction from '../firebase/callAction.js';
+
+export default {
+    queryKey: ['matches'],
+    fetchPage: (cursor) => callAction('dating', 'listMatches', { cursor }),
+};
