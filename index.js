@@ -10,10 +10,12 @@ const SETTINGS = {
     EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
     EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
+    EXPO_PUBLIC_SUPPORT_EMAIL: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
 };
 
 function createServices() {
     return {
+        supportEmail: SETTINGS.EXPO_PUBLIC_SUPPORT_EMAIL,
         healthSource: createHealthSource(),
         firebase: createFirebase({
             apiKey: SETTINGS.EXPO_PUBLIC_FIREBASE_API_KEY,

@@ -25,6 +25,7 @@ connectEmulators(firebase, { host, ports });
 
 const services = {
     firebase,
+    supportEmail: 'support@liftfolk.test',
     mediaStore: createLoopbackMediaStore({ standInsUrl, auth: firebase.auth, uploadFile }),
     notifier: createLocalNotifier({ standInsUrl }),
     healthSource: Platform.OS === 'web' ? sampleHealthSource : createHealthSource(),

@@ -1,7 +1,9 @@
 /** Makes one attempt at an outbox entry: uploads its files, then runs its operation. */
 import { withTimeout } from 'es-toolkit/promise';
+import { MINUTE_MS } from '../../functions/domain/time.js';
 import UserError from '../../functions/domain/UserError.js';
 import { getFirebase } from '../services/registry.js';
+import sessionStore from '../session/sessionStore.js';
 import operations from './operations.js';
 import uploadEntryFiles, { clearProgress } from './uploadEntryFiles.js';
 
@@ -13,6 +15,13 @@ async function assertSignedInAs(userId) {
     await auth.authStateReady();
     if (auth.currentUser?.uid !== userId)
         throw new Error('entry.userId is not the signed-in user.');
+}
+
+/** The rules give no reason for a denial, so a throttle is read from the User document. */
+function describeThrottle() {
+    const waitMs = (sessionStore.getState().user?.throttledUntil ?? 0) - Date.now();
+    if (waitMs <= 0) return null;
+    return `You're doing that too fast. Try again in ${Math.ceil(waitMs / MINUTE_MS)} min.`;
 }
 
 export default async function sendEntry(entry, { signal, saveChanges }) {
@@ -32,7 +41,8 @@ export default async function sendEntry(entry, { signal, saveChanges }) {
         );
     } catch (error) {
         const isDeniedByRules = error.code === 'permission-denied' && !(error instanceof UserError);
-        throw isDeniedByRules ? new UserError(refusalMessage, { cause: error }) : error;
+        if (!isDeniedByRules) throw error;
+        throw new UserError(describeThrottle() ?? refusalMessage, { cause: error });
     } finally {
         attempt.abort();
         clearProgress(entry);

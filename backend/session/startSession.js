@@ -5,6 +5,8 @@
 import { noop } from 'es-toolkit/function';
 import { onAuthStateChanged } from 'firebase/auth';
 import { readStoredValue, removeStoredValue, writeStoredValue } from '../device/accountStorage.js';
+import eraseAccountData from '../privacy/eraseAccountData.js';
+import exportFiles from '../privacy/exportFiles.js';
 import { getFirebase } from '../services/registry.js';
 import openAccount from './openAccount.js';
 import sessionStore, { SIGNED_OUT } from './sessionStore.js';
@@ -28,8 +30,15 @@ async function openSession(storedState) {
     closeSession = async () => {
         closeSession = noop;
         unsubscribe();
+        const isDeleted = sessionStore.getState().user?.status === 'deleted';
         sessionStore.setState(SIGNED_OUT);
-        await Promise.allSettled([closeAccount(), removeStoredValue(SESSION_KEY)]);
+        await Promise.allSettled([
+            closeAccount(),
+            removeStoredValue(SESSION_KEY),
+            exportFiles.erase(),
+        ]);
+        // Covers a deletion from another device, and one whose reply was lost.
+        if (isDeleted) await eraseAccountData(storedState.userId);
     };
 }
 

@@ -6,6 +6,7 @@ import { isAdult, UNDERAGE_MESSAGE } from '../../functions/domain/age.js';
 import { signUpSchema } from '../../functions/domain/authSchemas.js';
 import { getUtcOffsetMin, toLocalDate } from '../../functions/domain/time.js';
 import BirthDateField from '../components/0.1_Join/BirthDateField.js';
+import PolicyLinks from '../components/0.1_Join/PolicyLinks.js';
 import RulesCheckbox from '../components/0.1_Join/RulesCheckbox.js';
 import AddressField from '../components/auth/AddressField.js';
 import CodeStep from '../components/auth/CodeStep.js';
@@ -65,6 +66,7 @@ export default function Join({ navigation }) {
                 variant="plain"
                 onPress={() => navigation.replace('SignIn')}
             />
+            <PolicyLinks />
         </FormScreen>
     );
 }

@@ -7,12 +7,8 @@ import Heart from 'iconsax-react-nativejs/dist/esm/Heart';
 import People from 'iconsax-react-nativejs/dist/esm/People';
 import ProfileTick from 'iconsax-react-nativejs/dist/esm/ProfileTick';
 import ShieldTick from 'iconsax-react-nativejs/dist/esm/ShieldTick';
-import { StyleSheet } from 'react-native';
 import { MIN_AGE } from '../../functions/domain/age.js';
-import PolicyCard from '../components/0.7_CommunityRules/PolicyCard.js';
-import SettingsPage from '../components/5.3_Settings/SettingsPage.js';
-import AppText from '../components/AppText.js';
-import { spacing } from '../theme.js';
+import PolicyPage from '../components/0.7_CommunityRules/PolicyPage.js';
 
 const RULES = [
     {
@@ -59,18 +55,10 @@ const RULES = [
 
 export default function CommunityRules() {
     return (
-        <SettingsPage title="Community rules">
-            <AppText style={styles.intro}>
-                Treat Liftfolk like a good gym floor. These rules cover posts, comments, profiles
-                and chats.
-            </AppText>
-            {RULES.map((rule) => (
-                <PolicyCard key={rule.title} {...rule} />
-            ))}
-        </SettingsPage>
+        <PolicyPage
+            title="Community rules"
+            intro="Treat Liftfolk like a good gym floor. These rules cover posts, comments, profiles and chats."
+            topics={RULES}
+        />
     );
 }
-
-const styles = StyleSheet.create({
-    intro: { marginBottom: spacing.sm },
-});
