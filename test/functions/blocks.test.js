@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
-import { adminDb, readDocument, waitForDocument } from '../support/admin.js';
+import { adminDb, readDocument, waitForDeletion, waitForDocument } from '../support/admin.js';
 import { createMember, followMember, makeFriends, requestFollow } from '../support/members.js';
-import { publishPost } from '../support/posts.js';
+import { addComment, publishPost } from '../support/posts.js';
 import { blockMember, listIds, unblockAll } from '../support/social.js';
 
 let ana;
@@ -44,6 +44,17 @@ test("a block removes each member's tag from the other's posts, and no other tag
         );
         expect(post.taggedUserIds).toEqual([cam.id]);
     }
+});
+
+test("a block deletes the blocked member's comments on the blocker's posts only", async () => {
+    const [blockerPost, otherPost] = await Promise.all([publishPost(ben), publishPost(ana)]);
+    const deletedId = await addComment(ana, blockerPost, 'Nice lift');
+    const keptId = await addComment(ana, otherPost, 'Thanks, all');
+
+    await blockMember(ben, ana);
+
+    await waitForDeletion(`comments/${deletedId}`);
+    expect(await readDocument(`comments/${keptId}`)).toBeDefined();
 });
 
 test('unblocking makes both members visible again', async () => {
