@@ -1,7 +1,9 @@
 match /posts/{postId} {
     function isValidPost(post) {
+        let optionalKeys = 'collaboratorIds' in post ? ['collaboratorIds'] : [];
         return isNewDocument(['authorId', 'type', 'media', 'caption', 'category', 'gymId',
-                'taggedUserIds', 'musicTrackId', 'tappedAt', 'utcOffsetMin', 'state'])
+                'taggedUserIds', 'musicTrackId', 'tappedAt', 'utcOffsetMin', 'state']
+                .concat(optionalKeys))
             && post.state == 'pending'
             && post.type in ['photo', 'reel', 'story', 'transformation']
             && post.media is list && post.media.size() <= 10
@@ -9,6 +11,8 @@ match /posts/{postId} {
             && (post.category == null || isId(post.category))
             && (post.gymId == null || isId(post.gymId))
             && post.taggedUserIds is list && post.taggedUserIds.size() <= 20
+            && post.get('collaboratorIds', []) is list
+            && post.get('collaboratorIds', []).size() <= 1
             && (post.musicTrackId == null || isId(post.musicTrackId))
             && post.tappedAt is int
             && post.utcOffsetMin is int;

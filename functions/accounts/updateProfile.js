@@ -3,6 +3,7 @@ import { profileEditSchema } from '../domain/accountSchemas.js';
 import { buildSearchPrefixes } from '../domain/searchTerms.js';
 import { HOUR_MS } from '../domain/time.js';
 import removeAttachedMedia from '../media/removeAttachedMedia.js';
+import buildProfilePrefixes from '../profiles/buildProfilePrefixes.js';
 import { db } from '../runtime/firebase.js';
 import attachProfilePhoto from './attachProfilePhoto.js';
 import claimHandle from './claimHandle.js';
@@ -33,7 +34,7 @@ async function updateProfile({ handle, name, bio, photo, homeGymId }, context) {
             bio,
             photo: hasPhotoChanged ? photo : previous.photo,
             homeGymId: isGym ? viewer.id : homeGymId,
-            searchPrefixes: buildSearchPrefixes(handle, name),
+            searchPrefixes: buildProfilePrefixes({ ...previous, handle, name }),
         });
     });
 

@@ -7,6 +7,8 @@ export const ACTIVITY_KINDS = {
     followRequest: { phrase: 'asked to follow you', pushKind: 'follow' },
     followApproval: { phrase: 'approved your follow request', pushKind: 'follow' },
     invitation: { phrase: 'invited you to collaborate', pushKind: 'gymInvitation' },
+    collaborationRequest: { phrase: 'asked to collaborate', pushKind: 'gymInvitation' },
+    collaborationAcceptance: { phrase: 'agreed to collaborate', pushKind: 'gymInvitation' },
     match: { phrase: 'matched with you', pushKind: 'match' },
 };
 

@@ -33,6 +33,7 @@ const commonFields = {
     category: z.enum(CATEGORIES).nullable(),
     gymId: idSchema.nullable(),
     taggedUserIds: z.array(idSchema).max(MAX_TAGGED_MEMBERS),
+    collaboratorIds: z.array(idSchema).max(1).default([]),
     musicTrackId: z.enum(MUSIC_TRACK_IDS, 'That music is not available.').nullable(),
     tappedAt: z.int().min(0),
     utcOffsetMin: utcOffsetSchema,

@@ -1,5 +1,6 @@
 /** Members' stored positions, and Nearby. */
+import listNearbyMembers from './listNearbyMembers.js';
 import savePosition from './savePosition.js';
 import syncPositionWithUser from './syncPositionWithUser.js';
 
-export default { actions: { savePosition }, triggers: { users: syncPositionWithUser } };
+export default { actions: { savePosition, listNearbyMembers }, triggers: { users: syncPositionWithUser } };

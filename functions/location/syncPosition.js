@@ -1,4 +1,5 @@
 /** Makes positions/{userId} match the member's settings. Only the server reads that document. */
+import { randomUUID } from 'node:crypto';
 import { getParentCell } from '../domain/grid.js';
 import { FORMAT_VERSION, toRecord } from '../domain/records.js';
 import { db } from '../runtime/firebase.js';
@@ -26,6 +27,7 @@ export default async function syncPosition(userId, newCell) {
                 cell,
                 parentCell: getParentCell(cell),
                 discoverable: user.discoverable,
+                sortKey: randomUUID(),
             });
         }
     });

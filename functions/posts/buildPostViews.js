@@ -2,6 +2,7 @@
 import { joinIds } from '../domain/records.js';
 import toMemberSummary from '../domain/toMemberSummary.js';
 import { isPostAvailable } from '../domain/visibility.js';
+import getVisibleGymFields from '../gyms/posts/getVisibleGymFields.js';
 import loadVisibleAuthors from '../profiles/loadVisibleAuthors.js';
 import loadRecords from '../runtime/loadRecords.js';
 import loadSavedFolderIds from '../saved/loadSavedFolderIds.js';
@@ -21,6 +22,7 @@ export default async function buildPostViews(posts, { viewer, now }, { savedFold
         .filter((post) => authors.has(post.authorId))
         .map(({ countedAt, ...post }) => ({
             ...post,
+            ...getVisibleGymFields(post, viewer),
             taggedUserIds: (post.taggedUserIds ?? []).filter((id) => !viewer.blockedIds.has(id)),
             author: toMemberSummary(authors.get(post.authorId)),
             isLiked: likes.has(joinIds(post.id, viewer.id)),

@@ -5,6 +5,7 @@ import { getCreditedDate } from '../domain/streak.js';
 import UserError from '../domain/UserError.js';
 import runFanOut from '../feed/runFanOut.js';
 import startFanOut from '../feed/startFanOut.js';
+import resolveCollaborator from '../gyms/collaborations/resolveCollaborator.js';
 import { db } from '../runtime/firebase.js';
 import loadRecord from '../runtime/loadRecord.js';
 import creditActiveDate from '../streaks/creditActiveDate.js';
@@ -21,11 +22,14 @@ function updateIfPending(ref, update) {
 async function commitPost(ref, post, context) {
     const content = await preparePost(post, context);
     const isStory = post.type === 'story';
+    const collaboratorIds = isStory ? [] : content.collaboratorIds;
     return updateIfPending(ref, async (transaction) => {
+        const collaboratorFields = await resolveCollaborator(transaction, post.authorId, collaboratorIds);
         await creditActiveDate(transaction, post.authorId, getCreditedDate(post, context.now));
         startFanOut(transaction, { ...post, isStory, publishedAt: context.now });
         transaction.update(ref, {
             ...content,
+            ...collaboratorFields,
             state: 'published',
             isStory,
             publishedAt: new Date(context.now),

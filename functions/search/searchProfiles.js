@@ -1,4 +1,4 @@
-/** Finds accounts by handle or name: the exact handle, then the caller's gym, then by followers. */
+/** Finds accounts by handle, name or specialty: the exact handle, then the caller's gym, then by followers. */
 import { compact, orderBy } from 'es-toolkit/array';
 import * as z from 'zod';
 import { handleSchema, SELECTABLE_ACCOUNT_TYPES } from '../domain/accountSchemas.js';
@@ -17,6 +17,10 @@ const schema = z.object({
     text: z.string().max(MAX_SEARCH_LENGTH, 'Search for something shorter.'),
     type: z.enum(SELECTABLE_ACCOUNT_TYPES).nullish(),
 });
+
+function toSearchResult({ specialties, ...profile }) {
+    return { ...toMemberSummary(profile), ...(specialties && { specialties }) };
+}
 
 async function searchProfiles({ text, type }, { viewer }) {
     const words = toSearchWords(text);
@@ -43,7 +47,7 @@ async function searchProfiles({ text, type }, { viewer }) {
         ],
         ['desc', 'desc', 'desc'],
     );
-    return { items: ranked.map(toMemberSummary), nextCursor: null };
+    return { items: ranked.map(toSearchResult), nextCursor: null };
 }
 
 export default { schema, handler: searchProfiles };

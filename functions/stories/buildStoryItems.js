@@ -2,6 +2,7 @@
 import { joinIds } from '../domain/records.js';
 import toMemberSummary from '../domain/toMemberSummary.js';
 import { isPostAvailable } from '../domain/visibility.js';
+import getVisibleGymFields from '../gyms/posts/getVisibleGymFields.js';
 import loadVisibleAuthors from '../profiles/loadVisibleAuthors.js';
 import { db } from '../runtime/firebase.js';
 import loadRecords from '../runtime/loadRecords.js';
@@ -30,6 +31,7 @@ export default async function buildStoryItems(stories, { viewer, now }) {
         .filter((story) => authors.has(story.authorId))
         .map(({ countedAt, ...story }) => ({
             ...story,
+            ...getVisibleGymFields(story, viewer),
             author: toMemberSummary(authors.get(story.authorId)),
             isSeen: views.has(getViewId(story)),
         }));

@@ -1,4 +1,5 @@
 import { adminDb, waitForDocument } from '../support/admin.js';
+import { createGym } from '../support/gyms.js';
 import { createMember, followMember, requestFollow } from '../support/members.js';
 import { publishPost } from '../support/posts.js';
 import { blockMember } from '../support/social.js';
@@ -11,15 +12,17 @@ import allSurfaces from './visibilitySurfaces.js';
 
 let bystander;
 let bystanderPost;
+let gym;
 
 beforeAll(async () => {
-    bystander = await createMember();
+    [bystander, gym] = await Promise.all([createMember(), createGym()]);
     bystanderPost = await publishPost(bystander);
 });
 
 async function createScene(surfaces) {
     const [viewer, owner] = await Promise.all([createMember(), createMember()]);
-    const scene = { viewer, owner, post: await publishPost(owner), bystander, bystanderPost };
+    const post = await publishPost(owner, { gymId: gym.id });
+    const scene = { viewer, owner, post, bystander, bystanderPost, gym };
     await Promise.all(surfaces.map((surface) => surface.setUp?.(scene)));
     return scene;
 }

@@ -6,8 +6,10 @@
  * setUp(scene)    Optional. Runs while both are public and unrelated.
  * needsFollow     Optional. Limits the row to the cases in which the viewer follows the owner.
  *
- * A scene is `{ viewer, owner, post, bystander, bystanderPost }`; `post` is the owner's.
+ * A scene is `{ viewer, owner, post, bystander, bystanderPost, gym }`. `post` is the owner's, and
+ * tags `gym`.
  */
+import { checkIn, saveTrainerProfile, setDiscoverable, sharePosition, startCollaboration } from '../support/gyms.js';
 import { followMember } from '../support/members.js';
 import { addComment, likePost, publishPost } from '../support/posts.js';
 import { publishStory, viewStory } from '../support/reelsAndStories.js';
@@ -70,6 +72,35 @@ export default [
             await waitForActivity(viewer, 1);
         },
         isShown: createResponseCheck('activity', 'listActivity'),
+    },
+    {
+        name: 'Nearby',
+        level: 'profile',
+        setUp: ({ owner, gym }) => sharePosition(owner, gym.position),
+        isShown: createResponseCheck('location', 'listNearbyMembers', ({ gym }) => ({ position: gym.position, radiusKm: 1 })),
+    },
+    {
+        name: 'training now',
+        level: 'profile',
+        setUp: ({ owner, gym }) => Promise.all([setDiscoverable(owner, true), checkIn(owner, gym)]),
+        isShown: createResponseCheck('gyms', 'listTrainingNow', ({ gym }) => ({ gymId: gym.id })),
+    },
+    {
+        name: "a gym's trainers",
+        level: 'profile',
+        setUp: ({ owner, gym }) => saveTrainerProfile(owner, { gyms: [gym] }),
+        isShown: createResponseCheck('gyms', 'listTrainers', ({ gym }) => ({ gymId: gym.id })),
+    },
+    {
+        name: "a gym's collaborators",
+        level: 'profile',
+        setUp: ({ owner, gym }) => startCollaboration(gym, owner),
+        isShown: createResponseCheck('gyms', 'listCollaborators', ({ gym }) => ({ gymId: gym.id })),
+    },
+    {
+        name: "a gym's posts",
+        level: 'content',
+        isShown: createResponseCheck('gyms', 'listGymPosts', ({ gym }) => ({ gymId: gym.id })),
     },
     {
         name: 'Home',

@@ -31,12 +31,17 @@ test('a banned member cannot post', async () => {
     await assertFails(createPost('ana'));
 });
 
+test('a pending post can propose a collaborator', () =>
+    assertSucceeds(createPost('ana', { collaboratorIds: ['ben'] })));
+
 test.each([
     ['state', 'published'],
     ['likeCount', 100],
     ['publishedAt', new Date(0)],
     ['expiresAt', new Date(0)],
     ['gymName', 'Ironworks'],
+    ['isHiddenByGym', false],
+    ['collaborator', { id: 'ben', handle: 'ben', type: 'gym' }],
 ])('the server-only field %s is denied', (field, value) =>
     assertFails(createPost('ana', { [field]: value })),
 );
@@ -45,6 +50,7 @@ test.each([
     ['an unknown type', { type: 'advert' }],
     ['11 media items', { media: Array(11).fill(PHOTO) }],
     ['21 tags', { taggedUserIds: Array(21).fill('ben') }],
+    ['2 collaborators', { collaboratorIds: ['ben', 'cat'] }],
     ['an oversized caption', { caption: 'a'.repeat(2200 * 16 + 1) }],
 ])('a post with %s is denied', (_, overrides) => assertFails(createPost('ana', overrides)));
 

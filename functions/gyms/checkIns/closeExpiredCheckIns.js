@@ -1,0 +1,22 @@
+/** Sweep: closes check-ins that are past their duration. Reads already treat them as closed. */
+import { chunk } from 'es-toolkit/array';
+import { CHECK_IN_DURATION_MS, isCheckInOpen } from '../../domain/checkIns.js';
+import { db } from '../../runtime/firebase.js';
+import closeCheckIn from './closeCheckIn.js';
+
+const MAX_CHECK_INS_PER_SWEEP = 2000;
+const MAX_CONCURRENT_TRANSACTIONS = 50;
+
+export default async function closeExpiredCheckIns({ now }) {
+    const { docs } = await db
+        .collection('activeCheckIns')
+        .where('at', '<=', new Date(now - CHECK_IN_DURATION_MS))
+        .select()
+        .limit(MAX_CHECK_INS_PER_SWEEP)
+        .get();
+    // The member may have checked in again since the query ran.
+    const isExpired = (checkIn) => !isCheckInOpen(checkIn, now);
+    for (const snapshots of chunk(docs, MAX_CONCURRENT_TRANSACTIONS)) {
+        await Promise.all(snapshots.map(({ id }) => closeCheckIn(id, now, isExpired)));
+    }
+}
