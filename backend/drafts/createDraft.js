@@ -19,6 +19,7 @@ export default async function createDraft(userId, assets) {
         category: null,
         gym: null,
         taggedMembers: [],
+        collaborator: null,
         musicTrackId: null,
         beforeDate: '',
         afterDate: '',

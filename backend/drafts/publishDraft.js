@@ -37,6 +37,7 @@ export default async function publishDraft(draft) {
         category: draft.category,
         gymId: draft.gym?.id ?? null,
         taggedUserIds: draft.taggedMembers.map((member) => member.id),
+        collaboratorIds: draft.collaborator ? [draft.collaborator.id] : [],
         musicTrackId: draft.musicTrackId,
         tappedAt,
     });

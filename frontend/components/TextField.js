@@ -1,4 +1,4 @@
-/** A labelled text input with its error, and an optional counter, unit suffix or reveal button. */
+/** A labelled text input with its error, and an optional counter, unit suffix or button. */
 import Eye from 'iconsax-react-nativejs/dist/esm/Eye';
 import EyeSlash from 'iconsax-react-nativejs/dist/esm/EyeSlash';
 import { useState } from 'react';
@@ -16,6 +16,7 @@ export default function TextField({
     error,
     hint,
     suffix,
+    right,
     maxGraphemes,
     secureTextEntry = false,
     multiline = false,
@@ -68,6 +69,7 @@ export default function TextField({
                     onPress={() => setIsRevealed(!isRevealed)}
                 />
             )}
+            {right}
         </FieldFrame>
     );
 }

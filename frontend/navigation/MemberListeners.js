@@ -2,6 +2,7 @@
 import HealthSync from '../components/3.1_Tracker/HealthSync.js';
 import MatchPromptHost from '../components/4.2_Swipe/MatchPromptHost.js';
 import NotificationListener from '../components/NotificationListener.js';
+import PositionSync from '../components/PositionSync.js';
 import usePreloadVideoToolkit from '../hooks/usePreloadVideoToolkit.js';
 import useStreakHaptic from '../hooks/useStreakHaptic.js';
 
@@ -13,6 +14,7 @@ export default function MemberListeners() {
             <NotificationListener />
             <MatchPromptHost />
             <HealthSync />
+            <PositionSync />
         </>
     );
 }

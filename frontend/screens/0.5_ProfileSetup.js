@@ -14,6 +14,7 @@ import NameField from '../components/profileForm/NameField.js';
 import PhotoField from '../components/profileForm/PhotoField.js';
 import SubmitButton from '../components/SubmitButton.js';
 import confirmAction from '../helper/confirmAction.js';
+import requireDistinctGym from '../helper/requireDistinctGym.js';
 import showError from '../helper/showError.js';
 import useSession from '../hooks/useSession.js';
 import useSubmitForm from '../hooks/useSubmitForm.js';
@@ -46,6 +47,7 @@ export default function ProfileSetup() {
         schema: setupFormSchema,
         defaultValues: DEFAULT_VALUES,
         async onSubmit(profile) {
+            if (profile.gym) await requireDistinctGym(profile.gym);
             await setEmailPromptVisible(userId, true);
             await createProfile(profile);
         },

@@ -16,7 +16,7 @@ import useProfilePosts from '../hooks/useProfilePosts.js';
 import useSession from '../hooks/useSession.js';
 
 export default function Member({ route }) {
-    const userId = route.params.userId ?? route.params.gymId;
+    const { userId } = route.params;
     const isOwn = useSession().userId === userId;
     const profileQuery = useLiveQuery(getProfileQuery(userId));
     const profile = profileQuery.data;

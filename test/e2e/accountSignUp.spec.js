@@ -11,6 +11,7 @@ import {
 import { createEmail, createPhoneNumber, hasAuthUser } from '../support/accounts.js';
 import { adminAuth, readDocument } from '../support/admin.js';
 import { expect, test } from '../support/fixtures.js';
+import { createUniquePosition } from '../support/gyms.js';
 import { hasMedia } from '../support/media.js';
 import {
     createAccount,
@@ -124,8 +125,10 @@ test('signing up offline shows an inline error and keeps the form', async ({ ope
 
 test("a gym account creates its gym at the device's position", async ({ openApp }) => {
     const account = await registerAccount();
+    // A gym from an earlier run at the same position would raise the similar-gym warning.
+    const lng = Number(createUniquePosition().lng.toFixed(4));
     const page = await openApp(account, '/', {
-        geolocation: { latitude: 53.4808, longitude: -2.2426 },
+        geolocation: { latitude: 53.4808, longitude: lng },
         permissions: ['geolocation'],
     });
 
@@ -141,7 +144,7 @@ test("a gym account creates its gym at the device's position", async ({ openApp 
     expect(await readDocument(`gyms/${account.id}`)).toMatchObject({
         name: 'Foundry Barbell',
         lat: 53.4808,
-        lng: -2.2426,
+        lng,
     });
 });
 

@@ -1,22 +1,16 @@
-/** A draft's category, and its gym and people tags. */
+/** A draft's category, its gym and people tags, and its collaborator. */
 import Location from 'iconsax-react-nativejs/dist/esm/Location';
 import TagUser from 'iconsax-react-nativejs/dist/esm/TagUser';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import updateDraft from '../../../backend/drafts/updateDraft.js';
-import { CATEGORY_LABELS } from '../../../functions/domain/categories.js';
 import { MAX_TAGGED_MEMBERS } from '../../../functions/domain/postSchemas.js';
 import { spacing } from '../../theme.js';
-import AppText from '../AppText.js';
-import ChipRow from '../ChipRow.js';
+import CategoryChips from '../CategoryChips.js';
+import CollaboratorField from '../collaborations/CollaboratorField.js';
 import LinkRow from '../LinkRow.js';
 import GymPicker from '../pickers/GymPicker.js';
 import MemberPicker from '../pickers/MemberPicker.js';
-
-const CATEGORY_OPTIONS = Object.entries(CATEGORY_LABELS).map(([value, label]) => ({
-    value,
-    label,
-}));
 
 function describeMembers(members) {
     return members.length > 1 ? `${members.length} people` : members[0]?.handle;
@@ -26,22 +20,9 @@ export default function TagFields({ draft }) {
     const [openPicker, setOpenPicker] = useState(null);
     const closePicker = () => setOpenPicker(null);
 
-    function toggleCategory(category) {
-        updateDraft(draft.id, { category: category === draft.category ? null : category });
-    }
-
     return (
         <>
-            <View>
-                <AppText variant="labelStrong">Category in Explore</AppText>
-                <ChipRow
-                    isWrapped
-                    label="Category"
-                    options={CATEGORY_OPTIONS}
-                    value={draft.category}
-                    onChange={toggleCategory}
-                />
-            </View>
+            <CategoryChips title="Category in Explore" value={draft.category} onChange={(category) => updateDraft(draft.id, { category })} />
             <View style={styles.rows}>
                 <LinkRow
                     icon={Location}
@@ -55,6 +36,7 @@ export default function TagFields({ draft }) {
                     value={describeMembers(draft.taggedMembers)}
                     onPress={() => setOpenPicker('members')}
                 />
+{draft.type !== 'story' && <CollaboratorField draft={draft} />}
             </View>
             <GymPicker
                 isOpen={openPicker === 'gym'}

@@ -2,27 +2,14 @@
 import { StyleSheet, View } from 'react-native';
 import formatElapsedTime from '../../helper/formatElapsedTime.js';
 import joinLabels from '../../helper/joinLabels.js';
-import useOpenMember from '../../hooks/useOpenMember.js';
 import { spacing } from '../../theme.js';
-import AppText from '../AppText.js';
-import Avatar from '../Avatar.js';
-import Touchable from '../Touchable.js';
+import BylineLinks from '../post/BylineLinks.js';
 
-export default function StoryByline({ story: { author, gymName, publishedAt }, children }) {
-    const openMember = useOpenMember();
+export default function StoryByline({ story, children }) {
+    const details = joinLabels(formatElapsedTime(story.publishedAt), story.gymName);
     return (
         <View style={styles.byline}>
-            <Touchable isWide role="link" style={styles.author} onPress={() => openMember(author)}>
-                <Avatar member={author} size={36} />
-                <View style={styles.labels}>
-                    <AppText variant="onPhotoStrong" numberOfLines={1}>
-                        {author.handle}
-                    </AppText>
-                    <AppText variant="onPhotoSmall" numberOfLines={1}>
-                        {joinLabels(formatElapsedTime(publishedAt), gymName)}
-                    </AppText>
-                </View>
-            </Touchable>
+            <BylineLinks post={story} details={details} avatarSize={36} />
             {children}
         </View>
     );
@@ -35,6 +22,4 @@ const styles = StyleSheet.create({
         paddingLeft: spacing.gutter,
         paddingRight: spacing.xs,
     },
-    author: { flexShrink: 1, flexDirection: 'row', gap: spacing.md, marginRight: 'auto' },
-    labels: { flexShrink: 1 },
 });

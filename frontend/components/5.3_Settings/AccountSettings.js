@@ -1,5 +1,4 @@
 /** The Account section of Settings: profile, email confirmation, password and notifications. */
-import { useNavigation } from '@react-navigation/native';
 import Key from 'iconsax-react-nativejs/dist/esm/Key';
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
 import Sms from 'iconsax-react-nativejs/dist/esm/Sms';
@@ -8,6 +7,7 @@ import { useState } from 'react';
 import useSession from '../../hooks/useSession.js';
 import ConfirmEmailSheet from '../auth/ConfirmEmailSheet.js';
 import LinkRow from '../LinkRow.js';
+import RouteLinks from '../RouteLinks.js';
 import SectionTitle from '../SectionTitle.js';
 
 const LINKS = [
@@ -17,7 +17,6 @@ const LINKS = [
 ];
 
 export default function AccountSettings() {
-    const navigation = useNavigation();
     const { user } = useSession();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     return (
@@ -31,13 +30,7 @@ export default function AccountSettings() {
                     onPress={() => setIsSheetOpen(true)}
                 />
             )}
-            {LINKS.map(({ routeName, ...rowProps }) => (
-                <LinkRow
-                    key={routeName}
-                    {...rowProps}
-                    onPress={() => navigation.navigate(routeName)}
-                />
-            ))}
+            <RouteLinks links={LINKS} />
             <ConfirmEmailSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
         </>
     );

@@ -13,7 +13,7 @@ const PROPS_BY_STATUS = {
     active: { label: 'Following', variant: 'tinted', accessibilityHint: 'Unfollows' },
 };
 
-export default function FollowButton({ member, size = 'small', style, onFollow }) {
+export default function FollowButton({ member, size = 'small', style, onFollow, ...buttonProps }) {
     const { userId } = useSession();
     const followStatus = useFollowStatus(member);
     if (member.id === userId) return null;
@@ -32,6 +32,7 @@ export default function FollowButton({ member, size = 'small', style, onFollow }
             size={size}
             style={[styles.button, style]}
             onPress={changeFollow}
+            {...buttonProps}
         />
     );
 }

@@ -1,37 +1,20 @@
 /** The top of a card: author, gym, category and time, and the options button. */
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CATEGORY_LABELS } from '../../../functions/domain/categories.js';
 import formatElapsedTime from '../../helper/formatElapsedTime.js';
 import joinLabels from '../../helper/joinLabels.js';
-import useOpenMember from '../../hooks/useOpenMember.js';
 import { spacing } from '../../theme.js';
-import AppText from '../AppText.js';
-import Avatar from '../Avatar.js';
-import Touchable from '../Touchable.js';
+import BylineLinks from './BylineLinks.js';
 import PhotoGradient from './PhotoGradient.js';
 import PostOptionsButton from './PostOptionsButton.js';
 
 export default function PostByline({ post }) {
-    const openMember = useOpenMember();
-    const { author, gymName, category, publishedAt } = post;
+    const { gymName, category, publishedAt } = post;
+    const details = joinLabels(gymName, CATEGORY_LABELS[category], formatElapsedTime(publishedAt));
 
     return (
         <PhotoGradient edge="top" style={styles.byline}>
-            <Touchable isWide role="link" style={styles.author} onPress={() => openMember(author)}>
-                <Avatar member={author} size={42} />
-                <View style={styles.labels}>
-                    <AppText variant="onPhotoStrong" numberOfLines={1}>
-                        {author.handle}
-                    </AppText>
-                    <AppText variant="onPhotoSmall" numberOfLines={1}>
-                        {joinLabels(
-                            gymName,
-                            CATEGORY_LABELS[category],
-                            formatElapsedTime(publishedAt),
-                        )}
-                    </AppText>
-                </View>
-            </Touchable>
+            <BylineLinks post={post} details={details} avatarSize={42} />
             <PostOptionsButton post={post} />
         </PhotoGradient>
     );
@@ -47,6 +30,4 @@ const styles = StyleSheet.create({
         paddingLeft: 20,
         paddingRight: spacing.md,
     },
-    author: { flexShrink: 1, flexDirection: 'row', gap: spacing.md },
-    labels: { flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import PagedList from '../PagedList.js';
 import PostGridSkeleton from './PostGridSkeleton.js';
 import PostGridTile, { COLUMN_COUNT, TILE_MARGIN } from './PostGridTile.js';
 
-export default function PostGrid({ list, header, emptyState, onOpenPost }) {
+export default function PostGrid({ list, header, emptyState, onOpenPost, ...listProps }) {
     const listRef = useRef(null);
     useScrollToTop(listRef);
     return (
@@ -18,6 +18,7 @@ export default function PostGrid({ list, header, emptyState, onOpenPost }) {
             ListHeaderComponent={header}
             skeleton={<PostGridSkeleton />}
             emptyState={emptyState}
+            {...listProps}
         />
     );
 }

@@ -17,6 +17,7 @@ import useFollowStatus from '../../hooks/useFollowStatus.js';
 import useLiveQuery from '../../hooks/useLiveQuery.js';
 import useSession from '../../hooks/useSession.js';
 import OptionsSheet from '../OptionsSheet.js';
+import listGymOptions from './listGymOptions.js';
 
 function confirmDeletePost(postId) {
     return runConfirmedAction({
@@ -58,6 +59,7 @@ export default function PostOptionsSheet({ post, onEditCaption, onReport, onClos
             label: 'Remove my tag',
             onPress: () => confirmRemoveTag(post.id),
         },
+        ...listGymOptions(post, userId),
         isOwn && {
             icon: Trash,
             label: 'Delete post',

@@ -5,6 +5,7 @@ import { colors, spacing } from '../../theme.js';
 import AppText from '../AppText.js';
 import StoryAvatar from '../StoryAvatar.js';
 import ConnectionCount from './ConnectionCount.js';
+import TrainerDetails from './TrainerDetails.js';
 
 export const PROFILE_AVATAR_SIZE = 92;
 
@@ -41,6 +42,7 @@ export default function ProfileSummary({ profile, isLocked }) {
                     {profile.bio}
                 </AppText>
             )}
+            {profile.type === 'trainer' && <TrainerDetails profile={profile} />}
         </View>
     );
 }

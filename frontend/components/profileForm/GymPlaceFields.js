@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import Gps from 'iconsax-react-nativejs/dist/esm/Gps';
 import { Platform, StyleSheet, View } from 'react-native';
 import getCurrentPosition from '../../../backend/location/getCurrentPosition.js';
+import { MAX_ACCURACY_M } from '../../../functions/domain/checkIns.js';
 import describeError from '../../helper/describeError.js';
 import openSystemSettings from '../../helper/openSystemSettings.js';
 import { spacing } from '../../theme.js';
@@ -11,7 +12,6 @@ import Button from '../Button.js';
 import FormField from '../FormField.js';
 
 const COORDINATE_DECIMALS = 5;
-const MAX_ACCURACY_M = 100;
 // Neither of iOS's number pads has a minus sign.
 const KEYBOARD_TYPE = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
 const SET_OPTIONS = { shouldDirty: true, shouldValidate: true };

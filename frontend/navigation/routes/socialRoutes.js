@@ -7,7 +7,6 @@ import BlockedUsers from '../../screens/5.6_BlockedUsers.js';
 
 export default [
     { name: 'Member', path: 'member/:userId', component: Member },
-    { name: 'Gym', path: 'gym/:gymId', component: Member },
     { name: 'Connections', path: 'member/:userId/connections/:kind', component: Connections },
     { name: 'MemberPosts', path: 'member/:userId/posts/:type', component: MemberPosts },
     { name: 'Search', path: 'search', component: Search, options: { animation: 'fade' } },

@@ -1,0 +1,53 @@
+/** Who is training at a gym now: the first few members, and a button that shows the rest. */
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import describeError from '../../helper/describeError.js';
+import { colors, radii, sizes, spacing } from '../../theme.js';
+import AppText from '../AppText.js';
+import Button from '../Button.js';
+import Card from '../Card.js';
+import RowSkeletons from '../RowSkeletons.js';
+import TrainingNowRow from './TrainingNowRow.js';
+
+const COLLAPSED_ROW_COUNT = 3;
+
+function describeEmptyList({ isPaused, error }, isCheckedIn) {
+    if (isPaused) return "Connect to see who's training.";
+    if (error) return describeError(error);
+    return isCheckedIn ? 'No one else is showing right now.' : 'No one is showing right now.';
+}
+
+/** @param list The result of useTrainingNow. */
+export default function TrainingNowCard({ list, isCheckedIn }) {
+    const [isExpanded, setIsExpanded] = useState(false);
+    const { items } = list;
+    const shownMembers = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
+    const isLoading = list.isPending && !list.isPaused;
+
+    return (
+        <Card role="region" aria-label="Training now" style={styles.card}>
+            <View style={styles.heading}>
+                <View style={[styles.dot, items.length > 0 && styles.liveDot]} />
+                <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>Training now</AppText>
+                {list.error && <Button label="Retry" variant="plain" size="small" onPress={() => list.refetch()} />}
+                {items.length > COLLAPSED_ROW_COUNT && (
+                    <Button label={isExpanded ? 'Show less' : `See all ${items.length}`} variant="plain" size="small" onPress={() => setIsExpanded(!isExpanded)} />
+                )}
+            </View>
+            {shownMembers.map((member) => <TrainingNowRow key={member.id} member={member} />)}
+            {isLoading && <RowSkeletons count={1} />}
+            {!isLoading && items.length === 0 && (
+                <AppText variant="secondary" style={styles.emptyMessage}>{describeEmptyList(list, isCheckedIn)}</AppText>
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.sm, paddingRight: spacing.xs },
+    heading: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: -6 },
+    title: { flex: 1 },
+    dot: { width: 9, height: 9, borderRadius: radii.pill, backgroundColor: colors.idleIcon },
+    liveDot: { backgroundColor: colors.success },
+    emptyMessage: { paddingBottom: spacing.sm },
+});
