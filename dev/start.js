@@ -1,4 +1,4 @@
-/** `npm run dev [-- --reset] [-- --lan]`: runs the whole app locally until Ctrl-C. */
+/** `npm run dev -- [--reset] [--lan] [--near=LAT,LNG]`: runs the app locally until Ctrl-C. */
 import './stack/setEmulatorVariables.js';
 import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
@@ -7,8 +7,10 @@ import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import areas from '../functions/areas.js';
 import runSweeps from '../functions/runtime/runSweeps.js';
+import checkInSampleMembers from './seed/checkInSampleMembers.js';
 import readJson from './seed/readJson.js';
 import seedTown from './seed/seedTown.js';
+import { parseTownCenter, printTownCenter } from './seed/townCenter.js';
 import { getStackPorts, LOOPBACK_HOST } from './stack/environment.js';
 import { reloadFunctionsOnChange, warmFunctions } from './stack/functionsEmulator.js';
 import { addCleanup, parseArguments, runProgram, SetupError } from './stack/lifecycle.js';
@@ -32,6 +34,7 @@ async function runMaintenance(dataDirectory) {
     for (;;) {
         await delay(MAINTENANCE_INTERVAL_MS);
         await runSweeps(areas, serverServices).catch(console.error);
+        await checkInSampleMembers().catch(console.error);
         await exportEmulatorData(dataDirectory).catch(console.error);
     }
 }
@@ -49,8 +52,9 @@ function printReadyMessage(lanAddress) {
 
 runProgram(async () => {
     const { values: flags } = parseArguments({
-        options: { reset: { type: 'boolean' }, lan: { type: 'boolean' } },
+        options: { reset: { type: 'boolean' }, lan: { type: 'boolean' }, near: { type: 'string' } },
     });
+    const center = flags.near === undefined ? undefined : parseTownCenter(flags.near);
     const lanAddress = flags.lan ? findLanAddress() : undefined;
     await checkStackRequirements();
     if (!hasFfmpeg()) console.log('ffmpeg is not on PATH: publishing video or audio needs it.');
@@ -59,6 +63,11 @@ runProgram(async () => {
     const dataDirectory = path.join(stateDirectory, 'data');
     // Data is first saved after the seed finishes, so an interrupted seed starts over.
     const shouldSeed = flags.reset || !existsSync(dataDirectory);
+    if (center && !shouldSeed) {
+        throw new SetupError(
+            '--near moves the town as it is seeded. Add --reset to seed it again.',
+        );
+    }
     if (shouldSeed) await rm(stateDirectory, { recursive: true, force: true });
 
     console.log('Starting the emulators…');
@@ -68,7 +77,7 @@ runProgram(async () => {
     async function prepareServer() {
         if (shouldSeed) {
             console.log('Seeding the sample town…');
-            await seedTown();
+            await seedTown({ center });
             await exportEmulatorData(dataDirectory);
         }
         addCleanup(() => exportEmulatorData(dataDirectory));
@@ -77,6 +86,7 @@ runProgram(async () => {
     await Promise.all([prepareServer(), startExpo({ stateDirectory, lanAddress })]);
 
     reloadFunctionsOnChange();
+    await printTownCenter();
     printReadyMessage(lanAddress);
     await runMaintenance(dataDirectory);
 });

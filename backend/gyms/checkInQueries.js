@@ -17,7 +17,8 @@ export function getCheckInHistoryQuery(userId, pageSize = HISTORY_PAGE_SIZE) {
     const filters = [where('userId', '==', userId)];
     return {
         queryKey: ['checkIns', 'history', pageSize],
-        fetchPage: (cursor) => fetchPage('checkIns', { filters, orderField: 'at', cursor, pageSize }),
+        fetchPage: (cursor) =>
+            fetchPage('checkIns', { filters, orderField: 'at', cursor, pageSize }),
     };
 }
 

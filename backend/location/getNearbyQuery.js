@@ -4,7 +4,8 @@ import callAction from '../firebase/callAction.js';
 export default function getNearbyQuery(position, radiusKm) {
     return {
         queryKey: ['nearby', radiusKm],
-        fetchPage: (cursor) => callAction('location', 'listNearbyMembers', { position, radiusKm, cursor }),
+        fetchPage: (cursor) =>
+            callAction('location', 'listNearbyMembers', { position, radiusKm, cursor }),
         enabled: position !== null,
     };
 }

@@ -21,8 +21,9 @@ function createTown() {
     return { now: Date.now(), members, gyms: [], accounts: {}, follows: [], posts: [], getMember };
 }
 
-export default function seedTown() {
-    const town = createTown();
+/** @param center The `{ lat, lng }` to move the town to. By default it stays at its own. */
+export default function seedTown({ center } = {}) {
+    const town = { ...createTown(), center };
     return runWithoutTriggers(async () => {
         for (const fileName of (await readdir(STEPS_URL)).sort()) {
             const { default: runStep } = await import(new URL(fileName, STEPS_URL));

@@ -9,7 +9,12 @@ export default function DiscoveryBanner({ message, style }) {
     const { user } = useSession();
     if (user.discoverable || user.type === 'gym') return null;
     return (
-        <Banner icon={EyeSlash} message={message} actionLabel="Turn on" style={style}
-            onAction={() => updateSettings({ discoverable: true }).catch(showError)} />
+        <Banner
+            icon={EyeSlash}
+            message={message}
+            actionLabel="Turn on"
+            style={style}
+            onAction={() => updateSettings({ discoverable: true }).catch(showError)}
+        />
     );
 }

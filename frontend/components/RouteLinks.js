@@ -4,5 +4,7 @@ import LinkRow from './LinkRow.js';
 
 export default function RouteLinks({ links }) {
     const navigation = useNavigation();
-    return links.map(({ routeName, ...rowProps }) => <LinkRow key={routeName} {...rowProps} onPress={() => navigation.navigate(routeName)} />);
+    return links.map(({ routeName, ...rowProps }) => (
+        <LinkRow key={routeName} {...rowProps} onPress={() => navigation.navigate(routeName)} />
+    ));
 }

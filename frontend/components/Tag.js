@@ -12,7 +12,9 @@ export default function Tag({ label, variant = 'neutral' }) {
     const { backgroundColor, color } = VARIANTS[variant];
     return (
         <View style={[styles.tag, { backgroundColor }]}>
-            <AppText variant="labelStrong" color={color}>{label}</AppText>
+            <AppText variant="labelStrong" color={color}>
+                {label}
+            </AppText>
         </View>
     );
 }

@@ -24,5 +24,8 @@ const DIALOGS_BY_STATE = {
 };
 
 export default function confirmEndCollaboration(member, state) {
-    return runConfirmedAction({ ...DIALOGS_BY_STATE[state], action: () => endCollaboration(member.id) });
+    return runConfirmedAction({
+        ...DIALOGS_BY_STATE[state],
+        action: () => endCollaboration(member.id),
+    });
 }

@@ -12,7 +12,11 @@ const POLL_INTERVAL_MS = 10 * SECOND_MS;
 export default function useTrainingNow(gymId) {
     const now = useNow();
     const isFocused = useIsFocused();
-    const list = usePagedList({ ...getTrainingNowQuery(gymId), enabled: isFocused, refetchInterval: POLL_INTERVAL_MS });
+    const list = usePagedList({
+        ...getTrainingNowQuery(gymId),
+        enabled: isFocused,
+        refetchInterval: POLL_INTERVAL_MS,
+    });
     // Cached rows can be older than their check-in or spot request.
     const members = list.items
         .filter((member) => isCheckInOpen(member, now))

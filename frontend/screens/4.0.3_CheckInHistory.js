@@ -26,8 +26,21 @@ export default function CheckInHistory({ navigation }) {
             <PagedList
                 list={list}
                 renderItem={({ item }) => <CheckInHistoryRow checkIn={item} now={now} />}
-                ListHeaderComponent={<Banner icon={Lock1} message="Only you can see these. A gym sees daily totals." />}
-                emptyState={<EmptyState icon={LocationTick} title="No check-ins yet" message="Check in when you get to the gym." actionLabel="Open my gym" onAction={openMyGym} />}
+                ListHeaderComponent={
+                    <Banner
+                        icon={Lock1}
+                        message="Only you can see these. A gym sees daily totals."
+                    />
+                }
+                emptyState={
+                    <EmptyState
+                        icon={LocationTick}
+                        title="No check-ins yet"
+                        message="Check in when you get to the gym."
+                        actionLabel="Open my gym"
+                        onAction={openMyGym}
+                    />
+                }
             />
         </Screen>
     );

@@ -16,8 +16,16 @@ export default function GymPage({ route }) {
 
     return (
         <Screen>
-            <ScreenHeader title={gym?.handle} right={gym && !isOwn && <MemberOptionsButton profile={gym} />} />
-            <GymBody page={page} unavailableState={<EmptyState icon={LocationSlash} message="This gym is unavailable." />} />
+            <ScreenHeader
+                title={gym?.handle}
+                right={gym && !isOwn && <MemberOptionsButton profile={gym} />}
+            />
+            <GymBody
+                page={page}
+                unavailableState={
+                    <EmptyState icon={LocationSlash} message="This gym is unavailable." />
+                }
+            />
         </Screen>
     );
 }

@@ -20,12 +20,15 @@ import { spacing } from '../theme.js';
 
 const DEFAULT_RADIUS_KM = 10;
 const RADIUS_OPTIONS = NEARBY_RADII_KM.map((value) => ({ value, label: `${value} km` }));
-const LOCATION_REASON = 'Liftfolk needs your location to find lifters near you. It is rounded to about 1 km, and others only ever see a distance band.';
+const LOCATION_REASON =
+    'Liftfolk needs your location to find lifters near you. It is rounded to about 1 km, and others only ever see a distance band.';
 
 export default function Nearby() {
     const { user } = useSession();
     const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
-    const { position, error, retry, saveError, retrySave } = useSharedPosition({ isShared: user.discoverable });
+    const { position, error, retry, saveError, retrySave } = useSharedPosition({
+        isShared: user.discoverable,
+    });
     const list = useNearbyMembers(position, radiusKm);
     const widerRadiusKm = NEARBY_RADII_KM.find((value) => value > radiusKm);
     const refresh = () => Promise.all([retry(), list.refresh()]);
@@ -35,22 +38,48 @@ export default function Nearby() {
 
     const banners = (
         <>
-            <DiscoveryBanner message="Discovery is off, so nobody sees you here." style={styles.banner} />
-            {saveError && <Banner variant="warning" message={`Your location wasn't updated. ${describeError(saveError)}`} actionLabel="Retry" style={styles.banner} onAction={() => retrySave()} />}
+            <DiscoveryBanner
+                message="Discovery is off, so nobody sees you here."
+                style={styles.banner}
+            />
+            {saveError && (
+                <Banner
+                    variant="warning"
+                    message={`Your location wasn't updated. ${describeError(saveError)}`}
+                    actionLabel="Retry"
+                    style={styles.banner}
+                    onAction={() => retrySave()}
+                />
+            )}
         </>
     );
     return (
         <>
             <OfflineBanner />
-            <ChipRow label="Radius" options={RADIUS_OPTIONS} value={radiusKm} onChange={setRadiusKm} />
+            <ChipRow
+                label="Radius"
+                options={RADIUS_OPTIONS}
+                value={radiusKm}
+                onChange={setRadiusKm}
+            />
             <PagedList
                 key={radiusKm}
                 list={list}
-                renderItem={({ item, index }) => <NearbyRow member={item} isFirstInBand={item.band !== list.items[index - 1]?.band} />}
+                renderItem={({ item, index }) => (
+                    <NearbyRow
+                        member={item}
+                        isFirstInBand={item.band !== list.items[index - 1]?.band}
+                    />
+                )}
                 ListHeaderComponent={banners}
                 emptyState={
-                    <EmptyState icon={Discover} title={`No one within ${radiusKm} km`} message="Lifters show here once they turn on discovery."
-                        actionLabel={widerRadiusKm && `Widen to ${widerRadiusKm} km`} onAction={() => setRadiusKm(widerRadiusKm)} />
+                    <EmptyState
+                        icon={Discover}
+                        title={`No one within ${radiusKm} km`}
+                        message="Lifters show here once they turn on discovery."
+                        actionLabel={widerRadiusKm && `Widen to ${widerRadiusKm} km`}
+                        onAction={() => setRadiusKm(widerRadiusKm)}
+                    />
                 }
                 onRefresh={refresh}
             />

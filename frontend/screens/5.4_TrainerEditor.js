@@ -34,11 +34,16 @@ export default function TrainerEditor() {
 
     return (
         <FormScreen title="Trainer profile">
-            <AppText variant="secondary">Members find you by your specialties in search, and on the page of each gym you link.</AppText>
+            <AppText variant="secondary">
+                Members find you by your specialties in search, and on the page of each gym you
+                link.
+            </AppText>
             <SpecialtiesField form={form} />
             <AffiliationsField control={form.control} />
             <SubmitButton form={form} label={isTrainer ? 'Save' : 'Become a trainer'} />
-            {isTrainer && <Button label="Stop being a trainer" variant="muted" onPress={confirmDelete} />}
+            {isTrainer && (
+                <Button label="Stop being a trainer" variant="muted" onPress={confirmDelete} />
+            )}
         </FormScreen>
     );
 }

@@ -13,7 +13,11 @@ function EditGym() {
     const isLoaded = query.isFetchedAfterMount;
     return (
         <FormScreen title="Edit gym">
-            {isLoaded && query.data ? <GymForm gym={query.data} /> : <QueryState query={{ ...query, isPending: !isLoaded }} />}
+            {isLoaded && query.data ? (
+                <GymForm gym={query.data} />
+            ) : (
+                <QueryState query={{ ...query, isPending: !isLoaded }} />
+            )}
         </FormScreen>
     );
 }

@@ -26,7 +26,15 @@ function confirmRemoveTrainer(trainer) {
 }
 
 function renderTrainer({ item: trainer }) {
-    const removeButton = <Button label="Remove" accessibilityLabel={`Remove ${trainer.handle}`} variant="neutral" size="small" onPress={() => confirmRemoveTrainer(trainer)} />;
+    const removeButton = (
+        <Button
+            label="Remove"
+            accessibilityLabel={`Remove ${trainer.handle}`}
+            variant="neutral"
+            size="small"
+            onPress={() => confirmRemoveTrainer(trainer)}
+        />
+    );
     return <GymMemberRow member={trainer} right={removeButton} />;
 }
 
@@ -37,7 +45,11 @@ function GymTrainers() {
         <Screen>
             <ScreenHeader title="Trainers" />
             <OfflineBanner />
-            <PagedList list={list} renderItem={renderTrainer} emptyState={<EmptyState {...GYM_SECTIONS.trainers.emptyState} />} />
+            <PagedList
+                list={list}
+                renderItem={renderTrainer}
+                emptyState={<EmptyState {...GYM_SECTIONS.trainers.emptyState} />}
+            />
         </Screen>
     );
 }

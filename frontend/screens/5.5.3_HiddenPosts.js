@@ -12,8 +12,20 @@ import usePagedList from '../hooks/usePagedList.js';
 function HiddenPosts() {
     const list = usePagedList(hiddenPostsQuery);
     return (
-        <Screen><ScreenHeader title="Hidden posts" /><OfflineBanner /><PostDeck list={list}
-            emptyState={<EmptyState icon={EyeSlash} title="Nothing hidden" message="To keep a tagged post off your page, open its options and choose Hide from gym page." />} /></Screen>
+        <Screen>
+            <ScreenHeader title="Hidden posts" />
+            <OfflineBanner />
+            <PostDeck
+                list={list}
+                emptyState={
+                    <EmptyState
+                        icon={EyeSlash}
+                        title="Nothing hidden"
+                        message="To keep a tagged post off your page, open its options and choose Hide from gym page."
+                    />
+                }
+            />
+        </Screen>
     );
 }
 

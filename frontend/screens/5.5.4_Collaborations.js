@@ -19,7 +19,12 @@ export default function Collaborations() {
 
     function renderRow({ item, index }) {
         const previousState = list.items[index - 1]?.collaborationState;
-        return <CollaborationRow member={item} isFirstInGroup={item.collaborationState !== previousState} />;
+        return (
+            <CollaborationRow
+                member={item}
+                isFirstInGroup={item.collaborationState !== previousState}
+            />
+        );
     }
 
     return (
@@ -31,11 +36,24 @@ export default function Collaborations() {
                 renderItem={renderRow}
                 ListHeaderComponent={
                     <View style={styles.header}>
-                        <AppText variant="secondary">Once you both agree, either of you can add the other to a new post. It names you both and shows on both pages.</AppText>
+                        <AppText variant="secondary">
+                            Once you both agree, either of you can add the other to a new post. It
+                            names you both and shows on both pages.
+                        </AppText>
                         <ProposeButton isGym={isGym} />
                     </View>
                 }
-                emptyState={<EmptyState icon={Profile2User} title="No collaborations yet" message={isGym ? 'Invite a creator who trains with you.' : 'Ask a gym you like to post with you.'} />}
+                emptyState={
+                    <EmptyState
+                        icon={Profile2User}
+                        title="No collaborations yet"
+                        message={
+                            isGym
+                                ? 'Invite a creator who trains with you.'
+                                : 'Ask a gym you like to post with you.'
+                        }
+                    />
+                }
             />
         </Screen>
     );

@@ -14,12 +14,38 @@ import usePagedList from '../hooks/usePagedList.js';
 
 function GymAdmin() {
     const pending = usePagedList(getOwnCollaborationsQuery('pending'));
-    const requestCount = pending.items.filter((member) => member.collaborationState === 'received').length;
+    const requestCount = pending.items.filter(
+        (member) => member.collaborationState === 'received',
+    ).length;
     const links = [
-        { routeName: 'EditGym', icon: Edit2, label: 'Edit gym', description: 'Name, photo, bio, address and position' },
-        { routeName: 'Collaborations', icon: Profile2User, label: 'Collaborations', description: requestCount > 0 ? `${formatQuantity(requestCount, 'request')} waiting` : 'Invite creators and answer requests', right: <Badge count={requestCount} /> },
-        { routeName: 'GymTrainers', icon: Medal, label: 'Trainers', description: 'Review who lists your gym' },
-        { routeName: 'HiddenPosts', icon: EyeSlash, label: 'Hidden posts', description: 'Tagged posts kept off your page' },
+        {
+            routeName: 'EditGym',
+            icon: Edit2,
+            label: 'Edit gym',
+            description: 'Name, photo, bio, address and position',
+        },
+        {
+            routeName: 'Collaborations',
+            icon: Profile2User,
+            label: 'Collaborations',
+            description:
+                requestCount > 0
+                    ? `${formatQuantity(requestCount, 'request')} waiting`
+                    : 'Invite creators and answer requests',
+            right: <Badge count={requestCount} />,
+        },
+        {
+            routeName: 'GymTrainers',
+            icon: Medal,
+            label: 'Trainers',
+            description: 'Review who lists your gym',
+        },
+        {
+            routeName: 'HiddenPosts',
+            icon: EyeSlash,
+            label: 'Hidden posts',
+            description: 'Tagged posts kept off your page',
+        },
     ];
 
     return (

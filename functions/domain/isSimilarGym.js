@@ -16,7 +16,9 @@ function hasSimilarName(gymA, gymB) {
     const [wordsA, wordsB] = [gymA.name, gymB.name].map(listDistinctiveWords);
     if (wordsA.length === 0 || wordsB.length === 0) return gymA.name === gymB.name;
     const [textA, textB] = [wordsA.join(''), wordsB.join('')];
-    return intersection(wordsA, wordsB).length > 0 || textA.includes(textB) || textB.includes(textA);
+    return (
+        intersection(wordsA, wordsB).length > 0 || textA.includes(textB) || textB.includes(textA)
+    );
 }
 
 function hasSameAddress(gymA, gymB) {

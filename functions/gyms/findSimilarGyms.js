@@ -15,7 +15,9 @@ async function findSimilarGyms(gym, { viewer }) {
             db.collection('gyms').where('cell', 'in', values).limit(MAX_CANDIDATES),
         ),
     );
-    const matches = candidates.filter((other) => other.id !== viewer.id && isSimilarGym(gym, other));
+    const matches = candidates.filter(
+        (other) => other.id !== viewer.id && isSimilarGym(gym, other),
+    );
     const matchIds = matches.map(({ id }) => id);
     const profiles = await loadVisibleProfiles(matchIds, viewer);
 

@@ -8,10 +8,15 @@ import deleteCollaboration from './collaborations/deleteCollaboration.js';
 import removeAffiliation from './trainers/removeAffiliation.js';
 
 function unlinkMember(gymId, userId, context) {
-    const taggingPosts = db.collection('posts').where('authorId', '==', userId).where('gymId', '==', gymId);
+    const taggingPosts = db
+        .collection('posts')
+        .where('authorId', '==', userId)
+        .where('gymId', '==', gymId);
     return Promise.all([
         deleteCollaboration(gymId, userId, context),
-        db.runTransaction((transaction) => removeAffiliation(transaction, { gymId, trainerId: userId })),
+        db.runTransaction((transaction) =>
+            removeAffiliation(transaction, { gymId, trainerId: userId }),
+        ),
         updateByQuery(taggingPosts, { gymId: null, gymName: null }),
         closeCheckIn(userId, context.now, (checkIn) => checkIn.gymId === gymId),
     ]);

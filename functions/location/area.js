@@ -3,4 +3,7 @@ import listNearbyMembers from './listNearbyMembers.js';
 import savePosition from './savePosition.js';
 import syncPositionWithUser from './syncPositionWithUser.js';
 
-export default { actions: { savePosition, listNearbyMembers }, triggers: { users: syncPositionWithUser } };
+export default {
+    actions: { savePosition, listNearbyMembers },
+    triggers: { users: syncPositionWithUser },
+};

@@ -22,7 +22,13 @@ async function loadPositions({ field, values }, { afterKey, limit }) {
  * Returns up to `pageSize` positions that satisfy `isIncluded`, and the cursor after them.
  * The cursor holds a random `sortKey`, never the id of a member who was filtered out.
  */
-export default async function scanPositions({ originCell, radiusKm, cursor, pageSize, isIncluded }) {
+export default async function scanPositions({
+    originCell,
+    radiusKm,
+    cursor,
+    pageSize,
+    isIncluded,
+}) {
     const filters = listCellFilters(originCell, radiusKm);
     const positions = [];
     let { filterIndex, afterKey } = cursor ?? { filterIndex: 0, afterKey: null };

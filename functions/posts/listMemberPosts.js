@@ -17,7 +17,12 @@ const schema = z.object({
 async function listMemberPosts({ userId, type, cursor }, context) {
     const query = db
         .collection('posts')
-        .where(Filter.or(Filter.where('authorId', '==', userId), Filter.where('collaboratorIds', 'array-contains', userId)))
+        .where(
+            Filter.or(
+                Filter.where('authorId', '==', userId),
+                Filter.where('collaboratorIds', 'array-contains', userId),
+            ),
+        )
         .where('state', '==', 'published')
         .where('type', '==', type);
     const page = await loadPage(query, { orderBy: 'publishedAt', cursor, pageSize: PAGE_SIZE });

@@ -24,7 +24,11 @@ async function commitPost(ref, post, context) {
     const isStory = post.type === 'story';
     const collaboratorIds = isStory ? [] : content.collaboratorIds;
     return updateIfPending(ref, async (transaction) => {
-        const collaboratorFields = await resolveCollaborator(transaction, post.authorId, collaboratorIds);
+        const collaboratorFields = await resolveCollaborator(
+            transaction,
+            post.authorId,
+            collaboratorIds,
+        );
         await creditActiveDate(transaction, post.authorId, getCreditedDate(post, context.now));
         startFanOut(transaction, { ...post, isStory, publishedAt: context.now });
         transaction.update(ref, {

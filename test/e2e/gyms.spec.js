@@ -5,7 +5,12 @@ import { readDocument } from '../support/admin.js';
 import { advanceClock } from '../support/clock.js';
 import { getButton, startDraft } from '../support/editor.js';
 import { expect, test } from '../support/fixtures.js';
-import { checkIn, createDiscoverableMember, createGym, getGeolocationOptions } from '../support/gyms.js';
+import {
+    checkIn,
+    createDiscoverableMember,
+    createGym,
+    getGeolocationOptions,
+} from '../support/gyms.js';
 import { createMember, createUniqueName, registerAccount } from '../support/members.js';
 import { generateQuadrantPhoto } from '../support/photos.js';
 import { publishPost } from '../support/posts.js';
@@ -22,33 +27,39 @@ async function openCheckInSheet(page) {
     return page.getByRole('dialog', { name: 'Check in at Ironworks' });
 }
 
-test('acceptance 7: a check-in shows under training now for others, and is gone after 2 h', { tag: '@clock' }, async ({ openApp }) => {
-    const gym = await createGym();
-    const [lifter, viewer] = await Promise.all([
-        createDiscoverableMember({ name: 'Ana Ribeiro', homeGymId: gym.id }),
-        createMember({ homeGymId: gym.id }),
-    ]);
-    const viewerPage = await openApp(viewer);
-    await viewerPage.clock.install();
-    await viewerPage.getByRole('tab', { name: 'Meet' }).click();
-    await expect(getTrainingNow(viewerPage)).toContainText('No one is showing');
-    const lifterPage = await openApp(lifter, '/meet', getGeolocationOptions(gym.position));
+test(
+    'acceptance 7: a check-in shows under training now for others, and is gone after 2 h',
+    { tag: '@clock' },
+    async ({ openApp }) => {
+        const gym = await createGym();
+        const [lifter, viewer] = await Promise.all([
+            createDiscoverableMember({ name: 'Ana Ribeiro', homeGymId: gym.id }),
+            createMember({ homeGymId: gym.id }),
+        ]);
+        const viewerPage = await openApp(viewer);
+        await viewerPage.clock.install();
+        await viewerPage.getByRole('tab', { name: 'Meet' }).click();
+        await expect(getTrainingNow(viewerPage)).toContainText('No one is showing');
+        const lifterPage = await openApp(lifter, '/meet', getGeolocationOptions(gym.position));
 
-    const sheet = await openCheckInSheet(lifterPage);
-    await clickRadio(sheet, 'Pull');
-    await clickButton(sheet, 'Check in');
-    await expect(getButton(lifterPage, 'Check out')).toBeVisible();
+        const sheet = await openCheckInSheet(lifterPage);
+        await clickRadio(sheet, 'Pull');
+        await clickButton(sheet, 'Check in');
+        await expect(getButton(lifterPage, 'Check out')).toBeVisible();
 
-    // Moving the page's clock runs its next poll.
-    await viewerPage.clock.fastForward(MINUTE_MS);
-    await expect(getLink(getTrainingNow(viewerPage), 'Ana Ribeiro')).toContainText('Pull');
+        // Moving the page's clock runs its next poll.
+        await viewerPage.clock.fastForward(MINUTE_MS);
+        await expect(getLink(getTrainingNow(viewerPage), 'Ana Ribeiro')).toContainText('Pull');
 
-    await advanceClock(2 * HOUR_MS);
-    await viewerPage.clock.fastForward(MINUTE_MS);
-    await expect(getTrainingNow(viewerPage)).toContainText('No one is showing');
-});
+        await advanceClock(2 * HOUR_MS);
+        await viewerPage.clock.fastForward(MINUTE_MS);
+        await expect(getTrainingNow(viewerPage)).toContainText('No one is showing');
+    },
+);
 
-test('the check-in sheet explains denied, inaccurate and distant locations', async ({ openApp }) => {
+test('the check-in sheet explains denied, inaccurate and distant locations', async ({
+    openApp,
+}) => {
     const [gym, lifter] = await Promise.all([createGym(), createMember()]);
     const page = await openApp(lifter, `/gym/${gym.id}`, { permissions: [] });
     const sheet = await openCheckInSheet(page);
@@ -67,8 +78,13 @@ test('the check-in sheet explains denied, inaccurate and distant locations', asy
     await expect(sheet.getByRole('alert')).toContainText("You're 301 m from Ironworks.");
 });
 
-test('a member chooses a gym, turns discovery on, asks for a spot and checks out', async ({ openApp }) => {
-    const [gym, lifter] = await Promise.all([createGym({ name: createUniqueName('Ironworks') }), createMember()]);
+test('a member chooses a gym, turns discovery on, asks for a spot and checks out', async ({
+    openApp,
+}) => {
+    const [gym, lifter] = await Promise.all([
+        createGym({ name: createUniqueName('Ironworks') }),
+        createMember(),
+    ]);
     const page = await openApp(lifter, '/meet', getGeolocationOptions(gym.position));
     await clickButton(page, 'Find your gym');
     await page.getByRole('searchbox').fill(gym.name);
@@ -89,7 +105,10 @@ test('a member chooses a gym, turns discovery on, asks for a spot and checks out
 });
 
 test('a member becomes a trainer, and the gym removes the affiliation', async ({ openApp }) => {
-    const [gym, member] = await Promise.all([createGym({ name: createUniqueName('Ironworks') }), createMember()]);
+    const [gym, member] = await Promise.all([
+        createGym({ name: createUniqueName('Ironworks') }),
+        createMember(),
+    ]);
     const page = await openApp(member, '/you');
     await clickButton(page, 'Settings');
     await clickButton(page, 'Become a trainer');
@@ -112,7 +131,9 @@ test('a member becomes a trainer, and the gym removes the affiliation', async ({
     await expect(gymPage.getByText('No trainers yet')).toBeVisible();
 });
 
-test('an invited creator accepts, and their collaborative post reaches the Gym Page', async ({ openApp }) => {
+test('an invited creator accepts, and their collaborative post reaches the Gym Page', async ({
+    openApp,
+}) => {
     const [gym, creator] = await Promise.all([createGym(), createMember()]);
     const gymPage = await openApp(gym, '/collaborations');
     await clickButton(gymPage, 'Invite a creator');
@@ -151,8 +172,14 @@ test('a gym opens its page from a tag and hides that post', async ({ openApp }) 
     await expect(page.getByText('No posts yet')).toBeVisible();
 });
 
-test('Gym Admin shows totals, and warns before moving beside a similar gym', async ({ openApp }) => {
-    const [gym, similarGym, member] = await Promise.all([createGym(), createGym({ name: 'Iron Works Gym' }), createMember()]);
+test('Gym Admin shows totals, and warns before moving beside a similar gym', async ({
+    openApp,
+}) => {
+    const [gym, similarGym, member] = await Promise.all([
+        createGym(),
+        createGym({ name: 'Iron Works Gym' }),
+        createMember(),
+    ]);
     await checkIn(member, gym);
     const { lat, lng } = movePosition(similarGym.position, 100);
     const page = await openApp(gym, '/meet');

@@ -11,7 +11,10 @@ const NEARBY_PATH = '/meet?pane=nearby';
 
 test('a wider radius finds a member, shown by band, to follow and message', async ({ openApp }) => {
     const origin = createUniquePosition();
-    const [viewer, lifter] = await Promise.all([createMember(), createMemberAt(movePosition(origin, 18_000))]);
+    const [viewer, lifter] = await Promise.all([
+        createMember(),
+        createMemberAt(movePosition(origin, 18_000)),
+    ]);
     const page = await openApp(viewer, NEARBY_PATH, getGeolocationOptions(origin));
 
     await clickButton(page, 'Widen to 25 km');
@@ -30,10 +33,14 @@ test("turning discovery on in Nearby stores the member's cell", async ({ openApp
 
     await clickButton(page, 'Turn on');
 
-    expect(await waitForDocument(`positions/${member.id}`)).toMatchObject({ cell: getCell(origin) });
+    expect(await waitForDocument(`positions/${member.id}`)).toMatchObject({
+        cell: getCell(origin),
+    });
 });
 
-test('with location denied, Nearby says why it is needed and recovers once allowed', async ({ openApp }) => {
+test('with location denied, Nearby says why it is needed and recovers once allowed', async ({
+    openApp,
+}) => {
     const { geolocation } = getGeolocationOptions(createUniquePosition());
     const page = await openApp(await createMember(), NEARBY_PATH, { geolocation, permissions: [] });
     await expect(page.getByText('Liftfolk needs your location to find lifters')).toBeVisible();

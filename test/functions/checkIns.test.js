@@ -13,7 +13,11 @@ let lifter;
 let viewer;
 
 beforeEach(async () => {
-    [gym, lifter, viewer] = await Promise.all([createGym(), createDiscoverableMember(), createMember()]);
+    [gym, lifter, viewer] = await Promise.all([
+        createGym(),
+        createDiscoverableMember(),
+        createMember(),
+    ]);
 });
 
 const listTrainingIds = () => listIds(viewer, 'gyms', 'listTrainingNow', { gymId: gym.id });
@@ -42,10 +46,13 @@ describe('checking in', () => {
     test('301 m from the gym is refused, with the distance', async () => {
         const position = movePosition(gym.position, 301);
 
-        await expect(checkIn(lifter, gym, { position })).rejects.toThrow("You're 301 m from Ironworks.");
+        await expect(checkIn(lifter, gym, { position })).rejects.toThrow(
+            "You're 301 m from Ironworks.",
+        );
     });
 
-    test('a gym account is refused', () => expect(checkIn(gym, gym)).rejects.toThrow("A gym account can't check in."));
+    test('a gym account is refused', () =>
+        expect(checkIn(gym, gym)).rejects.toThrow("A gym account can't check in."));
 
     test('a member whom the gym blocked is refused', async () => {
         await blockMember(gym, lifter);
@@ -156,7 +163,8 @@ describe('a spot request', () => {
         expect(await readSpotPushes(viewer)).toEqual([]);
     });
 
-    test('is refused with discovery off', () => expect(viewer.call('gyms', 'requestSpot')).rejects.toThrow('Turn on discovery'));
+    test('is refused with discovery off', () =>
+        expect(viewer.call('gyms', 'requestSpot')).rejects.toThrow('Turn on discovery'));
 });
 
 describe('totals', () => {

@@ -13,11 +13,13 @@ beforeEach(async () => {
 });
 
 const proposeTo = (sender, { id }) => sender.call('gyms', 'proposeCollaboration', { userId: id });
-const acceptFrom = (recipient, { id }) => recipient.call('gyms', 'acceptCollaboration', { userId: id });
+const acceptFrom = (recipient, { id }) =>
+    recipient.call('gyms', 'acceptCollaboration', { userId: id });
 const endWith = (account, { id }) => account.call('gyms', 'endCollaboration', { userId: id });
 const listCollaboratorIds = () => listIds(viewer, 'gyms', 'listCollaborators', { gymId: gym.id });
 const listGymPostIds = () => listIds(viewer, 'gyms', 'listGymPosts', { gymId: gym.id });
-const listCreatorPostIds = () => listIds(viewer, 'posts', 'listMemberPosts', { userId: creator.id, type: 'photo' });
+const listCreatorPostIds = () =>
+    listIds(viewer, 'posts', 'listMemberPosts', { userId: creator.id, type: 'photo' });
 
 async function listActivityKinds(account) {
     const { items } = await account.call('activity', 'listActivity');
@@ -33,7 +35,9 @@ describe('an invitation', () => {
     beforeEach(() => proposeTo(gym, creator));
 
     test("reaches the creator's Activity and pending list", async () => {
-        const { items } = await creator.call('gyms', 'listOwnCollaborations', { status: 'pending' });
+        const { items } = await creator.call('gyms', 'listOwnCollaborations', {
+            status: 'pending',
+        });
 
         expect(items).toMatchObject([{ id: gym.id, collaborationState: 'received' }]);
         expect(await listActivityKinds(creator)).toEqual(['invitation']);
@@ -52,12 +56,15 @@ describe('an invitation', () => {
         expect(await listActivityKinds(gym)).toEqual(['collaborationAcceptance']);
     });
 
-    test('cannot be accepted by its sender', () => expect(acceptFrom(gym, creator)).rejects.toThrow('no longer open'));
+    test('cannot be accepted by its sender', () =>
+        expect(acceptFrom(gym, creator)).rejects.toThrow('no longer open'));
 
     test('stays pending when it is sent twice', async () => {
         await proposeTo(gym, creator);
 
-        expect(await gym.call('gyms', 'getCollaboration', { userId: creator.id })).toEqual({ state: 'sent' });
+        expect(await gym.call('gyms', 'getCollaboration', { userId: creator.id })).toEqual({
+            state: 'sent',
+        });
     });
 
     test("is accepted by the creator's own request", async () => {
@@ -85,7 +92,8 @@ test("a creator's request reaches the gym's Activity", async () => {
     expect(await listActivityKinds(gym)).toEqual(['collaborationRequest']);
 });
 
-test('two members cannot collaborate', () => expect(proposeTo(creator, viewer)).rejects.toThrow('between a gym and a member'));
+test('two members cannot collaborate', () =>
+    expect(proposeTo(creator, viewer)).rejects.toThrow('between a gym and a member'));
 
 test('a gym cannot invite a member who blocked it', async () => {
     await blockMember(creator, gym);
@@ -110,22 +118,37 @@ describe("a gym's collaborative post", () => {
     });
 
     test('names the creator and shows on both pages', async () => {
-        expect(await getCollaborator(post)).toEqual({ id: creator.id, handle: creator.handle, type: 'member' });
+        expect(await getCollaborator(post)).toEqual({
+            id: creator.id,
+            handle: creator.handle,
+            type: 'member',
+        });
         expect(await listGymPostIds()).toEqual([post.id]);
         expect(await listCreatorPostIds()).toEqual([post.id]);
     });
 
     test("shows the creator's new handle", async () => {
         const handle = createUniqueName();
-        await creator.call('accounts', 'updateProfile', { handle, name: creator.name, bio: '', homeGymId: null });
-        await waitForDocument(`posts/${post.id}`, ({ collaborator }) => collaborator.handle !== creator.handle);
+        await creator.call('accounts', 'updateProfile', {
+            handle,
+            name: creator.name,
+            bio: '',
+            homeGymId: null,
+        });
+        await waitForDocument(
+            `posts/${post.id}`,
+            ({ collaborator }) => collaborator.handle !== creator.handle,
+        );
 
         expect(await getCollaborator(post)).toMatchObject({ handle });
     });
 
     test.each([
         ['the collaboration ends', () => endWith(creator, gym)],
-        ['the creator leaves the post', () => creator.call('gyms', 'leavePost', { postId: post.id })],
+        [
+            'the creator leaves the post',
+            () => creator.call('gyms', 'leavePost', { postId: post.id }),
+        ],
         ['the creator blocks the viewer', () => blockMember(creator, viewer)],
     ])('no longer names the creator once %s', async (_, applyChange) => {
         await applyChange();

@@ -46,7 +46,8 @@ test("a followed gym's own post and story reach Home, and a post that tags it do
 
 describe('a post that tags the gym', () => {
     let post;
-    const setHidden = (account, isHidden) => account.call('gyms', 'setPostHidden', { postId: post.id, isHidden });
+    const setHidden = (account, isHidden) =>
+        account.call('gyms', 'setPostHidden', { postId: post.id, isHidden });
 
     beforeEach(async () => {
         post = await publishPost(member, { gymId: gym.id });
@@ -71,7 +72,12 @@ describe('a post that tags the gym', () => {
     });
 
     test("shows the gym's new name after a rename", async () => {
-        await gym.call('accounts', 'updateProfile', { handle: gym.handle, name: 'Steelworks', bio: '', homeGymId: null });
+        await gym.call('accounts', 'updateProfile', {
+            handle: gym.handle,
+            name: 'Steelworks',
+            bio: '',
+            homeGymId: null,
+        });
         await waitForDocument(`posts/${post.id}`, ({ gymName }) => gymName !== 'Ironworks');
 
         expect(await getPostView(member, post)).toMatchObject({ gymName: 'Steelworks' });
@@ -93,7 +99,10 @@ describe('a post that tags the gym', () => {
 });
 
 test('after a gym moves, a check-in at its old position is refused', async () => {
-    await gym.call('gyms', 'moveGym', { address: '2 New Road', ...movePosition(gym.position, 2000) });
+    await gym.call('gyms', 'moveGym', {
+        address: '2 New Road',
+        ...movePosition(gym.position, 2000),
+    });
 
     await expect(checkIn(member, gym)).rejects.toThrow("You're 2 km from Ironworks.");
 });
@@ -109,7 +118,11 @@ test.each([
 
 describe('similar gyms', () => {
     function findSimilarIds(account, distanceM) {
-        const candidate = { name: 'Iron Works Gym', address: '9 Other Street', ...movePosition(gym.position, distanceM) };
+        const candidate = {
+            name: 'Iron Works Gym',
+            address: '9 Other Street',
+            ...movePosition(gym.position, distanceM),
+        };
         return listIds(account, 'gyms', 'findSimilarGyms', candidate);
     }
 

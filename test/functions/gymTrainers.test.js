@@ -16,7 +16,8 @@ beforeEach(async () => {
 });
 
 const listTrainerIds = () => listIds(gym, 'gyms', 'listTrainers', { gymId: gym.id });
-const searchBySpecialty = () => listIds(gym, 'search', 'searchProfiles', { text: specialty.replace('É', 'e') });
+const searchBySpecialty = () =>
+    listIds(gym, 'search', 'searchProfiles', { text: specialty.replace('É', 'e') });
 
 test('a member who saves a trainer profile is listed on the Gym Page as a trainer', async () => {
     const { items } = await gym.call('gyms', 'listTrainers', { gymId: gym.id });
@@ -27,7 +28,12 @@ test('a member who saves a trainer profile is listed on the Gym Page as a traine
 test('search finds a trainer by specialty, also after they edit their profile', async () => {
     expect(await searchBySpecialty()).toEqual([trainer.id]);
 
-    await trainer.call('accounts', 'updateProfile', { handle: trainer.handle, name: 'Ty', bio: '', homeGymId: null });
+    await trainer.call('accounts', 'updateProfile', {
+        handle: trainer.handle,
+        name: 'Ty',
+        bio: '',
+        homeGymId: null,
+    });
     expect(await searchBySpecialty()).toEqual([trainer.id]);
 });
 
@@ -49,7 +55,9 @@ test('a gym removes only its own affiliation', async () => {
 
 test('a removed trainer can link the gym again only after 30 days', async () => {
     await gym.call('gyms', 'removeTrainer', { userId: trainer.id });
-    await expect(saveTrainerProfile(trainer, { gyms: [gym] })).rejects.toThrow('Ironworks removed you');
+    await expect(saveTrainerProfile(trainer, { gyms: [gym] })).rejects.toThrow(
+        'Ironworks removed you',
+    );
 
     await advanceClock(30 * DAY_MS);
     await saveTrainerProfile(trainer, { gyms: [gym] });
@@ -58,9 +66,14 @@ test('a removed trainer can link the gym again only after 30 days', async () => 
 
 test('a block removes the affiliation for every viewer', async () => {
     await blockMember(gym, trainer);
-    await waitForDocument(`profiles/${trainer.id}`, (profile) => profile.affiliationGymIds.length === 0);
+    await waitForDocument(
+        `profiles/${trainer.id}`,
+        (profile) => profile.affiliationGymIds.length === 0,
+    );
 
-    expect(await listIds(await createMember(), 'gyms', 'listTrainers', { gymId: gym.id })).toEqual([]);
+    expect(await listIds(await createMember(), 'gyms', 'listTrainers', { gymId: gym.id })).toEqual(
+        [],
+    );
 });
 
 test('an account that is not a gym cannot be linked', () =>

@@ -4,11 +4,24 @@ import { doc, getDoc } from 'firebase/firestore';
 import createDocuments from '../../dev/seed/createDocuments.js';
 import movePosition from '../../dev/seed/movePosition.js';
 import runAction from '../../dev/seed/runAction.js';
-import { getCell, getCellDistanceKm, getParentCell, listChildCells, snapPosition } from '../../functions/domain/grid.js';
+import {
+    getCell,
+    getCellDistanceKm,
+    getParentCell,
+    listChildCells,
+    snapPosition,
+} from '../../functions/domain/grid.js';
 import listCellFilters from '../../functions/domain/listCellFilters.js';
 import countDocumentReads from '../bench/harness/countDocumentReads.js';
 import { adminDb, readDocument, waitForDeletion, waitForDocument } from '../support/admin.js';
-import { buildPositionDocument, checkIn, createGym, createMemberAt, createUniquePosition, setDiscoverable } from '../support/gyms.js';
+import {
+    buildPositionDocument,
+    checkIn,
+    createGym,
+    createMemberAt,
+    createUniquePosition,
+    setDiscoverable,
+} from '../support/gyms.js';
 import { createMember } from '../support/members.js';
 import { listIds } from '../support/social.js';
 
@@ -34,7 +47,11 @@ async function listAllPages(radiusKm) {
     const items = [];
     let cursor = null;
     do {
-        const page = await viewer.call('location', 'listNearbyMembers', { position: origin, radiusKm, cursor });
+        const page = await viewer.call('location', 'listNearbyMembers', {
+            position: origin,
+            radiusKm,
+            cursor,
+        });
         items.push(...page.items);
         cursor = page.nextCursor;
     } while (cursor);
@@ -44,9 +61,18 @@ async function listAllPages(radiusKm) {
 /** Writes a profile and a position for each cell, without Auth accounts. Resolves with the ids. */
 async function generateMembersIn(cells) {
     const ids = cells.map(() => randomUUID());
-    const profile = { name: 'Generated', type: 'member', status: 'active', photo: null, isPrivate: true };
+    const profile = {
+        name: 'Generated',
+        type: 'member',
+        status: 'active',
+        photo: null,
+        isPrivate: true,
+    };
     await createDocuments(
-        ids.flatMap((id, index) => [{ path: `profiles/${id}`, handle: id, ...profile }, buildPositionDocument(id, cells[index])]),
+        ids.flatMap((id, index) => [
+            { path: `profiles/${id}`, handle: id, ...profile },
+            buildPositionDocument(id, cells[index]),
+        ]),
     );
     return ids;
 }
@@ -93,7 +119,9 @@ describe('the stored position', () => {
 describe('Nearby', () => {
     test('gives each member within the radius their band, nearest band first', async () => {
         const distancesM = [30_000, 18_000, 7500, 3200, 100];
-        await generateMembersIn(distancesM.map((distanceM) => getCell(movePosition(origin, distanceM))));
+        await generateMembersIn(
+            distancesM.map((distanceM) => getCell(movePosition(origin, distanceM))),
+        );
 
         const bands = (await listAllPages(25)).map(({ band }) => band);
 
@@ -116,7 +144,9 @@ describe('Nearby', () => {
     });
 
     test('finds a member 40 m away across a cell edge', async () => {
-        const [southPosition, northPosition] = [480, 520].map((distanceM) => movePosition(snapPosition(origin), distanceM));
+        const [southPosition, northPosition] = [480, 520].map((distanceM) =>
+            movePosition(snapPosition(origin), distanceM),
+        );
         const member = await createMemberAt(northPosition);
 
         expect(getCell(southPosition)).not.toBe(getCell(northPosition));
@@ -135,7 +165,9 @@ describe('Nearby', () => {
     });
 
     test('pages through 70 members, each exactly once', async () => {
-        const cells = range(70).map((index) => getCell(movePosition(origin, Math.max(0, index - 25) * 1000, index * 37)));
+        const cells = range(70).map((index) =>
+            getCell(movePosition(origin, Math.max(0, index - 25) * 1000, index * 37)),
+        );
         const expectedIds = await generateMembersIn(cells);
 
         const ids = (await listAllPages(50)).map(({ id }) => id);
@@ -158,7 +190,8 @@ describe('Nearby', () => {
         expect(readCount).toBeLessThanOrEqual(150);
     });
 
-    test('refuses a radius that is not offered', () => expect(listNearbyIds(origin, 7)).rejects.toThrow('Choose a radius'));
+    test('refuses a radius that is not offered', () =>
+        expect(listNearbyIds(origin, 7)).rejects.toThrow('Choose a radius'));
 });
 
 describe("another member's position", () => {
@@ -167,7 +200,10 @@ describe("another member's position", () => {
     let member;
 
     beforeEach(async () => {
-        [gym, member] = await Promise.all([createGym({ position: movePosition(origin, 200, 45) }), createMemberAt(origin)]);
+        [gym, member] = await Promise.all([
+            createGym({ position: movePosition(origin, 200, 45) }),
+            createMemberAt(origin),
+        ]);
         await checkIn(member, gym, { position: origin });
     });
 
@@ -189,11 +225,16 @@ describe("another member's position", () => {
     test('is absent from every document of theirs that the viewer can read', async () => {
         const { checkInId } = await readDocument(`activeCheckIns/${member.id}`);
         const collections = await adminDb.listCollections();
-        const paths = [`checkIns/${checkInId}`, ...collections.map(({ id }) => `${id}/${member.id}`)];
+        const paths = [
+            `checkIns/${checkInId}`,
+            ...collections.map(({ id }) => `${id}/${member.id}`),
+        ];
 
         const results = await Promise.allSettled(paths.map((path) => getDoc(doc(viewer.db, path))));
 
-        const snapshots = results.map(({ value }) => value).filter((snapshot) => snapshot?.exists());
+        const snapshots = results
+            .map(({ value }) => value)
+            .filter((snapshot) => snapshot?.exists());
         expect(snapshots.map(({ ref }) => ref.path)).toEqual([`profiles/${member.id}`]);
         const profileText = JSON.stringify(snapshots[0].data());
         expect(profileText).not.toContain(getCell(origin));

@@ -9,7 +9,13 @@
  * A scene is `{ viewer, owner, post, bystander, bystanderPost, gym }`. `post` is the owner's, and
  * tags `gym`.
  */
-import { checkIn, saveTrainerProfile, setDiscoverable, sharePosition, startCollaboration } from '../support/gyms.js';
+import {
+    checkIn,
+    saveTrainerProfile,
+    setDiscoverable,
+    sharePosition,
+    startCollaboration,
+} from '../support/gyms.js';
 import { followMember } from '../support/members.js';
 import { addComment, likePost, publishPost } from '../support/posts.js';
 import { publishStory, viewStory } from '../support/reelsAndStories.js';
@@ -77,7 +83,10 @@ export default [
         name: 'Nearby',
         level: 'profile',
         setUp: ({ owner, gym }) => sharePosition(owner, gym.position),
-        isShown: createResponseCheck('location', 'listNearbyMembers', ({ gym }) => ({ position: gym.position, radiusKm: 1 })),
+        isShown: createResponseCheck('location', 'listNearbyMembers', ({ gym }) => ({
+            position: gym.position,
+            radiusKm: 1,
+        })),
     },
     {
         name: 'training now',

@@ -1,5 +1,22 @@
-import { collection, deleteDoc, doc, getDoc, getDocs, query, setDoc, updateDoc, where } from 'firebase/firestore';
-import { assertFails, assertSucceeds, buildNewDocument, getDb, seedDocuments, seedMember } from '../support/rules.js';
+import {
+    collection,
+    deleteDoc,
+    doc,
+    getDoc,
+    getDocs,
+    query,
+    setDoc,
+    updateDoc,
+    where,
+} from 'firebase/firestore';
+import {
+    assertFails,
+    assertSucceeds,
+    buildNewDocument,
+    getDb,
+    seedDocuments,
+    seedMember,
+} from '../support/rules.js';
 
 const GYM = { ownerUserId: 'iron', name: 'Ironworks', address: '12 Foundry Lane', lat: 1, lng: 2 };
 const CHECK_IN = { userId: 'ana', gymId: 'iron', at: new Date(0) };
@@ -29,7 +46,8 @@ beforeEach(() =>
 
 describe('a gym', () => {
     test('a member reads it', () => assertSucceeds(getDoc(getRef('ana', 'gyms/iron'))));
-    test('a signed-out caller cannot read it', () => assertFails(getDoc(getRef(null, 'gyms/iron'))));
+    test('a signed-out caller cannot read it', () =>
+        assertFails(getDoc(getRef(null, 'gyms/iron'))));
 
     test('a member whom it blocked cannot read it', async () => {
         await seedDocuments({ 'blocks/iron_ana': { blockerId: 'iron', blockedId: 'ana' } });
@@ -45,12 +63,16 @@ describe.each(['activeCheckIns/ana', 'checkIns/first'])('%s', (path) => {
 });
 
 describe('past check-ins', () => {
-    test('their owner lists them', () => assertSucceeds(listWhere('ana', 'checkIns', 'userId', 'ana')));
-    test('another member cannot list them', () => assertFails(listWhere('ben', 'checkIns', 'userId', 'ana')));
-    test('the gym cannot list them', () => assertFails(listWhere('iron', 'checkIns', 'gymId', 'iron')));
+    test('their owner lists them', () =>
+        assertSucceeds(listWhere('ana', 'checkIns', 'userId', 'ana')));
+    test('another member cannot list them', () =>
+        assertFails(listWhere('ben', 'checkIns', 'userId', 'ana')));
+    test('the gym cannot list them', () =>
+        assertFails(listWhere('iron', 'checkIns', 'gymId', 'iron')));
 });
 
-test('positions cannot be queried by cell', () => assertFails(listWhere('ben', 'positions', 'cell', '8:8')));
+test('positions cannot be queried by cell', () =>
+    assertFails(listWhere('ben', 'positions', 'cell', '8:8')));
 
 test.each([
     ['ana', 'positions/ana'],
@@ -70,21 +92,40 @@ test.each([
     ['a member extending their check-in', 'ana', 'activeCheckIns/ana', { at: new Date() }],
     ['a member changing a past check-in', 'ana', 'checkIns/first', { gymId: 'other' }],
     ['a member changing their cell', 'ana', 'positions/ana', { cell: '9:9' }],
-    ['a sender accepting a collaboration', 'ana', 'collaborations/ana_iron', { status: 'accepted' }],
-    ['a recipient accepting a collaboration', 'iron', 'collaborations/ana_iron', { status: 'accepted' }],
+    [
+        'a sender accepting a collaboration',
+        'ana',
+        'collaborations/ana_iron',
+        { status: 'accepted' },
+    ],
+    [
+        'a recipient accepting a collaboration',
+        'iron',
+        'collaborations/ana_iron',
+        { status: 'accepted' },
+    ],
     ['a member becoming a gym', 'ana', 'users/ana', { type: 'gym' }],
     ['a member becoming a trainer', 'ana', 'profiles/ana', { type: 'trainer' }],
     ['a member linking a gym', 'ana', 'profiles/ana', { affiliationGymIds: ['iron'] }],
-])('a direct update is denied: %s', (_, callerId, path, fields) => assertFails(updateDoc(getRef(callerId, path), fields)));
+])('a direct update is denied: %s', (_, callerId, path, fields) =>
+    assertFails(updateDoc(getRef(callerId, path), fields)),
+);
 
 test.each([
     ['their own gym', 'gyms/ben', { ...GYM, ownerUserId: 'ben' }],
     ['their own check-in', 'activeCheckIns/ben', { ...CHECK_IN, userId: 'ben' }],
     ['a check-in with a forged user id', 'checkIns/second', CHECK_IN],
     ['their own position', 'positions/ben', POSITION],
-    ['an accepted collaboration', 'collaborations/ben_iron', { ...COLLABORATION, creatorId: 'ben', status: 'accepted' }],
-])('a member cannot create %s', (_, path, fields) => assertFails(setDoc(getRef('ben', path), buildNewDocument(fields))));
+    [
+        'an accepted collaboration',
+        'collaborations/ben_iron',
+        { ...COLLABORATION, creatorId: 'ben', status: 'accepted' },
+    ],
+])('a member cannot create %s', (_, path, fields) =>
+    assertFails(setDoc(getRef('ben', path), buildNewDocument(fields))),
+);
 
-test.each(['gyms/iron', 'activeCheckIns/ana', 'removedAffiliations/iron_ana'])('a member cannot delete %s', (path) =>
-    assertFails(deleteDoc(getRef('ana', path))),
+test.each(['gyms/iron', 'activeCheckIns/ana', 'removedAffiliations/iron_ana'])(
+    'a member cannot delete %s',
+    (path) => assertFails(deleteDoc(getRef('ana', path))),
 );

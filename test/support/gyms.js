@@ -2,7 +2,6 @@
 import { randomUUID } from 'node:crypto';
 import { random } from 'es-toolkit';
 import { doc, updateDoc } from 'firebase/firestore';
-import movePosition from '../../dev/seed/movePosition.js';
 import { getParentCell } from '../../functions/domain/grid.js';
 import { createMember } from './members.js';
 
@@ -12,7 +11,11 @@ export function createUniquePosition() {
 }
 
 /** Resolves with a gym account that also has its `position`. */
-export async function createGym({ position = createUniquePosition(), name = 'Ironworks', ...options } = {}) {
+export async function createGym({
+    position = createUniquePosition(),
+    name = 'Ironworks',
+    ...options
+} = {}) {
     const account = await createMember({ type: 'gym', name, gym: position, ...options });
     return { ...account, position };
 }
@@ -40,7 +43,13 @@ export async function createMemberAt(position, options) {
 
 /** Returns a discoverable member's position as an input of createDocuments. */
 export function buildPositionDocument(userId, cell) {
-    return { path: `positions/${userId}`, cell, parentCell: getParentCell(cell), discoverable: true, sortKey: randomUUID() };
+    return {
+        path: `positions/${userId}`,
+        cell,
+        parentCell: getParentCell(cell),
+        discoverable: true,
+        sortKey: randomUUID(),
+    };
 }
 
 export function checkIn(member, gym, fields) {
@@ -59,5 +68,8 @@ export async function startCollaboration(gym, creator) {
 
 /** Returns the browser context options that grant location access at `position`. */
 export function getGeolocationOptions({ lat, lng }, accuracy = 10) {
-    return { permissions: ['geolocation'], geolocation: { latitude: lat, longitude: lng, accuracy } };
+    return {
+        permissions: ['geolocation'],
+        geolocation: { latitude: lat, longitude: lng, accuracy },
+    };
 }

@@ -18,14 +18,19 @@ afterEach(() => jest.useRealTimers());
 test('without canPrompt, a missing permission rejects and shows no dialog', async () => {
     Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'undetermined' });
 
-    await expect(getCurrentPosition({ canPrompt: false })).rejects.toMatchObject({ code: 'permission-denied' });
+    await expect(getCurrentPosition({ canPrompt: false })).rejects.toMatchObject({
+        code: 'permission-denied',
+    });
     expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 test('a fix that takes 15 s rejects as too slow', async () => {
     Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
 
-    await Promise.all([expect(getCurrentPosition()).rejects.toThrow('took too long'), jest.advanceTimersByTimeAsync(15_000)]);
+    await Promise.all([
+        expect(getCurrentPosition()).rejects.toThrow('took too long'),
+        jest.advanceTimersByTimeAsync(15_000),
+    ]);
 });
 
 test('a provider error rejects with advice to turn location on', async () => {

@@ -2,7 +2,12 @@ import fc from 'fast-check';
 import { getDistance } from 'geolib';
 import movePosition from '../../dev/seed/movePosition.js';
 import { DISTANCE_BANDS, getBand, getBandLabel } from '../../functions/domain/distanceBands.js';
-import { getCell, getCellDistanceKm, getParentCell, snapPosition } from '../../functions/domain/grid.js';
+import {
+    getCell,
+    getCellDistanceKm,
+    getParentCell,
+    snapPosition,
+} from '../../functions/domain/grid.js';
 import listCellFilters from '../../functions/domain/listCellFilters.js';
 import { NEARBY_RADII_KM } from '../../functions/domain/locationSchemas.js';
 
@@ -10,8 +15,16 @@ const PROPERTY_OPTIONS = { seed: 7, numRuns: 40 };
 const MICRODEGREES = 1e6;
 
 const generateDegrees = (min, max) =>
-    fc.noBias(fc.integer({ min: Math.round(min * MICRODEGREES), max: Math.round(max * MICRODEGREES) })).map((value) => value / MICRODEGREES);
-const generatePosition = (latRange, lngRange) => fc.record({ lat: generateDegrees(...latRange), lng: generateDegrees(...lngRange) });
+    fc
+        .noBias(
+            fc.integer({
+                min: Math.round(min * MICRODEGREES),
+                max: Math.round(max * MICRODEGREES),
+            }),
+        )
+        .map((value) => value / MICRODEGREES);
+const generatePosition = (latRange, lngRange) =>
+    fc.record({ lat: generateDegrees(...latRange), lng: generateDegrees(...lngRange) });
 const anyPosition = generatePosition([-85, 85], [-180, 180]);
 const anyBearing = generateDegrees(0, 360);
 
@@ -65,13 +78,21 @@ test.each([
 ])('exactly one filter matches each cell within the radius, %s', (_, anyOrigin) => {
     const anyRadius = fc.constantFrom(...NEARBY_RADII_KM);
     const anyPercentage = fc.integer({ min: 0, max: 100 });
-    assertProperty(anyOrigin, anyRadius, anyPercentage, anyBearing, (origin, radiusKm, percentage, bearing) => {
-        const originCell = getCell(origin);
-        const cell = getCell(movePosition(origin, (radiusKm * 1000 * percentage) / 100, bearing));
-        fc.pre(getCellDistanceKm(originCell, cell) < radiusKm);
+    assertProperty(
+        anyOrigin,
+        anyRadius,
+        anyPercentage,
+        anyBearing,
+        (origin, radiusKm, percentage, bearing) => {
+            const originCell = getCell(origin);
+            const cell = getCell(
+                movePosition(origin, (radiusKm * 1000 * percentage) / 100, bearing),
+            );
+            fc.pre(getCellDistanceKm(originCell, cell) < radiusKm);
 
-        expect(countMatchingFilters(listCellFilters(originCell, radiusKm), cell)).toBe(1);
-    });
+            expect(countMatchingFilters(listCellFilters(originCell, radiusKm), cell)).toBe(1);
+        },
+    );
 });
 
 describe('the filters of a 50 km radius', () => {
@@ -85,7 +106,9 @@ describe('the filters of a 50 km radius', () => {
     test('list cells outward by band', () => {
         const bands = filters
             .filter(({ field }) => field === 'cell')
-            .flatMap(({ values }) => values.map((cell) => getBand(getCellDistanceKm(originCell, cell))));
+            .flatMap(({ values }) =>
+                values.map((cell) => getBand(getCellDistanceKm(originCell, cell))),
+            );
         const bandSequence = bands.filter((band, index) => band !== bands[index - 1]);
 
         expect(bandSequence).toEqual(DISTANCE_BANDS.map(({ id }) => id));

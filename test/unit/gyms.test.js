@@ -6,7 +6,8 @@ import { specialtySchema, trainerProfileSchema } from '../../functions/domain/tr
 const GYM = { name: 'Élan Barbell Gym', address: '48 Canal Wharf', lat: 53.8, lng: -1.55 };
 
 describe('requireAtGym', () => {
-    const checkDistance = (distanceM, accuracyM) => () => requireAtGym({ ...movePosition(GYM, distanceM), accuracyM }, GYM);
+    const checkDistance = (distanceM, accuracyM) => () =>
+        requireAtGym({ ...movePosition(GYM, distanceM), accuracyM }, GYM);
 
     test.each([0, 299, 300])('accepts %d m', (distanceM) => {
         expect(checkDistance(distanceM, 10)).not.toThrow();
@@ -36,7 +37,9 @@ describe('isSimilarGym', () => {
     });
 
     test('another name at the same address is similar', () => {
-        expect(isSimilarGym(GYM, { ...neighbor, name: 'Box', address: '48, canal wharf' })).toBe(true);
+        expect(isSimilarGym(GYM, { ...neighbor, name: 'Box', address: '48, canal wharf' })).toBe(
+            true,
+        );
     });
 });
 

@@ -22,7 +22,11 @@ export default function TagFields({ draft }) {
 
     return (
         <>
-            <CategoryChips title="Category in Explore" value={draft.category} onChange={(category) => updateDraft(draft.id, { category })} />
+            <CategoryChips
+                title="Category in Explore"
+                value={draft.category}
+                onChange={(category) => updateDraft(draft.id, { category })}
+            />
             <View style={styles.rows}>
                 <LinkRow
                     icon={Location}
@@ -36,7 +40,7 @@ export default function TagFields({ draft }) {
                     value={describeMembers(draft.taggedMembers)}
                     onPress={() => setOpenPicker('members')}
                 />
-{draft.type !== 'story' && <CollaboratorField draft={draft} />}
+                {draft.type !== 'story' && <CollaboratorField draft={draft} />}
             </View>
             <GymPicker
                 isOpen={openPicker === 'gym'}

@@ -30,22 +30,48 @@ export default function CheckInForm({ gym, checkIn, onDone }) {
     const [friendsOnlyChoice, setFriendsOnlyChoice] = useState(checkIn?.isFriendsOnly);
     const isFriendsOnly = friendsOnlyChoice ?? latestCheckIn?.isFriendsOnly ?? profile.isPrivate;
     const { mutate, isPending, error } = useMutation({
-        mutationFn: (details) => (checkIn ? editCheckIn(details) : checkInAtGym(gym, details).then(playHaptic)),
+        mutationFn: (details) =>
+            checkIn ? editCheckIn(details) : checkInAtGym(gym, details).then(playHaptic),
         onSuccess: onDone,
     });
     const isDenied = error?.code === 'permission-denied';
 
     return (
         <View style={styles.form}>
-            <CategoryChips title="What are you training? (optional)" value={category} onChange={setCategory} />
-            <SwitchRow icon={People} label="Friends only" description="Show this only to people you follow who follow you back." value={isFriendsOnly} onChange={setFriendsOnlyChoice} />
+            <CategoryChips
+                title="What are you training? (optional)"
+                value={category}
+                onChange={setCategory}
+            />
+            <SwitchRow
+                icon={People}
+                label="Friends only"
+                description="Show this only to people you follow who follow you back."
+                value={isFriendsOnly}
+                onChange={setFriendsOnlyChoice}
+            />
             <DiscoveryBanner message="Discovery is off, so nobody will see your check-in." />
-            {isDenied && <Banner variant="danger" icon={LocationSlash} message={DENIED_MESSAGE} actionLabel="Settings" onAction={openSystemSettings} />}
+            {isDenied && (
+                <Banner
+                    variant="danger"
+                    icon={LocationSlash}
+                    message={DENIED_MESSAGE}
+                    actionLabel="Settings"
+                    onAction={openSystemSettings}
+                />
+            )}
             {error && !isDenied && <FormError message={describeError(error)} />}
-            <Button label={checkIn ? 'Save' : 'Check in'} size="large" isLoading={isPending} onPress={() => mutate({ category, isFriendsOnly })} />
+            <Button
+                label={checkIn ? 'Save' : 'Check in'}
+                size="large"
+                isLoading={isPending}
+                onPress={() => mutate({ category, isFriendsOnly })}
+            />
             {!checkIn && (
                 <AppText variant="caption" aria-live="polite" style={styles.note}>
-                    {isPending ? "Checking that you're at the gym…" : 'Ends by itself after 2 hours.'}
+                    {isPending
+                        ? "Checking that you're at the gym…"
+                        : 'Ends by itself after 2 hours.'}
                 </AppText>
             )}
         </View>

@@ -20,8 +20,15 @@ export default function CheckInHistoryRow({ checkIn, now }) {
     const { gymId, gymName, category, at } = checkIn;
     const dateFormat = dayjs(at).isSame(now, 'year') ? 'ddd D MMM, HH:mm' : 'D MMM YYYY, HH:mm';
     return (
-        <LinkRow icon={LocationTick} role="link" label={gymName} description={joinLabels(dayjs(at).format(dateFormat), CATEGORY_LABELS[category])}
-            value={isCheckInOpen(checkIn, now) ? 'Now' : formatDuration(checkIn)} style={styles.row} onPress={() => openMember({ id: gymId, type: 'gym' })} />
+        <LinkRow
+            icon={LocationTick}
+            role="link"
+            label={gymName}
+            description={joinLabels(dayjs(at).format(dateFormat), CATEGORY_LABELS[category])}
+            value={isCheckInOpen(checkIn, now) ? 'Now' : formatDuration(checkIn)}
+            style={styles.row}
+            onPress={() => openMember({ id: gymId, type: 'gym' })}
+        />
     );
 }
 

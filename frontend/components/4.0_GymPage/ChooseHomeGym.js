@@ -21,8 +21,20 @@ export default function ChooseHomeGym({ title }) {
     if (saving.isPending) return <GymSkeleton />;
     return (
         <>
-            <EmptyState icon={Weight} title={title} message="Choose your home gym to check in and see who's training. Other members can see your choice." actionLabel="Find your gym" style={{ paddingBottom }} onAction={() => setIsPickerOpen(true)} />
-            <GymPicker isOpen={isPickerOpen} title="Home gym" onSelect={saving.mutate} onClose={() => setIsPickerOpen(false)} />
+            <EmptyState
+                icon={Weight}
+                title={title}
+                message="Choose your home gym to check in and see who's training. Other members can see your choice."
+                actionLabel="Find your gym"
+                style={{ paddingBottom }}
+                onAction={() => setIsPickerOpen(true)}
+            />
+            <GymPicker
+                isOpen={isPickerOpen}
+                title="Home gym"
+                onSelect={saving.mutate}
+                onClose={() => setIsPickerOpen(false)}
+            />
         </>
     );
 }

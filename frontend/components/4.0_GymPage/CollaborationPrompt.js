@@ -19,13 +19,21 @@ export default function CollaborationPrompt({ gym }) {
     if (!state) return null;
     return (
         <Card style={styles.card}>
-            <AppText variant="labelStrong" style={styles.message}>{MESSAGES_BY_STATE[state]}</AppText>
+            <AppText variant="labelStrong" style={styles.message}>
+                {MESSAGES_BY_STATE[state]}
+            </AppText>
             <CollaborationButtons member={gym} state={state} />
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm, paddingRight: 12, backgroundColor: colors.tint },
+    card: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingVertical: spacing.sm,
+        paddingRight: 12,
+        backgroundColor: colors.tint,
+    },
     message: { flex: 1 },
 });

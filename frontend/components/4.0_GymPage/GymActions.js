@@ -23,13 +23,22 @@ export default function GymActions({ gym, isCheckedIn }) {
         return <Button label="Gym Admin" onPress={() => navigation.navigate('GymAdmin')} />;
     }
     const checkInButtonProps = isCheckedIn
-        ? { label: 'Check out', variant: 'neutral', isLoading: checkingOut.isPending, onPress: () => checkingOut.mutate() }
+        ? {
+              label: 'Check out',
+              variant: 'neutral',
+              isLoading: checkingOut.isPending,
+              onPress: () => checkingOut.mutate(),
+          }
         : { label: 'Check in', onPress: () => setIsSheetOpen(true) };
     return (
         <View style={styles.buttons}>
             {user.type !== 'gym' && <Button {...checkInButtonProps} style={styles.checkIn} />}
             <FollowButton member={gym} size="medium" variant="tinted" style={styles.follow} />
-            <Sheet isOpen={isSheetOpen} title={`Check in at ${isolateText(gym.name)}`} onClose={() => setIsSheetOpen(false)}>
+            <Sheet
+                isOpen={isSheetOpen}
+                title={`Check in at ${isolateText(gym.name)}`}
+                onClose={() => setIsSheetOpen(false)}
+            >
                 <CheckInForm gym={gym} onDone={() => setIsSheetOpen(false)} />
             </Sheet>
         </View>

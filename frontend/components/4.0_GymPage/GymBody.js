@@ -18,7 +18,11 @@ export default function GymBody({ page, unavailableState }) {
     const navigation = useNavigation();
     const { gym, query, sectionName, list } = page;
     if (!gym) {
-        return <QueryState query={query} skeleton={<GymSkeleton />}>{unavailableState}</QueryState>;
+        return (
+            <QueryState query={query} skeleton={<GymSkeleton />}>
+                {unavailableState}
+            </QueryState>
+        );
     }
 
     function openPost(post) {

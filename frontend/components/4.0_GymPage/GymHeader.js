@@ -17,7 +17,10 @@ import GymSummary from './GymSummary.js';
 import OwnCheckInCard from './OwnCheckInCard.js';
 import TrainingNowCard from './TrainingNowCard.js';
 
-const SECTION_OPTIONS = Object.entries(GYM_SECTIONS).map(([value, { label }]) => ({ value, label }));
+const SECTION_OPTIONS = Object.entries(GYM_SECTIONS).map(([value, { label }]) => ({
+    value,
+    label,
+}));
 
 export default function GymHeader({ page: { gym, trainingNow, sectionName, setSectionName } }) {
     const isGymAccount = useSession().user.type === 'gym';
@@ -30,16 +33,31 @@ export default function GymHeader({ page: { gym, trainingNow, sectionName, setSe
             <GymActions gym={gym} isCheckedIn={isCheckedInHere} />
             {isCheckedInHere && <OwnCheckInCard gym={gym} checkIn={checkIn} />}
             {checkIn && !isCheckedInHere && (
-                <Banner icon={LocationTick} message={`You're checked in at ${isolateText(checkIn.gymName)}.`} actionLabel="Check out" onAction={() => checkOut().catch(showError)} />
+                <Banner
+                    icon={LocationTick}
+                    message={`You're checked in at ${isolateText(checkIn.gymName)}.`}
+                    actionLabel="Check out"
+                    onAction={() => checkOut().catch(showError)}
+                />
             )}
             <TrainingNowCard list={trainingNow} isCheckedIn={isCheckedInHere} />
-            <ChipRow label="Section" options={SECTION_OPTIONS} value={sectionName} style={styles.sections} onChange={setSectionName} />
+            <ChipRow
+                label="Section"
+                options={SECTION_OPTIONS}
+                value={sectionName}
+                style={styles.sections}
+                onChange={setSectionName}
+            />
             {sectionName === 'collaborators' && !isGymAccount && <CollaborationPrompt gym={gym} />}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    header: { gap: spacing.md, paddingVertical: spacing.xs, paddingHorizontal: spacing.gutter - TILE_MARGIN },
+    header: {
+        gap: spacing.md,
+        paddingVertical: spacing.xs,
+        paddingHorizontal: spacing.gutter - TILE_MARGIN,
+    },
     sections: { marginHorizontal: -spacing.gutter, marginTop: -spacing.xs },
 });

@@ -9,6 +9,13 @@ export default function GymMemberRow({ member, right = <FollowButton member={mem
     const openMember = useOpenMember();
     const { specialties = [] } = member;
     return (
-        <MemberRow member={member} role="link" subtitle={specialties.length > 0 ? joinLabels(...specialties) : describeMember(member)} right={right} style={style} onPress={() => openMember(member)} />
+        <MemberRow
+            member={member}
+            role="link"
+            subtitle={specialties.length > 0 ? joinLabels(...specialties) : describeMember(member)}
+            right={right}
+            style={style}
+            onPress={() => openMember(member)}
+        />
     );
 }

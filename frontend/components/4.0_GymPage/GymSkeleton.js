@@ -24,7 +24,11 @@ export default function GymSkeleton() {
 const styles = StyleSheet.create({
     header: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.xs },
     identity: { flexDirection: 'row', alignItems: 'center', gap: 14 },
-    avatar: { width: GYM_AVATAR_SIZE, height: GYM_AVATAR_SIZE, borderRadius: GYM_AVATAR_SIZE * radii.avatarRatio },
+    avatar: {
+        width: GYM_AVATAR_SIZE,
+        height: GYM_AVATAR_SIZE,
+        borderRadius: GYM_AVATAR_SIZE * radii.avatarRatio,
+    },
     name: { width: '50%', height: 22 },
     button: { height: sizes.touchTarget, borderRadius: radii.button },
     card: { height: 140, borderRadius: radii.card },

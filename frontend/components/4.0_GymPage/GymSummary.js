@@ -17,11 +17,17 @@ export default function GymSummary({ gym }) {
             <View style={styles.identity}>
                 <StoryAvatar member={gym} size={GYM_AVATAR_SIZE} />
                 <View style={styles.labels}>
-                    <AppText variant="title" role="heading" numberOfLines={2}>{name}</AppText>
+                    <AppText variant="title" role="heading" numberOfLines={2}>
+                        {name}
+                    </AppText>
                     <AppText variant="secondary">{joinLabels(address, followers)}</AppText>
                 </View>
             </View>
-            {Boolean(bio) && <AppText variant="secondary" color={colors.text}>{bio}</AppText>}
+            {Boolean(bio) && (
+                <AppText variant="secondary" color={colors.text}>
+                    {bio}
+                </AppText>
+            )}
         </>
     );
 }

@@ -7,5 +7,7 @@ import GymBody from './GymBody.js';
 export default function HomeGymPage({ gymId }) {
     const page = useGymPage(gymId);
     useTabReselect(page.list.refresh);
-    return <GymBody page={page} unavailableState={<ChooseHomeGym title="Your gym is unavailable" />} />;
+    return (
+        <GymBody page={page} unavailableState={<ChooseHomeGym title="Your gym is unavailable" />} />
+    );
 }

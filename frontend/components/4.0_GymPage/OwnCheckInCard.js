@@ -37,16 +37,29 @@ export default function OwnCheckInCard({ gym, checkIn }) {
                 <View style={styles.labels}>
                     <AppText variant="name">You&apos;re checked in</AppText>
                     <AppText variant="label">
-                        {joinLabels(CATEGORY_LABELS[category], isFriendsOnly && 'Friends only', `Until ${formatTime(at + CHECK_IN_DURATION_MS)}`)}
+                        {joinLabels(
+                            CATEGORY_LABELS[category],
+                            isFriendsOnly && 'Friends only',
+                            `Until ${formatTime(at + CHECK_IN_DURATION_MS)}`,
+                        )}
                     </AppText>
                 </View>
-                <IconButton icon={Edit2} iconSize={20} label="Edit check-in" onPress={() => setIsEditing(true)} />
+                <IconButton
+                    icon={Edit2}
+                    iconSize={20}
+                    label="Edit check-in"
+                    onPress={() => setIsEditing(true)}
+                />
             </View>
             <DiscoveryBanner message="Discovery is off, so nobody can see that you're here." />
             {user.discoverable && (
                 <SwitchRow
                     label="Needs a spot"
-                    description={needsSpot ? `Showing until ${formatTime(spotExpiresAt)}.` : 'Alerts people here. Lasts 15 minutes.'}
+                    description={
+                        needsSpot
+                            ? `Showing until ${formatTime(spotExpiresAt)}.`
+                            : 'Alerts people here. Lasts 15 minutes.'
+                    }
                     value={spotMutation.isPending ? spotMutation.variables : needsSpot}
                     style={styles.spotRow}
                     onChange={spotMutation.mutate}
@@ -61,7 +74,17 @@ export default function OwnCheckInCard({ gym, checkIn }) {
 
 const styles = StyleSheet.create({
     card: { gap: 6, padding: spacing.sm, backgroundColor: colors.successTint },
-    summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.sm },
+    summary: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        paddingLeft: spacing.sm,
+    },
     labels: { flex: 1 },
-    spotRow: { paddingVertical: spacing.sm, paddingHorizontal: 12, borderRadius: radii.bubble, backgroundColor: colors.background },
+    spotRow: {
+        paddingVertical: spacing.sm,
+        paddingHorizontal: 12,
+        borderRadius: radii.bubble,
+        backgroundColor: colors.background,
+    },
 });

@@ -28,16 +28,34 @@ export default function TrainingNowCard({ list, isCheckedIn }) {
         <Card role="region" aria-label="Training now" style={styles.card}>
             <View style={styles.heading}>
                 <View style={[styles.dot, items.length > 0 && styles.liveDot]} />
-                <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>Training now</AppText>
-                {list.error && <Button label="Retry" variant="plain" size="small" onPress={() => list.refetch()} />}
+                <AppText variant="heading" role="heading" aria-level={2} style={styles.title}>
+                    Training now
+                </AppText>
+                {list.error && (
+                    <Button
+                        label="Retry"
+                        variant="plain"
+                        size="small"
+                        onPress={() => list.refetch()}
+                    />
+                )}
                 {items.length > COLLAPSED_ROW_COUNT && (
-                    <Button label={isExpanded ? 'Show less' : `See all ${items.length}`} variant="plain" size="small" onPress={() => setIsExpanded(!isExpanded)} />
+                    <Button
+                        label={isExpanded ? 'Show less' : `See all ${items.length}`}
+                        variant="plain"
+                        size="small"
+                        onPress={() => setIsExpanded(!isExpanded)}
+                    />
                 )}
             </View>
-            {shownMembers.map((member) => <TrainingNowRow key={member.id} member={member} />)}
+            {shownMembers.map((member) => (
+                <TrainingNowRow key={member.id} member={member} />
+            ))}
             {isLoading && <RowSkeletons count={1} />}
             {!isLoading && items.length === 0 && (
-                <AppText variant="secondary" style={styles.emptyMessage}>{describeEmptyList(list, isCheckedIn)}</AppText>
+                <AppText variant="secondary" style={styles.emptyMessage}>
+                    {describeEmptyList(list, isCheckedIn)}
+                </AppText>
             )}
         </Card>
     );
@@ -45,7 +63,13 @@ export default function TrainingNowCard({ list, isCheckedIn }) {
 
 const styles = StyleSheet.create({
     card: { gap: 0, paddingTop: spacing.xs, paddingBottom: spacing.sm, paddingRight: spacing.xs },
-    heading: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: -6 },
+    heading: {
+        minHeight: sizes.touchTarget,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        marginBottom: -6,
+    },
     title: { flex: 1 },
     dot: { width: 9, height: 9, borderRadius: radii.pill, backgroundColor: colors.idleIcon },
     liveDot: { backgroundColor: colors.success },

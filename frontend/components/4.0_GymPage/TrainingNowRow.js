@@ -24,12 +24,24 @@ export default function TrainingNowRow({ member }) {
         const tag = <Tag label="Needs a spot" variant="warning" />;
         if (isOwn) return <View style={styles.spotTag}>{tag}</View>;
         return (
-            <Touchable label={`Needs a spot. Message ${member.handle}`} style={styles.spotTag} onPress={() => openChat(member.id)}>{tag}</Touchable>
+            <Touchable
+                label={`Needs a spot. Message ${member.handle}`}
+                style={styles.spotTag}
+                onPress={() => openChat(member.id)}
+            >
+                {tag}
+            </Touchable>
         );
     }
 
     return (
-        <MemberRow member={member} role="link" subtitle={joinLabels(isOwn && 'You', CATEGORY_LABELS[member.category], elapsedTime)} right={renderAction()} onPress={() => openMember(member)} />
+        <MemberRow
+            member={member}
+            role="link"
+            subtitle={joinLabels(isOwn && 'You', CATEGORY_LABELS[member.category], elapsedTime)}
+            right={renderAction()}
+            onPress={() => openMember(member)}
+        />
     );
 }
 

@@ -9,16 +9,28 @@ export const GYM_SECTIONS = {
     posts: {
         label: 'Posts',
         getQuery: getGymPostsQuery,
-        emptyState: { icon: Gallery, title: 'No posts yet', message: 'Posts from this gym, and posts that tag it, show here.' },
+        emptyState: {
+            icon: Gallery,
+            title: 'No posts yet',
+            message: 'Posts from this gym, and posts that tag it, show here.',
+        },
     },
     trainers: {
         label: 'Trainers',
         getQuery: getTrainersQuery,
-        emptyState: { icon: Medal, title: 'No trainers yet', message: 'Trainers show here when they link this gym in their trainer profile.' },
+        emptyState: {
+            icon: Medal,
+            title: 'No trainers yet',
+            message: 'Trainers show here when they link this gym in their trainer profile.',
+        },
     },
     collaborators: {
         label: 'Collaborators',
         getQuery: getCollaboratorsQuery,
-        emptyState: { icon: Profile2User, title: 'No collaborators yet', message: 'Creators who post together with this gym show here.' },
+        emptyState: {
+            icon: Profile2User,
+            title: 'No collaborators yet',
+            message: 'Creators who post together with this gym show here.',
+        },
     },
 };

@@ -19,8 +19,16 @@ export default function NearbyRow({ member, isFirstInBand }) {
     );
     return (
         <View>
-            {isFirstInBand && <SectionTitle style={styles.band}>{getBandLabel(member.band)}</SectionTitle>}
-            <MemberRow member={member} role="link" subtitle={describeMember(member)} right={buttons} onPress={() => openMember(member)} />
+            {isFirstInBand && (
+                <SectionTitle style={styles.band}>{getBandLabel(member.band)}</SectionTitle>
+            )}
+            <MemberRow
+                member={member}
+                role="link"
+                subtitle={describeMember(member)}
+                right={buttons}
+                onPress={() => openMember(member)}
+            />
         </View>
     );
 }

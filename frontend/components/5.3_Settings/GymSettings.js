@@ -13,7 +13,11 @@ function listMemberLinks(isTrainer) {
     return [
         { icon: LocationTick, label: 'Your check-ins', routeName: 'CheckInHistory' },
         { icon: Profile2User, label: 'Collaborations', routeName: 'Collaborations' },
-        { icon: Medal, label: isTrainer ? 'Trainer profile' : 'Become a trainer', routeName: 'TrainerEditor' },
+        {
+            icon: Medal,
+            label: isTrainer ? 'Trainer profile' : 'Become a trainer',
+            routeName: 'TrainerEditor',
+        },
     ];
 }
 

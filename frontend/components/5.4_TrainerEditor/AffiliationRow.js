@@ -16,15 +16,33 @@ export default function AffiliationRow({ gymId, onRemove }) {
         <Card style={styles.row}>
             <Location size={22} color={colors.action} />
             <View style={styles.labels}>
-                <AppText variant="bodyMedium" numberOfLines={1}>{name}</AppText>
-                {gym && <AppText variant="caption" numberOfLines={1}>{gym.address}</AppText>}
+                <AppText variant="bodyMedium" numberOfLines={1}>
+                    {name}
+                </AppText>
+                {gym && (
+                    <AppText variant="caption" numberOfLines={1}>
+                        {gym.address}
+                    </AppText>
+                )}
             </View>
-            <IconButton icon={CloseIcon} iconSize={18} label={`Unlink ${name}`} color={colors.secondaryText} onPress={onRemove} />
+            <IconButton
+                icon={CloseIcon}
+                iconSize={18}
+                label={`Unlink ${name}`}
+                color={colors.secondaryText}
+                onPress={onRemove}
+            />
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: spacing.sm, paddingRight: spacing.xs },
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        paddingVertical: spacing.sm,
+        paddingRight: spacing.xs,
+    },
     labels: { flex: 1 },
 });

@@ -14,16 +14,43 @@ import SectionTitle from '../SectionTitle.js';
 import AffiliationRow from './AffiliationRow.js';
 
 export default function AffiliationsField({ control }) {
-    const { field: { value: gymIds, onChange }, fieldState: { error } } = useController({ control, name: 'affiliationGymIds' });
+    const {
+        field: { value: gymIds, onChange },
+        fieldState: { error },
+    } = useController({ control, name: 'affiliationGymIds' });
     const [isPickerOpen, setIsPickerOpen] = useState(false);
 
     return (
         <View style={styles.field}>
-            <SectionTitle right={<AppText variant="label">{`${gymIds.length} of ${MAX_AFFILIATIONS}`}</AppText>}>Gyms you coach at</SectionTitle>
-            {gymIds.map((gymId) => <AffiliationRow key={gymId} gymId={gymId} onRemove={() => onChange(without(gymIds, gymId))} />)}
+            <SectionTitle
+                right={
+                    <AppText variant="label">{`${gymIds.length} of ${MAX_AFFILIATIONS}`}</AppText>
+                }
+            >
+                Gyms you coach at
+            </SectionTitle>
+            {gymIds.map((gymId) => (
+                <AffiliationRow
+                    key={gymId}
+                    gymId={gymId}
+                    onRemove={() => onChange(without(gymIds, gymId))}
+                />
+            ))}
             <FormError message={error?.message} />
-            {gymIds.length < MAX_AFFILIATIONS && <Button icon={Add} label="Link a gym" variant="tinted" onPress={() => setIsPickerOpen(true)} />}
-            <GymPicker isOpen={isPickerOpen} title="Link a gym" onSelect={(gym) => onChange(union(gymIds, [gym.id]))} onClose={() => setIsPickerOpen(false)} />
+            {gymIds.length < MAX_AFFILIATIONS && (
+                <Button
+                    icon={Add}
+                    label="Link a gym"
+                    variant="tinted"
+                    onPress={() => setIsPickerOpen(true)}
+                />
+            )}
+            <GymPicker
+                isOpen={isPickerOpen}
+                title="Link a gym"
+                onSelect={(gym) => onChange(union(gymIds, [gym.id]))}
+                onClose={() => setIsPickerOpen(false)}
+            />
         </View>
     );
 }

@@ -2,7 +2,11 @@
 import { unionBy, uniqBy, xorBy } from 'es-toolkit/array';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { getSpecialtyKey, MAX_SPECIALTIES, specialtySchema } from '../../../functions/domain/trainerSchemas.js';
+import {
+    getSpecialtyKey,
+    MAX_SPECIALTIES,
+    specialtySchema,
+} from '../../../functions/domain/trainerSchemas.js';
 import showToast from '../../helper/showToast.js';
 import { spacing } from '../../theme.js';
 import AppText from '../AppText.js';
@@ -12,11 +16,25 @@ import FormError from '../FormError.js';
 import FormField from '../FormField.js';
 import SectionTitle from '../SectionTitle.js';
 
-const SUGGESTED_SPECIALTIES = ['Strength', 'Powerlifting', 'Olympic lifting', 'Bodybuilding', 'Crossfit', 'Conditioning', 'Mobility', 'Nutrition', 'Beginners', 'Rehab'];
+const SUGGESTED_SPECIALTIES = [
+    'Strength',
+    'Powerlifting',
+    'Olympic lifting',
+    'Bodybuilding',
+    'Crossfit',
+    'Conditioning',
+    'Mobility',
+    'Nutrition',
+    'Beginners',
+    'Rehab',
+];
 
 export default function SpecialtiesField({ form }) {
     const { control } = form;
-    const { field: { value: specialties, onChange }, fieldState: { error } } = useController({ control, name: 'specialties' });
+    const {
+        field: { value: specialties, onChange },
+        fieldState: { error },
+    } = useController({ control, name: 'specialties' });
     const options = uniqBy([...SUGGESTED_SPECIALTIES, ...specialties], getSpecialtyKey);
     const selectedKeys = specialties.map(getSpecialtyKey);
 
@@ -38,16 +56,43 @@ export default function SpecialtiesField({ form }) {
 
     return (
         <View style={styles.field}>
-            <SectionTitle right={<AppText variant="label">{`${specialties.length} of ${MAX_SPECIALTIES}`}</AppText>}>Specialties</SectionTitle>
+            <SectionTitle
+                right={
+                    <AppText variant="label">{`${specialties.length} of ${MAX_SPECIALTIES}`}</AppText>
+                }
+            >
+                Specialties
+            </SectionTitle>
             <View role="group" aria-label="Specialties" style={styles.chips}>
                 {options.map((specialty) => (
-                    <Chip key={specialty} role="checkbox" label={specialty} isSelected={selectedKeys.includes(getSpecialtyKey(specialty))}
-                        onPress={() => changeSpecialties(xorBy(specialties, [specialty], getSpecialtyKey))} />
+                    <Chip
+                        key={specialty}
+                        role="checkbox"
+                        label={specialty}
+                        isSelected={selectedKeys.includes(getSpecialtyKey(specialty))}
+                        onPress={() =>
+                            changeSpecialties(xorBy(specialties, [specialty], getSpecialtyKey))
+                        }
+                    />
                 ))}
             </View>
             <FormError message={error?.message} />
-            <FormField control={control} name="newSpecialty" label="Add your own" returnKeyType="done"
- right={<Button label="Add" accessibilityLabel="Add specialty" variant="plain" size="small" onPress={addTypedSpecialty} />} onSubmitEditing={addTypedSpecialty} />
+            <FormField
+                control={control}
+                name="newSpecialty"
+                label="Add your own"
+                returnKeyType="done"
+                right={
+                    <Button
+                        label="Add"
+                        accessibilityLabel="Add specialty"
+                        variant="plain"
+                        size="small"
+                        onPress={addTypedSpecialty}
+                    />
+                }
+                onSubmitEditing={addTypedSpecialty}
+            />
         </View>
     );
 }

@@ -18,10 +18,20 @@ export default function CheckInBars({ totals, endsToday }) {
         const height = Math.max(MIN_BAR_HEIGHT, (count / maxCount) * MAX_BAR_HEIGHT);
         const dayName = isToday ? 'Today' : dayjs(date).format('dddd D MMMM');
         return (
-            <View key={date} accessible role="img" aria-label={`${dayName}, ${formatQuantity(count, 'check-in')}`} style={styles.day}>
-                <AppText variant="labelStrong" numberOfLines={1}>{formatCount(count)}</AppText>
+            <View
+                key={date}
+                accessible
+                role="img"
+                aria-label={`${dayName}, ${formatQuantity(count, 'check-in')}`}
+                style={styles.day}
+            >
+                <AppText variant="labelStrong" numberOfLines={1}>
+                    {formatCount(count)}
+                </AppText>
                 <View style={[styles.bar, isToday && styles.todayBar, { height }]} />
-                <AppText variant="tiny" color={isToday ? colors.action : colors.secondaryText}>{dayjs(date).format('ddd')}</AppText>
+                <AppText variant="tiny" color={isToday ? colors.action : colors.secondaryText}>
+                    {dayjs(date).format('ddd')}
+                </AppText>
             </View>
         );
     }

@@ -28,13 +28,37 @@ export default function CheckInTotalsCard() {
     return (
         <Card role="region" aria-label="Check-ins by day">
             <View style={styles.heading}>
-                <Stat icon={LocationTick} label="Check-ins" value={totals ? formatCount(sumBy(totals, ({ count }) => count)) : '—'}
-                    unit={totals && `${formatDay(totals[0].date)} – ${formatDay(totals.at(-1).date)}`} style={styles.total} />
-                <IconButton icon={ArrowLeft2} iconSize={18} label="Previous week" onPress={() => setWeeksAgo(weeksAgo + 1)} />
-                <IconButton icon={ArrowRight2} iconSize={18} label="Next week" disabled={weeksAgo === 0} onPress={() => setWeeksAgo(weeksAgo - 1)} />
+                <Stat
+                    icon={LocationTick}
+                    label="Check-ins"
+                    value={totals ? formatCount(sumBy(totals, ({ count }) => count)) : '—'}
+                    unit={
+                        totals && `${formatDay(totals[0].date)} – ${formatDay(totals.at(-1).date)}`
+                    }
+                    style={styles.total}
+                />
+                <IconButton
+                    icon={ArrowLeft2}
+                    iconSize={18}
+                    label="Previous week"
+                    onPress={() => setWeeksAgo(weeksAgo + 1)}
+                />
+                <IconButton
+                    icon={ArrowRight2}
+                    iconSize={18}
+                    label="Next week"
+                    disabled={weeksAgo === 0}
+                    onPress={() => setWeeksAgo(weeksAgo - 1)}
+                />
             </View>
-            {totals ? <CheckInBars totals={totals} endsToday={weeksAgo === 0} /> : <QueryState query={query} skeleton={<Skeleton style={styles.skeleton} />} />}
-            <AppText variant="caption">Totals count everyone. Past visits stay private to each member.</AppText>
+            {totals ? (
+                <CheckInBars totals={totals} endsToday={weeksAgo === 0} />
+            ) : (
+                <QueryState query={query} skeleton={<Skeleton style={styles.skeleton} />} />
+            )}
+            <AppText variant="caption">
+                Totals count everyone. Past visits stay private to each member.
+            </AppText>
         </Card>
     );
 }

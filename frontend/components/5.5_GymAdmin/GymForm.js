@@ -28,7 +28,8 @@ export default function GymForm({ gym }) {
             lng: String(gym.lng),
         },
         async onSubmit(values) {
-            if (GYM_FIELDS.some((field) => values[field] !== gym[field])) await requireDistinctGym(values);
+            if (GYM_FIELDS.some((field) => values[field] !== gym[field]))
+                await requireDistinctGym(values);
             await updateGym(values);
         },
         successMessage: 'Gym saved',
@@ -39,7 +40,13 @@ export default function GymForm({ gym }) {
         <>
             <PhotoField control={control} />
             <NameField isGym control={control} />
-            <FormField multiline control={control} name="bio" label="Bio" maxGraphemes={MAX_BIO_GRAPHEMES} />
+            <FormField
+                multiline
+                control={control}
+                name="bio"
+                label="Bio"
+                maxGraphemes={MAX_BIO_GRAPHEMES}
+            />
             <GymPlaceFields control={control} setValue={setValue} />
             <SubmitButton form={form} label="Save" />
         </>

@@ -7,6 +7,12 @@ import IconButton from '../IconButton.js';
 export default function MessageIconButton({ member }) {
     const { openChat, isOpening } = useOpenDirectChat();
     return (
-        <IconButton icon={Messages2} label={`Message ${member.handle}`} color={colors.action} disabled={isOpening} onPress={() => openChat(member.id)} />
+        <IconButton
+            icon={Messages2}
+            label={`Message ${member.handle}`}
+            color={colors.action}
+            disabled={isOpening}
+            onPress={() => openChat(member.id)}
+        />
     );
 }

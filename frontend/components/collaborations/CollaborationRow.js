@@ -11,7 +11,10 @@ export default function CollaborationRow({ member, isFirstInGroup }) {
     return (
         <View>
             {isFirstInGroup && <SectionTitle>{TITLES_BY_STATE[state]}</SectionTitle>}
-            <GymMemberRow member={member} right={<CollaborationButtons key={member.id} member={member} state={state} />} />
+            <GymMemberRow
+                member={member}
+                right={<CollaborationButtons key={member.id} member={member} state={state} />}
+            />
         </View>
     );
 }

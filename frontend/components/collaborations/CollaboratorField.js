@@ -24,14 +24,40 @@ export default function CollaboratorField({ draft }) {
 
     return (
         <>
-            <LinkRow icon={Profile2User} label="Collaborator" value={draft.collaborator?.handle} onPress={() => setIsPickerOpen(true)} />
-            <Sheet isOpen={isPickerOpen} title="Post together with" size="tall"
-                footer={draft.collaborator && <Button label="Remove collaborator" variant="neutral" onPress={() => selectCollaborator(null)} />}
-                onClose={() => setIsPickerOpen(false)}>
+            <LinkRow
+                icon={Profile2User}
+                label="Collaborator"
+                value={draft.collaborator?.handle}
+                onPress={() => setIsPickerOpen(true)}
+            />
+            <Sheet
+                isOpen={isPickerOpen}
+                title="Post together with"
+                size="tall"
+                footer={
+                    draft.collaborator && (
+                        <Button
+                            label="Remove collaborator"
+                            variant="neutral"
+                            onPress={() => selectCollaborator(null)}
+                        />
+                    )
+                }
+                onClose={() => setIsPickerOpen(false)}
+            >
                 <PagedSheetList
                     list={list}
-                    renderItem={({ item: member }) => <PickerRow role="radio" member={member} isSelected={isSelected(member)} onPress={() => selectCollaborator(member)} />}
-                    emptyState={<EmptyState icon={Profile2User} message="You have no collaborations." />}
+                    renderItem={({ item: member }) => (
+                        <PickerRow
+                            role="radio"
+                            member={member}
+                            isSelected={isSelected(member)}
+                            onPress={() => selectCollaborator(member)}
+                        />
+                    )}
+                    emptyState={
+                        <EmptyState icon={Profile2User} message="You have no collaborations." />
+                    }
                 />
             </Sheet>
         </>

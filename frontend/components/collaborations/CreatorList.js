@@ -13,10 +13,19 @@ import SearchField from '../SearchField.js';
 
 export default function CreatorList({ onInvite }) {
     const { userId } = useSession();
-    const { fieldProps, searchedText, list } = useSearch((text) => (text ? getProfileSearchQuery(text) : getConnectionsQuery(userId, 'followers')));
+    const { fieldProps, searchedText, list } = useSearch((text) =>
+        text ? getProfileSearchQuery(text) : getConnectionsQuery(userId, 'followers'),
+    );
 
     function renderCreator({ item: member }) {
-        const inviteButton = <Button label="Invite" accessibilityLabel={`Invite ${member.handle}`} size="small" onPress={() => onInvite(member)} />;
+        const inviteButton = (
+            <Button
+                label="Invite"
+                accessibilityLabel={`Invite ${member.handle}`}
+                size="small"
+                onPress={() => onInvite(member)}
+            />
+        );
         return <MemberRow member={member} subtitle={describeMember(member)} right={inviteButton} />;
     }
 
@@ -27,7 +36,16 @@ export default function CreatorList({ onInvite }) {
                 list={list}
                 data={list.items.filter(({ type }) => type !== 'gym')}
                 renderItem={renderCreator}
-                emptyState={<EmptyState icon={People} message={searchedText ? 'No one found. Check the spelling.' : 'Search by name, handle or specialty.'} />}
+                emptyState={
+                    <EmptyState
+                        icon={People}
+                        message={
+                            searchedText
+                                ? 'No one found. Check the spelling.'
+                                : 'Search by name, handle or specialty.'
+                        }
+                    />
+                }
             />
         </>
     );

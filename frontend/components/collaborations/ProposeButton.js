@@ -24,9 +24,17 @@ export default function ProposeButton({ isGym }) {
 
     return (
         <>
-            <Button icon={Add} label={label} variant="tinted" isLoading={isPending} onPress={() => setIsPickerOpen(true)} />
+            <Button
+                icon={Add}
+                label={label}
+                variant="tinted"
+                isLoading={isPending}
+                onPress={() => setIsPickerOpen(true)}
+            />
             {isGym ? (
-                <Sheet size="tall" {...pickerProps}><CreatorList onInvite={mutate} /></Sheet>
+                <Sheet size="tall" {...pickerProps}>
+                    <CreatorList onInvite={mutate} />
+                </Sheet>
             ) : (
                 <GymPicker {...pickerProps} onSelect={mutate} />
             )}

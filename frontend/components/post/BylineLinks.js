@@ -7,14 +7,24 @@ import Avatar from '../Avatar.js';
 import Touchable from '../Touchable.js';
 
 /** @param details The second line's text. It opens the post's gym, if it has one. */
-export default function BylineLinks({ post: { author, collaborator, gymId }, details, avatarSize }) {
+export default function BylineLinks({
+    post: { author, collaborator, gymId },
+    details,
+    avatarSize,
+}) {
     const openMember = useOpenMember();
-    const detailsText = <AppText variant="onPhotoSmall" numberOfLines={1}>{details}</AppText>;
+    const detailsText = (
+        <AppText variant="onPhotoSmall" numberOfLines={1}>
+            {details}
+        </AppText>
+    );
 
     function renderHandle(member, prefix = '') {
         return (
             <Touchable isWide role="link" style={styles.handle} onPress={() => openMember(member)}>
-                <AppText variant="onPhotoStrong" numberOfLines={1}>{prefix + member.handle}</AppText>
+                <AppText variant="onPhotoStrong" numberOfLines={1}>
+                    {prefix + member.handle}
+                </AppText>
             </Touchable>
         );
     }
@@ -31,7 +41,14 @@ export default function BylineLinks({ post: { author, collaborator, gymId }, det
                     {collaborator && renderHandle(collaborator, 'with ')}
                 </View>
                 {gymId ? (
-                    <Touchable isWide role="link" style={styles.details} onPress={() => openMember({ id: gymId, type: 'gym' })}>{detailsText}</Touchable>
+                    <Touchable
+                        isWide
+                        role="link"
+                        style={styles.details}
+                        onPress={() => openMember({ id: gymId, type: 'gym' })}
+                    >
+                        {detailsText}
+                    </Touchable>
                 ) : (
                     <View style={[styles.details, styles.plainDetails]}>{detailsText}</View>
                 )}
@@ -41,9 +58,20 @@ export default function BylineLinks({ post: { author, collaborator, gymId }, det
 }
 
 const styles = StyleSheet.create({
-    links: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
+    links: {
+        flex: 1,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        pointerEvents: 'box-none',
+    },
     // Each line is a full touch target that extends away from the other, outside the row's height.
-    lines: { flex: 1, alignItems: 'flex-start', marginVertical: -sizes.touchTarget / 2, pointerEvents: 'box-none' },
+    lines: {
+        flex: 1,
+        alignItems: 'flex-start',
+        marginVertical: -sizes.touchTarget / 2,
+        pointerEvents: 'box-none',
+    },
     handles: { maxWidth: '100%', flexDirection: 'row', gap: spacing.xs },
     handle: { flexShrink: 1, justifyContent: 'flex-end' },
     details: { maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'flex-start' },

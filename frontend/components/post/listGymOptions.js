@@ -10,7 +10,9 @@ import showError from '../../helper/showError.js';
 import showToast from '../../helper/showToast.js';
 
 function toggleHidden({ id, isHiddenByGym }) {
-    const message = isHiddenByGym ? 'Shown on your page again.' : 'Hidden. Find it under Hidden posts in Gym Admin.';
+    const message = isHiddenByGym
+        ? 'Shown on your page again.'
+        : 'Hidden. Find it under Hidden posts in Gym Admin.';
     return setPostHidden(id, !isHiddenByGym).then(() => showToast(message), showError);
 }
 
@@ -26,11 +28,16 @@ function confirmLeavePost(post) {
 
 export default function listGymOptions(post, userId) {
     return compact([
-        post.gymId === userId && post.authorId !== userId && {
-            icon: post.isHiddenByGym ? Eye : EyeSlash,
-            label: post.isHiddenByGym ? 'Show on gym page' : 'Hide from gym page',
-            onPress: () => toggleHidden(post),
+        post.gymId === userId &&
+            post.authorId !== userId && {
+                icon: post.isHiddenByGym ? Eye : EyeSlash,
+                label: post.isHiddenByGym ? 'Show on gym page' : 'Hide from gym page',
+                onPress: () => toggleHidden(post),
+            },
+        post.collaborator?.id === userId && {
+            icon: UserRemove,
+            label: 'Remove me as collaborator',
+            onPress: () => confirmLeavePost(post),
         },
-        post.collaborator?.id === userId && { icon: UserRemove, label: 'Remove me as collaborator', onPress: () => confirmLeavePost(post) },
     ]);
 }

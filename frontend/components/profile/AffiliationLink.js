@@ -13,9 +13,16 @@ export default function AffiliationLink({ gymId }) {
     const { data: gym } = useQuery(getGymQuery(gymId));
     if (!gym) return null;
     return (
-        <Touchable role="link" label={`Coaches at ${gym.name}`} style={styles.link} onPress={() => openMember({ id: gymId, type: 'gym' })}>
+        <Touchable
+            role="link"
+            label={`Coaches at ${gym.name}`}
+            style={styles.link}
+            onPress={() => openMember({ id: gymId, type: 'gym' })}
+        >
             <Location size={16} variant="Bold" color={colors.action} />
-            <AppText variant="link" numberOfLines={1} style={styles.name}>{gym.name}</AppText>
+            <AppText variant="link" numberOfLines={1} style={styles.name}>
+                {gym.name}
+            </AppText>
         </Touchable>
     );
 }

@@ -8,13 +8,21 @@ export default function TrainerDetails({ profile: { specialties = [], affiliatio
     return (
         <>
             {specialties.length > 0 && (
-                <View role="group" aria-label="Specialties" style={[styles.row, styles.specialties]}>
-                    {specialties.map((specialty) => <Tag key={specialty} label={specialty} />)}
+                <View
+                    role="group"
+                    aria-label="Specialties"
+                    style={[styles.row, styles.specialties]}
+                >
+                    {specialties.map((specialty) => (
+                        <Tag key={specialty} label={specialty} />
+                    ))}
                 </View>
             )}
             {affiliationGymIds.length > 0 && (
                 <View style={[styles.row, styles.gyms]}>
-                    {affiliationGymIds.map((gymId) => <AffiliationLink key={gymId} gymId={gymId} />)}
+                    {affiliationGymIds.map((gymId) => (
+                        <AffiliationLink key={gymId} gymId={gymId} />
+                    ))}
                 </View>
             )}
         </>

@@ -23,7 +23,11 @@ function createCheckIn(transaction, fields) {
     const checkInId = randomUUID();
     const shared = { v: FORMAT_VERSION, ...fields };
     transaction.create(getHistoryRef({ checkInId }), { ...shared, endedAt: null });
-    transaction.set(getActiveCheckInRef(fields.userId), { ...shared, checkInId, spotExpiresAt: null });
+    transaction.set(getActiveCheckInRef(fields.userId), {
+        ...shared,
+        checkInId,
+        spotExpiresAt: null,
+    });
 }
 
 function incrementTotal(transaction, gymId, date) {
@@ -36,7 +40,10 @@ function incrementTotal(transaction, gymId, date) {
 
 async function checkIn({ gymId, position, ...details }, { viewer, now }) {
     if (viewer.type === 'gym') throw new UserError("A gym account can't check in.");
-    const [gym, date] = await Promise.all([requireVisibleGym(gymId, viewer), loadGymDate(gymId, now)]);
+    const [gym, date] = await Promise.all([
+        requireVisibleGym(gymId, viewer),
+        loadGymDate(gymId, now),
+    ]);
     requireAtGym(position, gym);
 
     const activeRef = getActiveCheckInRef(viewer.id);

@@ -12,7 +12,10 @@ import loadOpenCheckIns from './loadOpenCheckIns.js';
 const getUserId = (checkIn) => checkIn.userId;
 
 async function listTrainingNow({ gymId }, { viewer, now }) {
-    const [checkIns] = await Promise.all([loadOpenCheckIns(gymId, now), requireVisibleGym(gymId, viewer)]);
+    const [checkIns] = await Promise.all([
+        loadOpenCheckIns(gymId, now),
+        requireVisibleGym(gymId, viewer),
+    ]);
     const userIds = checkIns.map(getUserId);
     const friendsOnlyIds = checkIns.filter((checkIn) => checkIn.isFriendsOnly).map(getUserId);
     const [profiles, users, friendIds] = await Promise.all([

@@ -9,7 +9,8 @@ import loadCollaborationPage from './loadCollaborationPage.js';
 const schema = z.object({ status: z.enum(['pending', 'accepted']), cursor: cursorSchema });
 
 async function listOwnCollaborations({ status, cursor }, { viewer }) {
-    const [partyField, otherField] = viewer.type === 'gym' ? ['gymId', 'creatorId'] : ['creatorId', 'gymId'];
+    const [partyField, otherField] =
+        viewer.type === 'gym' ? ['gymId', 'creatorId'] : ['creatorId', 'gymId'];
     const page = await loadCollaborationPage({ partyField, userId: viewer.id, status, cursor });
     const otherIds = page.records.map((collaboration) => collaboration[otherField]);
     const profiles = await loadVisibleProfiles(otherIds, viewer);

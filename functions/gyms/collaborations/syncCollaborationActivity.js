@@ -5,7 +5,10 @@ import getCollaborationRef from './getCollaborationRef.js';
 export default async function syncCollaborationActivity({ gymId, creatorId, senderId }, context) {
     const isInvitation = senderId === gymId;
     const recipientId = isInvitation ? creatorId : gymId;
-    const shared = { sourcePath: getCollaborationRef(gymId, creatorId).path, path: '/collaborations' };
+    const shared = {
+        sourcePath: getCollaborationRef(gymId, creatorId).path,
+        path: '/collaborations',
+    };
     const proposal = {
         userId: recipientId,
         actorId: senderId,
@@ -19,6 +22,8 @@ export default async function syncCollaborationActivity({ gymId, creatorId, send
         isSourceActive: ({ status }) => status === 'accepted',
     };
     await Promise.all(
-        [proposal, acceptance].map((activity) => recordActivity({ ...shared, ...activity }, context)),
+        [proposal, acceptance].map((activity) =>
+            recordActivity({ ...shared, ...activity }, context),
+        ),
     );
 }

@@ -14,7 +14,10 @@ async function listGymPosts({ gymId, cursor }, context) {
         Filter.where('gymId', '==', gymId),
         Filter.where('collaboratorIds', 'array-contains', gymId),
     );
-    const [page] = await Promise.all([loadPostPage(filter, cursor), requireVisibleGym(gymId, context.viewer)]);
+    const [page] = await Promise.all([
+        loadPostPage(filter, cursor),
+        requireVisibleGym(gymId, context.viewer),
+    ]);
     const posts = page.records.filter((post) => !(post.isHiddenByGym && post.gymId === gymId));
     return { items: await buildPostViews(posts, context), nextCursor: page.nextCursor };
 }

@@ -6,7 +6,9 @@ import writeTrainerFields from './writeTrainerFields.js';
 const MEMBER_FIELDS = { type: 'member', specialties: [], affiliationGymIds: [] };
 
 function deleteTrainerProfile(input, { viewer }) {
-    return db.runTransaction((transaction) => writeTrainerFields(transaction, viewer, MEMBER_FIELDS));
+    return db.runTransaction((transaction) =>
+        writeTrainerFields(transaction, viewer, MEMBER_FIELDS),
+    );
 }
 
 export default { schema: z.object({}), handler: deleteTrainerProfile };
