@@ -4,11 +4,13 @@ import MatchPromptHost from '../components/4.2_Swipe/MatchPromptHost.js';
 import NotificationListener from '../components/NotificationListener.js';
 import PositionSync from '../components/PositionSync.js';
 import usePreloadVideoToolkit from '../hooks/usePreloadVideoToolkit.js';
+import useRemovalNotice from '../hooks/useRemovalNotice.js';
 import useStreakHaptic from '../hooks/useStreakHaptic.js';
 
 export default function MemberListeners() {
     usePreloadVideoToolkit();
     useStreakHaptic();
+    useRemovalNotice();
     return (
         <>
             <NotificationListener />
