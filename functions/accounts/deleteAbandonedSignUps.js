@@ -1,6 +1,7 @@
 /** Sweep: deletes accounts that passed the age check and never finished Profile Setup. */
 import { DAY_MS } from '../domain/time.js';
 import { db } from '../runtime/firebase.js';
+import runForEach from '../runtime/runForEach.js';
 import deleteSignUp from './deleteSignUp.js';
 
 const BATCH_SIZE = 100;
@@ -13,5 +14,5 @@ export default async function deleteAbandonedSignUps(context) {
         .limit(BATCH_SIZE)
         .get();
     // Sequential, because Firebase Auth limits the rate of account deletions.
-    for (const { id } of docs) await deleteSignUp(id, context);
+    await runForEach(docs, ({ id }) => deleteSignUp(id, context), { concurrency: 1 });
 }

@@ -6,6 +6,7 @@ import { FORMAT_VERSION } from '../domain/records.js';
 import { DAY_MS, HOUR_MS } from '../domain/time.js';
 import { auth, db } from '../runtime/firebase.js';
 import loadRecords from '../runtime/loadRecords.js';
+import runForEach from '../runtime/runForEach.js';
 import deleteSignUp from './deleteSignUp.js';
 
 const PAGE_SIZE = 500;
@@ -27,8 +28,9 @@ export default async function deleteUnregisteredAuthUsers(context) {
         .filter((authUser) => isCandidate(authUser, context.now))
         .map(({ uid }) => uid);
     const users = await loadRecords('users', candidateIds);
-    for (const id of candidateIds) {
-        if (!users.has(id)) await deleteSignUp(id, context);
-    }
+    const unregisteredIds = candidateIds.filter((id) => !users.has(id));
+
+    // Saved first, so that a failing deletion does not stop the scan. The next cycle retries it.
     await cursorRef.set({ v: FORMAT_VERSION, pageToken: page.pageToken ?? null });
+    await runForEach(unregisteredIds, (id) => deleteSignUp(id, context), { concurrency: 1 });
 }

@@ -5,6 +5,7 @@ import { ADDRESS_TAKEN_MESSAGE } from '../domain/authSchemas.js';
 import UserError from '../domain/UserError.js';
 import { rejectBannedAddress } from '../moderation/bannedAddresses.js';
 import { auth } from '../runtime/firebase.js';
+import { ignoreExistingDocument } from '../runtime/writeConflicts.js';
 import createUserDocument from './createUserDocument.js';
 import deleteSignUp from './deleteSignUp.js';
 import requireAdult from './requireAdult.js';
@@ -37,7 +38,7 @@ async function registerUser(registration, context) {
             isAddressConfirmed: false,
             birthDate: registration.birthDate,
         };
-        await createUserDocument(user, context);
+        await createUserDocument(user, context).catch(ignoreExistingDocument);
     } catch (error) {
         if (error instanceof UserError) await deleteSignUp(viewer.id, context);
         throw error;

@@ -3,15 +3,13 @@
  * until they agree, so it is order-independent without locking a post that is being liked.
  */
 import { isEqual } from 'es-toolkit/predicate';
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { FORMAT_VERSION } from '../domain/records.js';
 import { db } from '../runtime/firebase.js';
 import loadRecord from '../runtime/loadRecord.js';
+import { ignoreConflict } from '../runtime/writeConflicts.js';
 import { isEligibleAuthor, isEligiblePost } from './eligibility.js';
 import getExploreScore from './getExploreScore.js';
 
-const { ABORTED, ALREADY_EXISTS, FAILED_PRECONDITION, NOT_FOUND } = GrpcStatus;
-const CONFLICT_CODES = [ABORTED, ALREADY_EXISTS, FAILED_PRECONDITION, NOT_FOUND];
 
 async function buildEntry(snapshot) {
     const post = await loadRecord('posts', snapshot.id);
@@ -34,10 +32,6 @@ export default async function syncExploreEntry(postId) {
     const entry = await buildEntry(snapshot);
     if (isEqual(entry, snapshot.data())) return;
 
-    try {
-        await writeIfUnchanged(snapshot, entry);
-    } catch (error) {
-        if (!CONFLICT_CODES.includes(error.code)) throw error;
-    }
+await writeIfUnchanged(snapshot, entry).catch(ignoreConflict);
     await syncExploreEntry(postId);
 }

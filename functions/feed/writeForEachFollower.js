@@ -1,22 +1,32 @@
 /** Calls `addWrite(batch, followerId)` for each approved follower, committing in batches. */
+import { differenceBy } from 'es-toolkit/array';
 import { db } from '../runtime/firebase.js';
+import readPages from '../runtime/readPages.js';
+import runForEach from '../runtime/runForEach.js';
+import syncTimelineAuthor from './syncTimelineAuthor.js';
 
-const BATCH_SIZE = 500;
+/** Returns the follows of a page that no longer match `query`. Usually costs one read. */
+async function listEndedFollows(follows, query) {
+    const pageQuery = query.startAt(follows[0]).endAt(follows.at(-1));
+    const { count } = (await pageQuery.count().get()).data();
+    if (count === follows.length) return [];
+    return differenceBy(follows, (await pageQuery.select().get()).docs, (follow) => follow.id);
+}
 
 export default async function writeForEachFollower(authorId, addWrite) {
     const query = db
         .collection('follows')
         .where('targetId', '==', authorId)
-        .where('status', '==', 'active')
-        .select('followerId')
-        .limit(BATCH_SIZE);
+        .where('status', '==', 'active');
 
-    let { docs } = await query.get();
-    while (docs.length > 0) {
+    for await (const follows of readPages(query.select('followerId'))) {
         const batch = db.batch();
-        docs.forEach((follow) => addWrite(batch, follow.get('followerId')));
+        follows.forEach((follow) => addWrite(batch, follow.get('followerId')));
         await batch.commit();
-        if (docs.length < BATCH_SIZE) return;
-        ({ docs } = await query.startAfter(docs.at(-1)).get());
+
+        // The clean-up after an unfollow can finish between the page's read and its commit.
+        await runForEach(await listEndedFollows(follows, query), (follow) =>
+            syncTimelineAuthor(follow.get('followerId'), authorId),
+        );
     }
 }

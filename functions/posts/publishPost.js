@@ -1,16 +1,20 @@
 /** Trigger: publishes a pending post, credits the streak day and fans it out, or rejects it. */
 import { FieldValue } from 'firebase-admin/firestore';
+import { toRecord } from '../domain/records.js';
 import { STORY_LIFETIME_MS } from '../domain/stories.js';
 import { getCreditedDate } from '../domain/streak.js';
+import { MINUTE_MS } from '../domain/time.js';
 import UserError from '../domain/UserError.js';
 import runFanOut from '../feed/runFanOut.js';
 import startFanOut from '../feed/startFanOut.js';
 import resolveCollaborator from '../gyms/collaborations/resolveCollaborator.js';
 import { db } from '../runtime/firebase.js';
-import loadRecord from '../runtime/loadRecord.js';
 import creditActiveDate from '../streaks/creditActiveDate.js';
 import preparePost from './preparePost.js';
 import removeUnusedPostMedia from './removeUnusedPostMedia.js';
+
+/** Ends the retries of a post whose processing keeps failing, such as by running out of memory. */
+export const PUBLISH_DEADLINE_MS = 30 * MINUTE_MS;
 
 /** Runs `update` in a transaction if the post is still pending. */
 function updateIfPending(ref, update) {
@@ -54,13 +58,15 @@ function rejectPost(ref, error) {
     });
 }
 
-export default async function publishPost({ id, ref, after }, context) {
+export default async function publishPost({ id, ref, after, changedAt }, context) {
     if (after?.state !== 'pending') return;
 
     // A repeated delivery carries the old snapshot, and must not transcode the video again.
-    const post = await loadRecord('posts', id);
-    if (post?.state === 'pending') {
-        await commitPost(ref, post, context).catch((error) => rejectPost(ref, error));
+    const snapshot = await ref.get();
+    if (snapshot.readTime.toMillis() - changedAt.toMillis() > PUBLISH_DEADLINE_MS) {
+        await rejectPost(ref, new UserError("We couldn't finish publishing this. Try again."));
+    } else if (snapshot.get('state') === 'pending') {
+        await commitPost(ref, toRecord(snapshot), context).catch((error) => rejectPost(ref, error));
     }
     await Promise.all([runFanOut(id), removeUnusedPostMedia(id, context)]);
 }

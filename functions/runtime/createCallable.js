@@ -2,6 +2,7 @@
  * Routes `{ action, input }` to one of an area's actions, after the checks that all of them share.
  * An action is `{ schema, access?, rateLimit?: { limit, windowMs }, handler(input, context) }`.
  */
+import { cloneDeepWith } from 'es-toolkit/object';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import parseInput from '../domain/parseInput.js';
@@ -29,6 +30,13 @@ function enforceSizeLimit(data) {
     }
 }
 
+/** Firestore rejects a string with an unpaired surrogate, such as half of a pasted emoji. */
+function replaceLoneSurrogates(input) {
+    return cloneDeepWith(input, (value) =>
+        typeof value === 'string' ? value.toWellFormed() : undefined,
+    );
+}
+
 async function runAction(request, actions, services) {
     const actionName = request.data?.action;
     if (typeof actionName !== 'string' || !Object.hasOwn(actions, actionName)) {
@@ -44,7 +52,7 @@ async function runAction(request, actions, services) {
         authorizeViewer(request.auth?.token, access),
         services.clock.now(),
     ]);
-    const input = parseInput(schema, request.data.input ?? {});
+    const input = parseInput(schema, replaceLoneSurrogates(request.data.input ?? {}));
     if (rateLimit) await enforceRateLimit(rateLimitKey, rateLimit, now);
     return handler(input, { services, now, viewer, token: request.auth?.token, ipAddress });
 }

@@ -1,12 +1,20 @@
-/** Recognizes a write that failed because its document was changed or deleted concurrently. */
+/** Recognizes a write that failed because its document was created, changed or deleted concurrently. */
 import { GrpcStatus } from 'firebase-admin/firestore';
 
-const CONFLICT_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND, GrpcStatus.ABORTED];
+const { ABORTED, ALREADY_EXISTS, FAILED_PRECONDITION, NOT_FOUND } = GrpcStatus;
 
 export function isConflict(error) {
-    return CONFLICT_CODES.includes(error.code);
+    return [ABORTED, ALREADY_EXISTS, FAILED_PRECONDITION, NOT_FOUND].includes(error.code);
 }
 
 export function ignoreConflict(error) {
     if (!isConflict(error)) throw error;
+}
+
+export function ignoreMissingDocument(error) {
+    if (error.code !== NOT_FOUND) throw error;
+}
+
+export function ignoreExistingDocument(error) {
+    if (error.code !== ALREADY_EXISTS) throw error;
 }

@@ -1,21 +1,10 @@
 /** Returns a Map from folder id to the cover of its newest save that the viewer may still see. */
 import { toFolderCover } from '../domain/folders.js';
-import { isPostAvailable } from '../domain/visibility.js';
-import loadVisibleAuthors from '../profiles/loadVisibleAuthors.js';
+import loadVisiblePosts from '../posts/loadVisiblePosts.js';
 import loadPage from '../runtime/loadPage.js';
-import loadRecords from '../runtime/loadRecords.js';
 import querySavedItems from './querySavedItems.js';
 
 const MAX_COVER_CANDIDATES = 4;
-
-async function loadVisiblePosts(postIds, { viewer, now }) {
-    const posts = [...(await loadRecords('posts', postIds)).values()];
-    const availablePosts = posts.filter((post) => isPostAvailable(post, now));
-    const authorIds = availablePosts.map((post) => post.authorId);
-    const authors = await loadVisibleAuthors(authorIds, viewer);
-    const visiblePosts = availablePosts.filter((post) => authors.has(post.authorId));
-    return new Map(visiblePosts.map((post) => [post.id, post]));
-}
 
 /** Advances each `{ folder, cursor }` to its next older save, dropping folders that have none. */
 async function loadNextCandidates(positions) {

@@ -1,10 +1,9 @@
 /** Sweep: checks the streaks whose `remindAt` has passed, longest overdue first. */
-import { chunk } from 'es-toolkit/array';
 import { db } from '../runtime/firebase.js';
+import runForEach from '../runtime/runForEach.js';
 import checkStreak from './checkStreak.js';
 
 const BATCH_SIZE = 2000;
-const MAX_CONCURRENT_CHECKS = 25;
 
 export default async function sendStreakReminders(context) {
     const { docs } = await db
@@ -14,7 +13,5 @@ export default async function sendStreakReminders(context) {
         .select()
         .limit(BATCH_SIZE)
         .get();
-    for (const streaks of chunk(docs, MAX_CONCURRENT_CHECKS)) {
-        await Promise.all(streaks.map(({ id }) => checkStreak(id, context)));
-    }
+await runForEach(docs, ({ id }) => checkStreak(id, context));
 }

@@ -7,6 +7,7 @@ import { limitAsync } from 'es-toolkit/promise';
 import { MAX_PHOTO_BYTES } from '../domain/mediaLimits.js';
 import { MAX_CLIP_BYTES } from '../domain/videoLimits.js';
 import attachMedia from '../media/attachMedia.js';
+import storeFile from '../media/storeFile.js';
 import verifyUpload from '../media/verifyUpload.js';
 import transcodeVideo from './transcodeVideo.js';
 import withTemporaryDirectory from './withTemporaryDirectory.js';
@@ -21,13 +22,6 @@ function listUploads({ id, thumbnailId }) {
     const video = { id, kind: 'video', maxBytes: MAX_CLIP_BYTES };
     const thumbnail = { id: thumbnailId, kind: 'image', maxBytes: MAX_PHOTO_BYTES };
     return thumbnailId ? [video, thumbnail] : [video];
-}
-
-async function storeFile(filePath, type, { ownerId, parentPath }, context) {
-    const { id } = await context.services.mediaStore.upload(filePath, { ownerId, ...type });
-    const files = [{ id, kind: type.kind, maxBytes: Infinity }];
-    await attachMedia({ files, ownerId, parentPath }, context);
-    return id;
 }
 
 async function processVideo({ crop, ...item }, attachment, context) {
