@@ -1,6 +1,7 @@
 /** Outbox operations on follows. */
 import { joinIds } from '../../functions/domain/records.js';
 import queryClient from '../cache/queryClient.js';
+import refetchAfterWrite from '../cache/refetchAfterWrite.js';
 import updateCachedItem from '../cache/updateCachedItem.js';
 import activityQuery from '../activity/activityQuery.js';
 import createRecord from '../firebase/createRecord.js';
@@ -15,7 +16,7 @@ async function sendFollow({ id: targetId, userId: followerId, payload: { followS
     const applyStatus = (member) => member && { ...member, followStatus };
     updateCachedItem(targetId, applyStatus);
     queryClient.setQueryData(getProfileQuery(targetId).queryKey, applyStatus);
-    await queryClient.invalidateQueries({ queryKey: activityQuery.queryKey });
+    await refetchAfterWrite(activityQuery);
 }
 
 export default {

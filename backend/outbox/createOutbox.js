@@ -2,6 +2,7 @@
  * One account's durable queue of writes. Entries in a lane are sent in order; lanes run in
  * parallel. A new entry replaces a queued one with the same type and id.
  */
+import { difference, uniqWith } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
 import { delay } from 'es-toolkit/promise';
 import UserError from '../../functions/domain/UserError.js';
@@ -9,6 +10,8 @@ import UserError from '../../functions/domain/UserError.js';
 const RETRY_DELAYS_MS = [1000, 3000, 9000];
 const RETRIES_EXHAUSTED_MESSAGE = "We couldn't reach Liftfolk.";
 const STORAGE_FULL_MESSAGE = "This couldn't be saved on your phone. Free some space and try again.";
+
+const isSameWrite = (first, second) => first.type === second.type && first.id === second.id;
 
 /**
  * @param store A zustand store of `{ entries }` that screens observe.
@@ -105,7 +108,10 @@ export default function createOutbox({
 
     return {
         async start() {
-            const entries = await storage.load();
+            // The app can be killed between storing an entry and removing the one it replaces.
+            const stored = await storage.load();
+            const entries = uniqWith([...stored].reverse(), isSameWrite).reverse();
+            await Promise.all(difference(stored, entries).map(removeEntry));
             lastSequence = entries.at(-1)?.sequence ?? 0;
             setEntries(entries);
             drainLanes();
@@ -129,9 +135,7 @@ export default function createOutbox({
                 state: 'pending',
                 retryCount: 0,
             };
-            const replaced = getEntries().filter(
-                ({ type, id }) => type === entry.type && id === entry.id,
-            );
+            const replaced = getEntries().filter((queued) => isSameWrite(queued, entry));
 
             setEntries([...getEntries(), { ...entry, state: 'saving' }]);
             try {

@@ -1,5 +1,6 @@
 /** Stores each outbox entry under its own AsyncStorage key, with copies of its files. */
 import { sortBy } from 'es-toolkit/array';
+import * as z from 'zod';
 import {
     getAccountKey,
     listStoredKeys,
@@ -8,12 +9,28 @@ import {
     writeStoredValue,
 } from '../device/accountStorage.js';
 import localFiles from '../device/localFiles.js';
+import operations from './operations.js';
+
+const storedEntrySchema = z.looseObject({
+    type: z.enum(Object.keys(operations)),
+    sequence: z.int(),
+    state: z.enum(['pending', 'failed']),
+    payload: z.looseObject({}),
+    files: z.array(z.looseObject({ name: z.string() })),
+});
+
+/** Returns null for an entry that is unreadable or of an unknown type. It stays in storage. */
+function readEntry(key) {
+    return readStoredValue(key)
+        .then(storedEntrySchema.parse)
+        .catch(() => null);
+}
 
 export default function createOutboxStorage(userId) {
     const keyPrefix = getAccountKey(userId, 'outbox:');
 
     async function load() {
-        const entries = await Promise.all((await listStoredKeys(keyPrefix)).map(readStoredValue));
+        const entries = await Promise.all((await listStoredKeys(keyPrefix)).map(readEntry));
         return sortBy(entries.filter(Boolean), ['sequence']);
     }
 

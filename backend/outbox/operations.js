@@ -4,6 +4,7 @@
  * send({ id, userId, payload, mediaIds, saveChanges, signal })  Must be idempotent.
  * refusalMessage  Shown when the rules deny the write.
  * failureTitle    If set, Home lists the failed entry under this title, with Retry and Discard.
+ * discardType  The operation to queue, with the same id, when the member discards the entry.
  * timeoutMs
  */
 import chatOperations from '../chat/operations.js';

@@ -43,8 +43,9 @@ async function openSession(storedState) {
 }
 
 async function restoreSession() {
-    const account = await readStoredValue(SESSION_KEY);
-    if (account) await openSession({ ...account, isRestored: true });
+    // If the stored session is unreadable, the start waits for the server instead.
+    const account = await readStoredValue(SESSION_KEY).catch(noop);
+    if (account?.userId) await openSession({ ...account, isRestored: true });
 }
 
 async function switchSession(authUser) {
