@@ -22,7 +22,7 @@ const storedEntrySchema = z.looseObject({
 /** Returns null for an entry that is unreadable or of an unknown type. It stays in storage. */
 function readEntry(key) {
     return readStoredValue(key)
-        .then(storedEntrySchema.parse)
+        .then((entry) => storedEntrySchema.parse(entry))
         .catch(() => null);
 }
 

@@ -8,7 +8,5 @@ const isListed = (type) => type === 'post' || Boolean(operations[type].failureTi
 
 export default function retryUnlistedWrites() {
     const { entries } = outboxStore.getState();
-    entries
-        .filter(({ state, type }) => state === 'failed' && !isListed(type))
-        .forEach(retryWrite);
+    entries.filter(({ state, type }) => state === 'failed' && !isListed(type)).forEach(retryWrite);
 }

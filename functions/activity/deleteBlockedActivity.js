@@ -5,7 +5,7 @@ import deleteByQuery from '../runtime/deleteByQuery.js';
 import { db } from '../runtime/firebase.js';
 
 export default async function deleteBlockedActivity(change) {
-const block = await loadCurrentBlock(change);
+    const block = await loadCurrentBlock(change);
     if (!block) return;
     for (const [userId, actorId] of listDirections(block)) {
         await deleteByQuery(

@@ -3,7 +3,6 @@ import { ignoreMissingDocument } from '../runtime/writeConflicts.js';
 
 const BATCH_SIZE = 200;
 
-
 export default async function markQueryRead(query) {
     const unread = query.where('isUnread', '==', true).select().limit(BATCH_SIZE);
     let markedCount;

@@ -10,7 +10,6 @@ import { ignoreConflict } from '../runtime/writeConflicts.js';
 import { isEligibleAuthor, isEligiblePost } from './eligibility.js';
 import getExploreScore from './getExploreScore.js';
 
-
 async function buildEntry(snapshot) {
     const post = await loadRecord('posts', snapshot.id);
     if (!isEligiblePost(post)) return undefined;
@@ -32,6 +31,6 @@ export default async function syncExploreEntry(postId) {
     const entry = await buildEntry(snapshot);
     if (isEqual(entry, snapshot.data())) return;
 
-await writeIfUnchanged(snapshot, entry).catch(ignoreConflict);
+    await writeIfUnchanged(snapshot, entry).catch(ignoreConflict);
     await syncExploreEntry(postId);
 }

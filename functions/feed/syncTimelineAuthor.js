@@ -49,7 +49,10 @@ async function removeAuthor(userId, authorId) {
 
 /** The app listens to the User document, and refetches Home when this version changes. */
 async function incrementTimelineVersion(userId) {
-    await db.doc(`users/${userId}`).update({ timelineVersion: FieldValue.increment(1) }).catch(ignoreMissingDocument);
+    await db
+        .doc(`users/${userId}`)
+        .update({ timelineVersion: FieldValue.increment(1) })
+        .catch(ignoreMissingDocument);
 }
 
 /** Applies the stored follow, and repeats if it changed meanwhile. */

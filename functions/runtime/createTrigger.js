@@ -36,6 +36,6 @@ export default function createTrigger({ collectionName, handlers, options }, ser
             changedAt: data.after.updateTime,
         };
         const context = { services, now: await services.clock.now() };
-await runHandlers(handlers, change, context).catch(rethrowIfRetryable);
+        await runHandlers(handlers, change, context).catch(rethrowIfRetryable);
     });
 }

@@ -13,5 +13,5 @@ export default async function sendStreakReminders(context) {
         .select()
         .limit(BATCH_SIZE)
         .get();
-await runForEach(docs, ({ id }) => checkStreak(id, context));
+    await runForEach(docs, ({ id }) => checkStreak(id, context));
 }
