@@ -1,6 +1,7 @@
 /** Settings: a list of sections. Each renders its own title and rows. */
 import AboutSettings from '../components/5.3_Settings/AboutSettings.js';
 import AccountSettings from '../components/5.3_Settings/AccountSettings.js';
+import DatingSettings from '../components/5.3_Settings/DatingSettings.js';
 import HealthSettings from '../components/5.3_Settings/HealthSettings.js';
 import PrivacySettings from '../components/5.3_Settings/PrivacySettings.js';
 import SettingsPage from '../components/5.3_Settings/SettingsPage.js';
@@ -11,6 +12,7 @@ export default function Settings() {
         <SettingsPage title="Settings">
             <AccountSettings />
             <PrivacySettings />
+            <DatingSettings />
             <HealthSettings />
             <AboutSettings />
             <SignOutSettings />
