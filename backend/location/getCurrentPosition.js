@@ -14,7 +14,7 @@ const UNAVAILABLE_MESSAGE = "We couldn't find your location. Check that it's on 
 /**
  * Resolves with `{ lat, lng, accuracyM }`. Rejects with a UserError coded 'permission-denied' or
  * 'unavailable'.
- * @param canPrompt Whether the system's permission dialog may be shown.
+ * @param canPrompt Whether the system may ask for permission, or on Android to turn location on.
  */
 export default async function getCurrentPosition({ canPrompt = true } = {}) {
     const { status } = canPrompt
@@ -26,7 +26,8 @@ export default async function getCurrentPosition({ canPrompt = true } = {}) {
         });
     }
     try {
-        const readPosition = () => Location.getCurrentPositionAsync(POSITION_OPTIONS);
+        const options = { ...POSITION_OPTIONS, mayShowUserSettingsDialog: canPrompt };
+        const readPosition = () => Location.getCurrentPositionAsync(options);
         const { coords } = await withTimeout(readPosition, TIMEOUT_MS);
         return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy };
     } catch (cause) {

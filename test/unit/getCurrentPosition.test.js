@@ -24,6 +24,15 @@ test('without canPrompt, a missing permission rejects and shows no dialog', asyn
     expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
+test("without canPrompt, Android's location settings dialog is disabled", async () => {
+    Location.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
+    Location.getCurrentPositionAsync.mockResolvedValue({ coords: { latitude: 1, longitude: 2 } });
+
+    await getCurrentPosition({ canPrompt: false });
+
+    expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(expect.objectContaining({ mayShowUserSettingsDialog: false }));
+});
+
 test('a fix that takes 15 s rejects as too slow', async () => {
     Location.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
 
