@@ -2,6 +2,7 @@
 import AboutSettings from '../components/5.3_Settings/AboutSettings.js';
 import AccountSettings from '../components/5.3_Settings/AccountSettings.js';
 import DatingSettings from '../components/5.3_Settings/DatingSettings.js';
+import GymSettings from '../components/5.3_Settings/GymSettings.js';
 import HealthSettings from '../components/5.3_Settings/HealthSettings.js';
 import PrivacySettings from '../components/5.3_Settings/PrivacySettings.js';
 import SettingsPage from '../components/5.3_Settings/SettingsPage.js';
@@ -13,6 +14,7 @@ export default function Settings() {
             <AccountSettings />
             <PrivacySettings />
             <DatingSettings />
+            <GymSettings />
             <HealthSettings />
             <AboutSettings />
             <SignOutSettings />
