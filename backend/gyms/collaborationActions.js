@@ -4,7 +4,7 @@ import callAction from '../firebase/callAction.js';
 
 async function callCollaborationAction(action, userId) {
     try {
-        await callAction('gyms', action, { userId });
+        return await callAction('gyms', action, { userId });
     } finally {
         // A refusal means that the other party changed the collaboration, so it also refetches.
         queryClient.invalidateQueries({ queryKey: ['collaborations'] });

@@ -8,6 +8,7 @@ import Touchable from './Touchable.js';
 export default function MemberRow({
     member,
     subtitle = member.handle && `@${member.handle}`,
+    subtitleLineCount = 1,
     onPress,
     right,
     style,
@@ -21,7 +22,7 @@ export default function MemberRow({
                     {member.name}
                 </AppText>
                 {Boolean(subtitle) && (
-                    <AppText variant="secondary" numberOfLines={1}>
+                    <AppText variant="secondary" numberOfLines={subtitleLineCount}>
                         {subtitle}
                     </AppText>
                 )}

@@ -40,7 +40,7 @@ export default function Collaborations() {
                             Once you both agree, either of you can add the other to a new post. It
                             names you both and shows on both pages.
                         </AppText>
-                        <ProposeButton isGym={isGym} />
+                        <ProposeButton isGym={isGym} collaborations={list.items} />
                     </View>
                 }
                 emptyState={

@@ -68,8 +68,7 @@ describe('an invitation', () => {
     });
 
     test("is accepted by the creator's own request", async () => {
-        await proposeTo(creator, gym);
-
+        expect(await proposeTo(creator, gym)).toEqual({ state: 'accepted' });
         expect(await listCollaboratorIds()).toEqual([creator.id]);
     });
 

@@ -30,7 +30,9 @@ test("without canPrompt, Android's location settings dialog is disabled", async 
 
     await getCurrentPosition({ canPrompt: false });
 
-    expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(expect.objectContaining({ mayShowUserSettingsDialog: false }));
+    expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(
+        expect.objectContaining({ mayShowUserSettingsDialog: false }),
+    );
 });
 
 test('a fix that takes 15 s rejects as too slow', async () => {

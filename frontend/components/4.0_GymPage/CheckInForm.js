@@ -50,7 +50,7 @@ export default function CheckInForm({ gym, checkIn, onDone }) {
                 value={isFriendsOnly}
                 onChange={setFriendsOnlyChoice}
             />
-            <DiscoveryBanner message="Discovery is off, so nobody will see your check-in." />
+            <DiscoveryBanner message="Discovery is off, so nobody will see your check-in or find you in Nearby." />
             {isDenied && (
                 <Banner
                     variant="danger"

@@ -13,6 +13,7 @@ export default function GymMemberRow({ member, right = <FollowButton member={mem
             member={member}
             role="link"
             subtitle={specialties.length > 0 ? joinLabels(...specialties) : describeMember(member)}
+            subtitleLineCount={2}
             right={right}
             style={style}
             onPress={() => openMember(member)}

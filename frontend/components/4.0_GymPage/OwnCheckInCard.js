@@ -51,7 +51,7 @@ export default function OwnCheckInCard({ gym, checkIn }) {
                     onPress={() => setIsEditing(true)}
                 />
             </View>
-            <DiscoveryBanner message="Discovery is off, so nobody can see that you're here." />
+            <DiscoveryBanner message="Discovery is off, so nobody sees you here or in Nearby." />
             {user.discoverable && (
                 <SwitchRow
                     label="Needs a spot"

@@ -32,7 +32,7 @@ export default function CheckInTotalsCard() {
                     icon={LocationTick}
                     label="Check-ins"
                     value={totals ? formatCount(sumBy(totals, ({ count }) => count)) : '—'}
-                    unit={
+                    note={
                         totals && `${formatDay(totals[0].date)} – ${formatDay(totals.at(-1).date)}`
                     }
                     style={styles.total}
@@ -56,9 +56,7 @@ export default function CheckInTotalsCard() {
             ) : (
                 <QueryState query={query} skeleton={<Skeleton style={styles.skeleton} />} />
             )}
-            <AppText variant="caption">
-                Totals count everyone. Past visits stay private to each member.
-            </AppText>
+            <AppText variant="caption">Totals include members with discovery off.</AppText>
         </Card>
     );
 }

@@ -10,14 +10,19 @@ import EmptyState from '../EmptyState.js';
 import MemberRow from '../MemberRow.js';
 import PagedSheetList from '../PagedSheetList.js';
 import SearchField from '../SearchField.js';
+import Tag from '../Tag.js';
 
-export default function CreatorList({ onInvite }) {
+const LABELS_BY_STATE = { sent: 'Invited', accepted: 'Collaborating' };
+
+export default function CreatorList({ collaborations, onInvite }) {
     const { userId } = useSession();
     const { fieldProps, searchedText, list } = useSearch((text) =>
         text ? getProfileSearchQuery(text) : getConnectionsQuery(userId, 'followers'),
     );
 
     function renderCreator({ item: member }) {
+        const state = collaborations.find(({ id }) => id === member.id)?.collaborationState;
+        const stateLabel = LABELS_BY_STATE[state];
         const inviteButton = (
             <Button
                 label="Invite"
@@ -26,7 +31,13 @@ export default function CreatorList({ onInvite }) {
                 onPress={() => onInvite(member)}
             />
         );
-        return <MemberRow member={member} subtitle={describeMember(member)} right={inviteButton} />;
+        return (
+            <MemberRow
+                member={member}
+                subtitle={describeMember(member)}
+                right={stateLabel ? <Tag label={stateLabel} /> : inviteButton}
+            />
+        );
     }
 
     return (

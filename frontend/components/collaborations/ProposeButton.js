@@ -10,13 +10,16 @@ import GymPicker from '../pickers/GymPicker.js';
 import Sheet from '../Sheet.js';
 import CreatorList from './CreatorList.js';
 
-export default function ProposeButton({ isGym }) {
+export default function ProposeButton({ isGym, collaborations }) {
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const closePicker = () => setIsPickerOpen(false);
     const { mutate, isPending } = useMutation({
         mutationFn: (account) => proposeCollaboration(account.id),
         onMutate: closePicker,
-        onSuccess: () => showToast(isGym ? 'Invitation sent.' : 'Request sent.'),
+        onSuccess({ state }, { handle }) {
+            if (state === 'accepted') showToast(`You collaborate with @${handle}.`);
+            else showToast(isGym ? 'Invitation sent.' : 'Request sent.');
+        },
         onError: showError,
     });
     const label = isGym ? 'Invite a creator' : 'Ask a gym';
@@ -33,7 +36,7 @@ export default function ProposeButton({ isGym }) {
             />
             {isGym ? (
                 <Sheet size="tall" {...pickerProps}>
-                    <CreatorList onInvite={mutate} />
+                    <CreatorList collaborations={collaborations} onInvite={mutate} />
                 </Sheet>
             ) : (
                 <GymPicker {...pickerProps} onSelect={mutate} />

@@ -35,10 +35,13 @@ async function proposeCollaboration({ userId }, context) {
         const stored = toRecord(await transaction.get(ref));
         const state = getCollaborationState(stored, viewer.id);
         if (state === 'none') transaction.create(ref, proposal);
-        if (state === 'received') transaction.update(ref, { status: 'accepted' });
-        return stored ?? proposal;
+        if (state !== 'received') return stored ?? proposal;
+
+        transaction.update(ref, { status: 'accepted' });
+        return { ...stored, status: 'accepted' };
     });
     await syncCollaborationActivity(collaboration, context);
+    return { state: getCollaborationState(collaboration, viewer.id) };
 }
 
 export default {
