@@ -1,5 +1,6 @@
 /** The scrolling messages. It opens at the newest and keeps its position when older ones load. */
 import { FlashList } from '@shopify/flash-list';
+import { pick } from 'es-toolkit';
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -15,12 +16,21 @@ import EmptyConversation from './EmptyConversation.js';
 import MessageRow from './MessageRow.js';
 import SeparatorRow from './SeparatorRow.js';
 
-const SCROLL_ANCHOR = { startRenderingFromBottom: true };
-const FOLLOWING_SCROLL_ANCHOR = {
-    ...SCROLL_ANCHOR,
+const SCROLL_ANCHOR = {
+    startRenderingFromBottom: true,
     autoscrollToBottomThreshold: 0.2,
     animateAutoScrollToBottom: false,
 };
+/** The other fields change with every message, which would render every row again. */
+const ROW_CONVERSATION_FIELDS = [
+    'id',
+    'kind',
+    'userId',
+    'members',
+    'formerMembers',
+    'hiddenUserIds',
+    'historyStartsAt',
+];
 const SEPARATOR_TYPES = ['time', 'unread', 'notice'];
 
 export default function MessageList({ conversation, list, messages, onReply, onOpenOptions }) {
@@ -57,7 +67,7 @@ export default function MessageList({ conversation, list, messages, onReply, onO
         return (
             <MessageRow
                 row={row}
-                conversation={conversation}
+                conversation={pick(conversation, ROW_CONVERSATION_FIELDS)}
                 receipt={row.isLast && describeReceipt(row.message, readers.items, conversation)}
                 isHighlighted={row.id === targetId}
                 onReply={onReply}
@@ -78,7 +88,7 @@ export default function MessageList({ conversation, list, messages, onReply, onO
                 renderItem={renderRow}
                 keyExtractor={(row) => row.id}
                 getItemType={(row) => row.type}
-                maintainVisibleContentPosition={targetId ? SCROLL_ANCHOR : FOLLOWING_SCROLL_ANCHOR}
+                maintainVisibleContentPosition={SCROLL_ANCHOR}
                 keyboardDismissMode="interactive"
                 keyboardShouldPersistTaps="handled"
                 onStartReachedThreshold={0.5}

@@ -1,14 +1,10 @@
 /** The options of the selected `message`, and the report sheet that they lead to. */
 import { useState } from 'react';
 import { findParticipant } from '../../../functions/domain/messageText.js';
-import { formatMessageTime } from '../../helper/chat/buildMessageRows.js';
-import useNow from '../../hooks/useNow.js';
 import ReportSheet from '../report/ReportSheet.js';
-import Sheet from '../Sheet.js';
-import MessageOptions from './MessageOptions.js';
+import MessageOptionsSheet from './MessageOptionsSheet.js';
 
 export default function MessageSheets({ conversation, message, onReply, onClose }) {
-    const now = useNow();
     const [report, setReport] = useState(null);
 
     function startReport() {
@@ -23,15 +19,13 @@ export default function MessageSheets({ conversation, message, onReply, onClose 
     return (
         <>
             {message && (
-                <Sheet isOpen title={formatMessageTime(message.createdAt, now)} onClose={onClose}>
-                    <MessageOptions
-                        message={message}
-                        conversation={conversation}
-                        onReply={() => onReply(message.id)}
-                        onReport={startReport}
-                        onClose={onClose}
-                    />
-                </Sheet>
+                <MessageOptionsSheet
+                    message={message}
+                    conversation={conversation}
+                    onReply={() => onReply(message.id)}
+                    onReport={startReport}
+                    onClose={onClose}
+                />
             )}
             {report && (
                 <ReportSheet

@@ -5,17 +5,24 @@
 import { useIsFocused } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useDebounce } from 'use-debounce';
 import { setPresence } from '../../../backend/chat/messageActions.js';
 import { PRESENCE_HEARTBEAT_MS } from '../../../functions/domain/chat.js';
 import useIsForeground from '../useIsForeground.js';
 
-export default function usePresence(conversation, newestMessage) {
-    const { id, isRequest } = conversation;
+/** A burst of messages is reported as read with one write. */
+const READ_DEBOUNCE_MS = 400;
+
+/** @param messages The delivered messages, newest first. */
+export default function usePresence(conversation, messages) {
+    const { id, userId, isRequest } = conversation;
+    const lastReceivedAt = messages.find(({ senderId }) => senderId !== userId)?.createdAt;
     const isForeground = useIsForeground();
     const isOnScreen = useIsFocused() && isForeground;
 
     const [readAt, setReadAt] = useState(conversation.readAt);
-    if (isOnScreen && newestMessage?.createdAt > readAt) setReadAt(newestMessage.createdAt);
+    if (isOnScreen && lastReceivedAt > readAt) setReadAt(lastReceivedAt);
+    const [debouncedReadAt] = useDebounce(readAt, READ_DEBOUNCE_MS);
 
     // Queueing fails only when the phone's storage is full, and the next heartbeat tries again.
     const reportPresence = useEffectEvent((isPresent) => {
@@ -27,7 +34,7 @@ export default function usePresence(conversation, newestMessage) {
         reportPresence(true);
         const timer = setInterval(() => reportPresence(true), PRESENCE_HEARTBEAT_MS);
         return () => clearInterval(timer);
-    }, [isRequest, isForeground, readAt]);
+    }, [isRequest, isForeground, debouncedReadAt]);
 
     useEffect(() => (isRequest ? undefined : () => reportPresence(false)), [isRequest]);
 }

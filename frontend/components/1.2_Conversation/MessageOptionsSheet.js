@@ -1,19 +1,23 @@
-/** What can be done with a message: react, reply, copy, and unsend or report. */
+/** What can be done with a message: react, reply, copy, and unsend or report. Mount it to open it. */
 import { setStringAsync } from 'expo-clipboard';
 import Back from 'iconsax-react-nativejs/dist/esm/Back';
 import Copy from 'iconsax-react-nativejs/dist/esm/Copy';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
-import { StyleSheet, View } from 'react-native';
 import { setReaction, unsendMessage } from '../../../backend/chat/messageActions.js';
+import { describeMessage, getSenderName } from '../../../functions/domain/messageText.js';
+import { formatMessageTime } from '../../helper/chat/buildMessageRows.js';
 import runConfirmedAction from '../../helper/runConfirmedAction.js';
 import showError from '../../helper/showError.js';
 import showToast from '../../helper/showToast.js';
-import { spacing } from '../../theme.js';
-import LinkRow from '../LinkRow.js';
+import useNow from '../../hooks/useNow.js';
+import OptionsSheet from '../OptionsSheet.js';
+import { OTHER_PALETTE } from './bubblePalettes.js';
+import Quote from './Quote.js';
 import ReactionPicker from './ReactionPicker.js';
 
-export default function MessageOptions({ message, conversation, onReply, onReport, onClose }) {
+export default function MessageOptionsSheet({ message, conversation, onReply, onReport, onClose }) {
+    const now = useNow();
     const isOwn = message.senderId === conversation.userId;
 
     function selectReaction(emoji) {
@@ -40,29 +44,28 @@ export default function MessageOptions({ message, conversation, onReply, onRepor
         isOwn && { icon: Trash, label: 'Unsend', isDestructive: true, onPress: confirmUnsend },
         !isOwn && { icon: Flag, label: 'Report', isDestructive: true, onPress: onReport },
     ];
-
-    return (
-        <View style={styles.options}>
+    const header = (
+        <>
+            <Quote
+                title={getSenderName(message.senderId, conversation)}
+                text={describeMessage(message, conversation)}
+                palette={OTHER_PALETTE}
+            />
             <ReactionPicker
                 message={message}
                 conversation={conversation}
                 onSelect={selectReaction}
             />
-            {options.filter(Boolean).map(({ onPress, ...option }) => (
-                <LinkRow
-                    key={option.label}
-                    {...option}
-                    hasChevron={false}
-                    onPress={() => {
-                        onClose();
-                        onPress();
-                    }}
-                />
-            ))}
-        </View>
+        </>
+    );
+
+    return (
+        <OptionsSheet
+            isOpen
+            title={formatMessageTime(message.createdAt, now)}
+            header={header}
+            options={options.filter(Boolean)}
+            onClose={onClose}
+        />
     );
 }
-
-const styles = StyleSheet.create({
-    options: { gap: spacing.sm },
-});
