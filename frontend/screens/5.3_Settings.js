@@ -1,6 +1,7 @@
 /** Settings: a list of sections. Each renders its own title and rows. */
 import AboutSettings from '../components/5.3_Settings/AboutSettings.js';
 import AccountSettings from '../components/5.3_Settings/AccountSettings.js';
+import DataSettings from '../components/5.3_Settings/DataSettings.js';
 import DatingSettings from '../components/5.3_Settings/DatingSettings.js';
 import GymSettings from '../components/5.3_Settings/GymSettings.js';
 import HealthSettings from '../components/5.3_Settings/HealthSettings.js';
@@ -16,6 +17,7 @@ export default function Settings() {
             <DatingSettings />
             <GymSettings />
             <HealthSettings />
+            <DataSettings />
             <AboutSettings />
             <SignOutSettings />
         </SettingsPage>

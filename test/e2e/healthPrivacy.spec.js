@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { clickButton, expectHome, submitSignIn } from '../support/accountPages.js';
+import { createDaterPair, getLocationOptions, waitForSwipe } from '../support/dating.js';
 import { finishDraft, startDraft, waitForPublishedPost } from '../support/editor.js';
 import { expect, test } from '../support/fixtures.js';
 import {
@@ -21,6 +22,11 @@ async function openSettings(page) {
     await clickButton(page, 'Settings');
 }
 
+async function openSwipe(page) {
+    await openTab(page, 'Meet');
+    await openTab(page, 'Swipe');
+}
+
 async function publishPhoto(page, member) {
     const buffer = await sharp({
         create: { width: 400, height: 500, channels: 3, background: 'teal' },
@@ -31,6 +37,12 @@ async function publishPhoto(page, member) {
     await startDraft(page, { name: 'lift.jpg', mimeType: 'image/jpeg', buffer });
     await finishDraft(page, 'Leg day');
     await waitForPublishedPost(member);
+}
+
+async function likeCard(page, member, cardOwner) {
+    await openSwipe(page);
+    await clickButton(page, 'Like');
+    await waitForSwipe(member, cardOwner);
 }
 
 /** Makes the Tracker throw an error that quotes a health value, and waits for the crash report. */
@@ -55,9 +67,9 @@ async function crashTracker(page) {
 test('acceptance 10: no health value reaches another member, a request, a log or Firestore', async ({
     openApp,
 }) => {
-    const [member, viewer] = await Promise.all([createMember(), createMember()]);
+    const { ana: member, ben: viewer } = await createDaterPair();
     await followMember(viewer, member);
-    const page = await openApp(member, '/progress/tracker');
+    const page = await openApp(member, '/progress/tracker', getLocationOptions(member));
     const requests = recordRequests(page);
     const logLines = [];
     page.on('console', (message) => logLines.push(message.text()));
@@ -70,12 +82,18 @@ test('acceptance 10: no health value reaches another member, a request, a log or
         true,
     );
     await publishPhoto(page, member);
+    await likeCard(page, member, viewer);
     await crashTracker(page);
 
-    const viewerPage = await openApp(viewer, `/member/${member.id}`);
+    const viewerPage = await openApp(viewer, `/member/${member.id}`, getLocationOptions(viewer));
     await expect(viewerPage.getByRole('tab', { name: 'Posts' })).toBeVisible();
     expect(hasHealthData(await viewerPage.content())).toBe(false);
+    await clickButton(viewerPage, 'Back');
+    await openSwipe(viewerPage);
+    await expect(viewerPage.getByRole('heading', { name: 'Ana, 30' })).toBeVisible();
+    expect(hasHealthData(await viewerPage.content())).toBe(false);
     expect(requests.join()).toContain('Leg day');
+    expect(requests.join()).toContain('swipeCard');
     expect(requests.filter(hasHealthData)).toEqual([]);
     expect(logLines.filter(hasHealthData)).toEqual([]);
     expect((await dumpFirestore()).filter(hasHealthData)).toEqual([]);

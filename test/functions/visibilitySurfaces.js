@@ -9,6 +9,7 @@
  * A scene is `{ viewer, owner, post, bystander, bystanderPost, gym }`. `post` is the owner's, and
  * tags `gym`.
  */
+import { enableDating, listCards } from '../support/dating.js';
 import {
     checkIn,
     saveTrainerProfile,
@@ -110,6 +111,18 @@ export default [
         name: "a gym's posts",
         level: 'content',
         isShown: createResponseCheck('gyms', 'listGymPosts', ({ gym }) => ({ gymId: gym.id })),
+    },
+    {
+        name: 'Swipe',
+        level: 'profile',
+        async setUp({ viewer, owner, gym: { position } }) {
+            await enableDating(viewer, { position });
+            await enableDating(owner, { position, bio: owner.handle });
+        },
+        async isShown({ viewer, owner, gym: { position } }) {
+            const cards = await listCards({ ...viewer, position });
+            return cards.some((card) => card.bio === owner.handle);
+        },
     },
     {
         name: 'Home',
