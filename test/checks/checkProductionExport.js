@@ -1,7 +1,7 @@
 /** Exports the production entry for every platform, and fails if a bundle holds dev or test code. */
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { runCommand } from '../../dev/stack/processes.js';
+import runExpoExport from '../support/runExpoExport.js';
 
 const PLATFORMS = ['ios', 'android', 'web'];
 const OUTPUT_DIRECTORY = path.resolve('.local/production-export');
@@ -31,8 +31,14 @@ async function checkPlatform(platform) {
 
 /** Resolves with a list of problems, which is empty when the check passes. */
 export default async function checkProductionExport() {
-    const args = ['export', '--source-maps', '--no-bytecode', '--output-dir', OUTPUT_DIRECTORY];
-    if ((await runCommand('expo', args, { isQuiet: true })) !== 0) {
+    const args = [
+        '--no-minify',
+        '--source-maps',
+        '--no-bytecode',
+        '--output-dir',
+        OUTPUT_DIRECTORY,
+    ];
+    if (!(await runExpoExport(args))) {
         return ['The production export failed.'];
     }
     return (await Promise.all(PLATFORMS.map(checkPlatform))).flat();

@@ -3,11 +3,11 @@ import express from 'express';
 import { getStackPorts } from '../../dev/stack/environment.js';
 import { SetupError } from '../../dev/stack/lifecycle.js';
 import listenOnPort from '../../dev/stack/listenOnPort.js';
-import { runCommand } from '../../dev/stack/processes.js';
+import runExpoExport from './runExpoExport.js';
 
 export async function exportWebBuild(outputDirectory) {
-    const args = ['export', '--platform', 'web', '--output-dir', outputDirectory, 'dev'];
-    if ((await runCommand('expo', args, { isQuiet: true })) !== 0) {
+    const args = ['--platform', 'web', '--output-dir', outputDirectory, 'dev'];
+    if (!(await runExpoExport(args))) {
         throw new SetupError('The web export of the dev entry failed.');
     }
 }

@@ -1,0 +1,8 @@
+/** Runs `expo export` on every core, which Metro's default does not. Resolves with its success. */
+import { availableParallelism } from 'node:os';
+import { runCommand } from '../../dev/stack/processes.js';
+
+export default async function runExpoExport(args) {
+    const workerArgs = ['--max-workers', String(availableParallelism())];
+    return (await runCommand('expo', ['export', ...workerArgs, ...args], { isQuiet: true })) === 0;
+}
