@@ -14,6 +14,7 @@ import AppFrame from './frontend/components/AppFrame.js';
 import DialogHost from './frontend/components/DialogHost.js';
 import ErrorBoundary from './frontend/components/ErrorBoundary.js';
 import ToastHost from './frontend/components/ToastHost.js';
+import { configureAudioSession } from './frontend/helper/audioSession.js';
 import useSession from './frontend/hooks/useSession.js';
 import RootNavigator from './frontend/navigation/RootNavigator.js';
 
@@ -25,6 +26,9 @@ export default function App({ services }) {
     const [areFontsLoaded, fontError] = useFonts(fontFaces);
     const { isRestored, user } = useSession();
     useEffect(() => startBackend(services), [services]);
+    useEffect(() => {
+        configureAudioSession({ allowsRecording: false });
+    }, []);
 
     // The splash screen stays up until the first view renders.
     if (!isRestored || !(areFontsLoaded || fontError)) return null;

@@ -1,11 +1,11 @@
 /** A chat's one audio player: one voice note plays at a time, and it survives list recycling. */
 import { useIsFocused } from '@react-navigation/native';
-import { noop } from 'es-toolkit';
-import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
+import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { createContext, useEffect, useState } from 'react';
+import { AUDIO_PLAYER_OPTIONS } from '../../helper/audioSession.js';
 import showToast from '../../helper/showToast.js';
 
-const PLAYER_OPTIONS = { updateInterval: 100 };
+const PLAYER_OPTIONS = { ...AUDIO_PLAYER_OPTIONS, updateInterval: 100 };
 const END_TOLERANCE_SEC = 0.1;
 
 export const VoicePlayerContext = createContext(null);
@@ -16,10 +16,6 @@ export default function VoicePlayerProvider({ children }) {
     const isFocused = useIsFocused();
     const [activeUri, setActiveUri] = useState(null);
     const hasEnded = !playing && duration > 0 && currentTime >= duration - END_TOLERANCE_SEC;
-
-    useEffect(() => {
-        setAudioModeAsync({ playsInSilentMode: true }).catch(noop);
-    }, []);
 
     useEffect(() => {
         if (!isFocused) player.pause();

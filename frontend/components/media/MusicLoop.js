@@ -8,6 +8,7 @@ import heavySingle from '../../../assets/music/heavy-single.m4a';
 import lastRep from '../../../assets/music/last-rep.m4a';
 import nightRun from '../../../assets/music/night-run.m4a';
 import warmUp from '../../../assets/music/warm-up.m4a';
+import { AUDIO_PLAYER_OPTIONS } from '../../helper/audioSession.js';
 
 const TRACK_ASSETS = {
     'warm-up': warmUp,
@@ -25,7 +26,7 @@ function playLooped(player) {
 }
 
 export default function MusicLoop({ trackId, isPlaying }) {
-    const player = useAudioPlayer(TRACK_ASSETS[trackId]);
+    const player = useAudioPlayer(TRACK_ASSETS[trackId], AUDIO_PLAYER_OPTIONS);
     useEffect(() => {
         if (isPlaying) playLooped(player);
         else player.pause();

@@ -1,11 +1,12 @@
 /** Records from mount until `stop()`, the time limit or leaving the screen, whichever is first. */
 import { useIsFocused } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
-import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { RecordingPresets, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { MAX_VOICE_NOTE_SEC } from '../../../functions/domain/chatSchemas.js';
 import { SECOND_MS } from '../../../functions/domain/time.js';
 import { buildWaveform, toWaveformLevel } from '../../../functions/domain/waveform.js';
+import { configureAudioSession } from '../../helper/audioSession.js';
 import useIsForeground from '../useIsForeground.js';
 
 const RECORDING_OPTIONS = {
@@ -15,9 +16,6 @@ const RECORDING_OPTIONS = {
     isMeteringEnabled: true,
 };
 const METERING_INTERVAL_MS = 100;
-
-const setRecordingAllowed = (allowsRecording) =>
-    setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
 
 export default function useVoiceRecorder({ onError }) {
     const recorder = useAudioRecorder(RECORDING_OPTIONS);
@@ -30,7 +28,7 @@ export default function useVoiceRecorder({ onError }) {
     async function finishRecording() {
         await recorder.stop();
         const finished = { uri: recorder.uri, durationSec, waveform: buildWaveform(levels) };
-        await setRecordingAllowed(false);
+        await configureAudioSession({ allowsRecording: false });
         setRecording(finished);
         return finished;
     }
@@ -55,7 +53,7 @@ export default function useVoiceRecorder({ onError }) {
     useLayoutEffect(() => {
         let isMounted = true;
         async function startRecording() {
-            await setRecordingAllowed(true);
+            await configureAudioSession({ allowsRecording: true });
             await recorder.prepareToRecordAsync();
             recorder.record();
             if (!isMounted) await recorder.stop();
@@ -67,7 +65,7 @@ export default function useVoiceRecorder({ onError }) {
             isMounted = false;
             clearInterval(timer);
             if (recorder.isRecording) recorder.stop().catch(noop);
-            setRecordingAllowed(false).catch(noop);
+            configureAudioSession({ allowsRecording: false }).catch(noop);
         };
     }, [recorder]);
 
