@@ -10,11 +10,13 @@ import MusicPlayer from '../media/MusicPlayer.js';
 
 const PHOTO_DURATION_MS = 5000;
 const PHOTO_WITH_MUSIC_DURATION_MS = 10_000;
+const FAILURE_MESSAGE = "This story couldn't load.";
 const OFFLINE_MESSAGE = 'This story will load when you reconnect.';
 
 /** @param playback The result of usePlaybackProgress. */
 export default function StoryMedia({ story, playback, isPlaying, onEnd }) {
     const [isLoaded, setIsLoaded] = useState(false);
+    const [hasFailed, setHasFailed] = useState(false);
     const isOnline = useIsOnline();
     const [item] = story.media;
     const isPhotoPending = item.kind === 'image' && !isLoaded;
@@ -39,6 +41,10 @@ export default function StoryMedia({ story, playback, isPlaying, onEnd }) {
         playback.handleProgress(position);
     }
 
+    if (hasFailed) {
+        return <MediaStatus message={FAILURE_MESSAGE} onRetry={() => setHasFailed(false)} />;
+    }
+
     return (
         <>
             <MediaView
@@ -52,6 +58,7 @@ export default function StoryMedia({ story, playback, isPlaying, onEnd }) {
                 isLooping={false}
                 isSilent={Boolean(story.musicTrackId)}
                 onLoad={handleLoad}
+                onError={() => setHasFailed(isOnline)}
                 onProgress={handleVideoProgress}
                 onEnd={onEnd}
             />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, FeColorMatrix, Filter, Image as SvgImage } from 'react-native-svg';
 import { colors } from '../../theme.js';
 
-function FilteredPhoto({ uri, placeholderUri, matrix, onLoad }) {
+function FilteredPhoto({ uri, placeholderUri, matrix, onLoad, onError }) {
     const filterId = useId();
     const [loadedUri, setLoadedUri] = useState(null);
 
@@ -25,6 +25,7 @@ function FilteredPhoto({ uri, placeholderUri, matrix, onLoad }) {
                 accessibilityLabel=""
                 style={[StyleSheet.absoluteFill, matrix && styles.hidden]}
                 onLoad={handleLoad}
+                onError={onError}
             />
             {matrix && (
                 <Svg key={uri} width="100%" height="100%">

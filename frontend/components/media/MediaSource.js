@@ -19,6 +19,7 @@ function getUris(item) {
  * @param isActive Plays a video. `isPreloaded` mounts its player without playing.
  * @param isSilent Mutes a video whatever the mute switch says, as when its post has music.
  * @param onLoad Called when a photo has loaded.
+ * @param onError Called when the photo or video fails to load.
  * @param playerProps See VideoPlayer.
  */
 export default function MediaSource({
@@ -29,6 +30,7 @@ export default function MediaSource({
     isPreloaded = false,
     isSilent = false,
     onLoad,
+    onError,
     ...playerProps
 }) {
     const isMuted = useIsMuted();
@@ -41,6 +43,7 @@ export default function MediaSource({
                 posterUri={uris.still}
                 isPlaying={isActive}
                 isMuted={isMuted || isSilent}
+                onError={onError}
                 {...playerProps}
             />
         );
@@ -54,6 +57,7 @@ export default function MediaSource({
             placeholderUri={isThumbnail ? undefined : uris.thumbnail}
             matrix={item.kind === 'video' ? undefined : matrix}
             onLoad={onLoad}
+            onError={onError}
         />
     );
 }

@@ -18,7 +18,7 @@ function getFailureMessage(uri, isOnline) {
     return isOnline ? "This video couldn't load." : 'This video will play when you reconnect.';
 }
 
-export default function VideoPlayer({ uri, posterUri, isPlaying, style, ...surfaceProps }) {
+export default function VideoPlayer({ uri, posterUri, isPlaying, onError, ...surfaceProps }) {
     const isForeground = useIsForeground();
     const isOnline = useIsOnline();
     const [failedUri, setFailedUri] = useState(null);
@@ -31,7 +31,9 @@ export default function VideoPlayer({ uri, posterUri, isPlaying, style, ...surfa
 
     function handleStatusChange(status) {
         setIsBuffering(status === 'loading');
-        if (status === 'error') setFailedUri(uri);
+        if (status !== 'error') return;
+        setFailedUri(uri);
+        onError?.();
     }
 
     function handleFirstFrame(hasPicture) {
@@ -41,7 +43,7 @@ export default function VideoPlayer({ uri, posterUri, isPlaying, style, ...surfa
     }
 
     return (
-        <View style={[styles.player, style]}>
+        <View style={styles.player}>
             {!hasFailed && (
                 <VideoSurface
                     key={uri}
