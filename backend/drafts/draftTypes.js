@@ -6,6 +6,9 @@ import {
 } from '../../functions/domain/crop.js';
 import { MAX_PHOTOS_PER_POST } from '../../functions/domain/postSchemas.js';
 
+/** Each draft keeps a copy of its source files on the phone. */
+export const MAX_DRAFTS = 10;
+
 export const TRANSFORMATION_SLOTS = ['before', 'after', 'highlight'];
 
 export const DRAFT_TYPES = {

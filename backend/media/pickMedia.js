@@ -5,7 +5,7 @@ import {
     requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 import UserError from '../../functions/domain/UserError.js';
-import validatePickedPhoto from './validatePickedPhoto.js';
+import toPickedAsset from './toPickedAsset.js';
 
 const LAUNCH_FAILURE_MESSAGES = {
     camera: "The camera couldn't be opened. Choose from your gallery instead.",
@@ -21,20 +21,6 @@ async function requireCameraPermission() {
     );
 }
 
-function toAsset(picked, kinds) {
-    const kind = picked.type === 'video' ? 'video' : 'image';
-    if (!kinds.includes(kind)) {
-        throw new UserError(
-            kind === 'video'
-                ? "That's a video. Choose a photo."
-                : "That's a photo. Choose a video.",
-        );
-    }
-    if (kind === 'image') validatePickedPhoto(picked);
-    const { uri, width, height, mimeType } = picked;
-    return { uri, kind, width, height, mimeType };
-}
-
 /**
  * @param source 'camera' or 'gallery'. The system gallery needs no permission.
  * @returns `[{ uri, kind, width, height, mimeType }]`, with a photo's upright size.
@@ -48,11 +34,13 @@ export default async function pickMedia({ source, kinds = ['image'], maxCount = 
         allowsMultipleSelection: source === 'gallery' && maxCount > 1,
         selectionLimit: maxCount,
         orderedSelection: true,
+        // Without this, iOS cannot open a video that is stored only in iCloud.
+        shouldDownloadFromNetwork: true,
     }).catch((cause) => {
         throw new UserError(LAUNCH_FAILURE_MESSAGES[source], { cause });
     });
 
     if (canceled) return [];
     if (assets.length > maxCount) throw new UserError(`Choose up to ${maxCount} photos.`);
-    return assets.map((picked) => toAsset(picked, kinds));
+    return assets.map((picked) => toPickedAsset(picked, kinds));
 }

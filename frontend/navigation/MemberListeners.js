@@ -3,6 +3,7 @@ import HealthSync from '../components/3.1_Tracker/HealthSync.js';
 import MatchPromptHost from '../components/4.2_Swipe/MatchPromptHost.js';
 import NotificationListener from '../components/NotificationListener.js';
 import PositionSync from '../components/PositionSync.js';
+import usePickedMediaRecovery from '../hooks/usePickedMediaRecovery.js';
 import usePreloadVideoToolkit from '../hooks/usePreloadVideoToolkit.js';
 import useRemovalNotice from '../hooks/useRemovalNotice.js';
 import useStreakHaptic from '../hooks/useStreakHaptic.js';
@@ -10,6 +11,7 @@ import useStreakHaptic from '../hooks/useStreakHaptic.js';
 export default function MemberListeners() {
     usePreloadVideoToolkit();
     useStreakHaptic();
+    usePickedMediaRecovery();
     useRemovalNotice();
     return (
         <>

@@ -3,13 +3,14 @@ import { orderBy } from 'es-toolkit/array';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import createDraft from '../../backend/drafts/createDraft.js';
-import { applyDraftType, DRAFT_TYPES } from '../../backend/drafts/draftTypes.js';
+import { applyDraftType, DRAFT_TYPES, MAX_DRAFTS } from '../../backend/drafts/draftTypes.js';
 import updateDraft from '../../backend/drafts/updateDraft.js';
 import { MAX_PHOTOS_PER_POST } from '../../functions/domain/postSchemas.js';
 import DraftRow from '../components/1.4_Create/DraftRow.js';
 import PostTypeSheet from '../components/1.4_Create/PostTypeSheet.js';
 import { POST_TYPES } from '../components/1.4_Create/postTypes.js';
 import SourceTiles from '../components/1.4_Create/SourceTiles.js';
+import Banner from '../components/Banner.js';
 import FormError from '../components/FormError.js';
 import Screen from '../components/Screen.js';
 import ScreenHeader from '../components/ScreenHeader.js';
@@ -20,6 +21,7 @@ import useMediaImport from '../hooks/useMediaImport.js';
 import useSession from '../hooks/useSession.js';
 import { spacing } from '../theme.js';
 
+const DRAFT_LIMIT_MESSAGE = `You can keep up to ${MAX_DRAFTS} drafts. Publish or delete one to start another.`;
 const ANY_TYPE = {
     title: 'Create',
     description: `Up to ${MAX_PHOTOS_PER_POST} photos, or a video`,
@@ -57,13 +59,18 @@ export default function Create({ navigation, route }) {
             <ScreenHeader title={title} />
             <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
                 <FormError message={errorMessage} />
-                <SourceTiles
-                    kinds={kinds}
-                    maxCount={maxCount}
-                    description={description}
-                    pendingOptions={pendingOptions}
-                    onSelect={startDraft}
-                />
+                {/* The limit applies before the picker opens, so that it never refuses a shot. */}
+                {drafts.length < MAX_DRAFTS ? (
+                    <SourceTiles
+                        kinds={kinds}
+                        maxCount={maxCount}
+                        description={description}
+                        pendingOptions={pendingOptions}
+                        onSelect={startDraft}
+                    />
+                ) : (
+                    <Banner variant="warning" message={DRAFT_LIMIT_MESSAGE} />
+                )}
                 {drafts.length > 0 && <SectionTitle>Drafts</SectionTitle>}
                 {drafts.map((draft) => (
                     <DraftRow key={draft.id} draft={draft} onPress={() => openDraft(draft)} />
