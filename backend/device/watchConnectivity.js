@@ -4,16 +4,19 @@ import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState } from 'react-native';
 import reconnectListeners from '../firebase/reconnectListeners.js';
 
-export default function watchConnectivity() {
-    function setOnline({ isConnected }) {
-        if (isConnected && !onlineManager.isOnline()) reconnectListeners();
-        onlineManager.setOnline(Boolean(isConnected));
-    }
+function setOnline({ isConnected }) {
+    if (isConnected && !onlineManager.isOnline()) reconnectListeners();
+    onlineManager.setOnline(Boolean(isConnected));
+}
 
+function handleAppStateChange(state) {
+    focusManager.setFocused(state === 'active');
+    // Android blocks a background app's network, and expo-network reports no event on unblocking.
+    if (state === 'active') getNetworkStateAsync().then(setOnline);
+}
+
+export default function watchConnectivity() {
     getNetworkStateAsync().then(setOnline);
-    const subscriptions = [
-        addNetworkStateListener(setOnline),
-        AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active')),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
+    addNetworkStateListener(setOnline);
+    AppState.addEventListener('change', handleAppStateChange);
 }

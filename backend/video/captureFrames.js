@@ -1,15 +1,18 @@
 /** Captures a JPEG of a local video at each of `timesSec`. An undecodable frame gives null. */
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { SaveFormat } from 'expo-image-manipulator';
 import { getThumbnailAsync } from 'expo-video-thumbnails';
 import { Platform } from 'react-native';
 import { SECOND_MS } from '../../functions/domain/time.js';
+import renderImage from '../media/renderImage.js';
 
 const JPEG_QUALITY = 0.7;
 
 async function capturePhoneFrame(uri, timeSec, width) {
     const fullFrame = await getThumbnailAsync(uri, { time: Math.round(timeSec * SECOND_MS) });
-    const image = await ImageManipulator.manipulate(fullFrame.uri).resize({ width }).renderAsync();
-    return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+    const frame = await renderImage(fullFrame.uri, { size: { width } }, (image) =>
+        image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY }),
+    );
+    return frame.uri;
 }
 
 function waitForEvent(video, eventName) {

@@ -1,16 +1,16 @@
 /** DateField on a phone: Android's date dialog, or iOS's wheels under the field. */
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { toLocalDate } from '../../functions/domain/time.js';
 import { colors, spacing } from '../theme.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
 import FieldFrame from './FieldFrame.js';
 import Touchable from './Touchable.js';
 
-const DATE_FORMAT = 'YYYY-MM-DD';
 // Android's picker stops at 1970 when it has a maximum and no minimum.
 const EARLIEST_DATE = '1900-01-01';
 
@@ -22,24 +22,32 @@ export default function PhoneDateField({
     hint,
     minimumDate = EARLIEST_DATE,
     maximumDate,
-    initialDate = maximumDate,
+
     style,
 }) {
     const [isOpen, setIsOpen] = useState(false);
-    const isInline = Platform.OS === 'ios';
+    const selectDate = (date) => onChange(toLocalDate(date.getTime()));
     // dayjs parses a date-only string in local time, which is the zone that the picker shows.
-    const pickerDate = dayjs(value || initialDate)
-        .hour(12)
-        .toDate();
+    const pickerProps = {
+        mode: 'date',
+        value: dayjs(value || maximumDate)
+            .hour(12)
+            .toDate(),
+        minimumDate: dayjs(minimumDate).toDate(),
+        maximumDate: dayjs(maximumDate).endOf('day').toDate(),
+        onValueChange: (_event, date) => selectDate(date),
+    };
 
     function togglePicker() {
         Keyboard.dismiss();
-        setIsOpen(!isOpen);
+        // As a component, Android's dialog would jump back to `value` on every render.
+        if (Platform.OS === 'android') DateTimePickerAndroid.open(pickerProps);
+        else setIsOpen(!isOpen);
     }
 
-    function selectDate(date, { staysOpen }) {
-        setIsOpen(staysOpen);
-        onChange(dayjs(date).format(DATE_FORMAT));
+    function confirmDate() {
+        setIsOpen(false);
+        selectDate(pickerProps.value);
     }
 
     const text = value ? dayjs(value).format('D MMMM YYYY') : 'Choose a date';
@@ -61,24 +69,15 @@ export default function PhoneDateField({
                 </Touchable>
             </FieldFrame>
             {isOpen && (
-                <DateTimePicker
-                    mode="date"
-                    display={isInline ? 'spinner' : 'default'}
-                    themeVariant="light"
-                    value={pickerDate}
-                    minimumDate={dayjs(minimumDate).toDate()}
-                    maximumDate={maximumDate ? dayjs(maximumDate).endOf('day').toDate() : undefined}
-                    style={styles.picker}
-                    onValueChange={(_event, date) => selectDate(date, { staysOpen: isInline })}
-                    onDismiss={() => setIsOpen(false)}
-                />
-            )}
-            {isOpen && isInline && (
-                <Button
-                    label="Done"
-                    variant="tinted"
-                    onPress={() => selectDate(pickerDate, { staysOpen: false })}
-                />
+                <>
+                    <DateTimePicker
+                        {...pickerProps}
+                        display="spinner"
+                        themeVariant="light"
+                        style={styles.picker}
+                    />
+                    <Button label="Done" variant="tinted" onPress={confirmDate} />
+                </>
             )}
         </View>
     );

@@ -15,6 +15,9 @@ const THEME = {
 };
 const DOCUMENT_TITLE = { formatter: () => 'Liftfolk' };
 
+// iOS 26 goes back on a swipe from anywhere, which would take over swipe to reply and sliders.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 const Stack = createNativeStackNavigator();
 
 export default function RootNavigator({ stage }) {
@@ -24,10 +27,7 @@ export default function RootNavigator({ stage }) {
     return (
         <NavigationContainer theme={THEME} linking={linking} documentTitle={DOCUMENT_TITLE}>
             <SheetHost>
-                <Stack.Navigator
-                    screenLayout={renderScreenLayout}
-                    screenOptions={{ headerShown: false }}
-                >
+                <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS}>
                     {routes.map(({ name, component, options }) => (
                         <Stack.Screen
                             key={name}

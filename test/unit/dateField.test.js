@@ -5,7 +5,7 @@ import DateField from '../../frontend/components/DateField.js';
 function openPicker(value) {
     const onChange = jest.fn();
     render(
-        <DateField label="Birth date" value={value} initialDate="2000-01-01" onChange={onChange} />,
+        <DateField label="Birth date" value={value} maximumDate="2026-01-01" onChange={onChange} />,
     );
     fireEvent.press(screen.getByRole('button', { name: 'Birth date' }));
     return { onChange, picker: screen.UNSAFE_getByType(DateTimePicker).props };
