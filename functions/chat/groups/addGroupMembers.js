@@ -7,6 +7,7 @@ import {
     MAX_GROUP_MEMBERS,
 } from '../../domain/chatSchemas.js';
 import { idSchema } from '../../domain/commonSchemas.js';
+import { HOUR_MS } from '../../domain/time.js';
 import UserError from '../../domain/UserError.js';
 import toParticipant from '../conversations/toParticipant.js';
 import addNotice from '../messages/addNotice.js';
@@ -40,4 +41,4 @@ async function addGroupMembers({ conversationId, memberIds: requestedIds }, { vi
     });
 }
 
-export default { schema, handler: addGroupMembers };
+export default { schema, rateLimit: { limit: 60, windowMs: HOUR_MS }, handler: addGroupMembers };

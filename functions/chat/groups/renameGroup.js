@@ -2,6 +2,7 @@
 import * as z from 'zod';
 import { groupNameSchema } from '../../domain/chatSchemas.js';
 import { idSchema } from '../../domain/commonSchemas.js';
+import { HOUR_MS } from '../../domain/time.js';
 import addNotice from '../messages/addNotice.js';
 import updateGroup from './updateGroup.js';
 
@@ -20,4 +21,4 @@ async function renameGroup({ conversationId, name }, { viewer }) {
     });
 }
 
-export default { schema, handler: renameGroup };
+export default { schema, rateLimit: { limit: 60, windowMs: HOUR_MS }, handler: renameGroup };

@@ -2,6 +2,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { idSchema } from '../../domain/commonSchemas.js';
+import { HOUR_MS } from '../../domain/time.js';
 import UserError from '../../domain/UserError.js';
 import updateConversation from '../conversations/updateConversation.js';
 import requireInboxEntry from '../inbox/requireInboxEntry.js';
@@ -23,4 +24,4 @@ async function setVanishMode({ conversationId, vanish }, { viewer }) {
     });
 }
 
-export default { schema, handler: setVanishMode };
+export default { schema, rateLimit: { limit: 60, windowMs: HOUR_MS }, handler: setVanishMode };
