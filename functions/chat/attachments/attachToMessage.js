@@ -3,7 +3,7 @@
  * that the rules then require of that message. For view-once it holds no file id.
  */
 import * as z from 'zod';
-import { TEXT_ONLY_MESSAGE } from '../../domain/chatSchemas.js';
+import { CHAT_UNAVAILABLE_MESSAGE, TEXT_ONLY_MESSAGE } from '../../domain/chatSchemas.js';
 import { idSchema, photoSchema } from '../../domain/commonSchemas.js';
 import { FORMAT_VERSION, toRecord } from '../../domain/records.js';
 import { DAY_MS, HOUR_MS } from '../../domain/time.js';
@@ -61,6 +61,16 @@ async function storeUpload({ type, ...upload }, owner, context) {
     return { fileId: upload.id, media: type === 'viewOnce' ? {} : upload };
 }
 
+/** A retry can overlap the call that timed out. Returns the files of whichever finished first. */
+function commitUpload(ref, files) {
+    return db.runTransaction(async (transaction) => {
+        const attachment = toRecord(await transaction.get(ref));
+        if (!attachment || attachment.media) return attachment;
+        transaction.update(ref, files);
+        return files;
+    });
+}
+
 async function attachToMessage({ conversationId, messageId, upload }, context) {
     const { viewer, now } = context;
     const { isTextOnly } = await requireInboxEntry(conversationId, viewer);
@@ -68,15 +78,18 @@ async function attachToMessage({ conversationId, messageId, upload }, context) {
 
     const fields = { conversationId, senderId: viewer.id, type: upload.type };
     const reservation = await reserveAttachment(messageId, fields, now);
-    if (reservation.media) return reservation.media;
 
     const ref = getAttachmentRef(messageId);
     const owner = { ownerId: viewer.id, parentPath: ref.path };
-    const { fileId, media } = await storeUpload(upload, owner, context);
-    await ref.update({ fileId, media });
+    const saved = reservation.media
+        ? reservation
+        : await commitUpload(ref, await storeUpload(upload, owner, context));
+
     // Removes a voice note's original recording and a view-once photo's thumbnail.
-    await removeAttachedMedia({ ...owner, keptIds: [fileId, media.thumbnailId] }, context);
-    return media;
+    const keptIds = saved ? [saved.fileId, saved.media.thumbnailId] : [];
+    await removeAttachedMedia({ ...owner, keptIds }, context);
+    if (!saved) throw new UserError(CHAT_UNAVAILABLE_MESSAGE, { code: 'not-found' });
+    return saved.media;
 }
 
 export default { schema, rateLimit: { limit: 600, windowMs: HOUR_MS }, handler: attachToMessage };

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { MAX_VOICE_NOTE_SEC } from '../../domain/chatSchemas.js';
 import UserError from '../../domain/UserError.js';
 import attachMedia from '../../media/attachMedia.js';
-import verifyUpload from '../../media/verifyUpload.js';
+import storeFile from '../../media/storeFile.js';
 import { probeMediaFile, runFfmpeg } from '../../video/ffmpeg.js';
 import withTemporaryDirectory from '../../video/withTemporaryDirectory.js';
 
@@ -25,17 +25,17 @@ const OUTPUT_ARGUMENTS = [
     ['-movflags', '+faststart'],
 ].flat();
 
-const toAudioFile = (id) => ({ id, kind: 'audio', maxBytes: MAX_RECORDING_BYTES });
+const M4A_TYPE = { kind: 'audio', contentType: 'audio/mp4' };
 
-/** Attaches both the upload and the converted file to `parentPath`. Returns the converted one. */
-export default async function processVoiceNote(uploadId, { ownerId, parentPath }, context) {
-    const { mediaStore } = context.services;
-    await verifyUpload(toAudioFile(uploadId), ownerId, context);
+/** Attaches both the upload and the converted file to `owner.parentPath`. Returns the converted one. */
+export default async function processVoiceNote(uploadId, owner, context) {
+const files = [{ id: uploadId, kind: 'audio', maxBytes: MAX_RECORDING_BYTES }];
+await attachMedia({ files, ...owner }, context);
 
     return withTemporaryDirectory(async (directory) => {
         const sourcePath = join(directory, 'upload');
         const outputPath = join(directory, 'voice.m4a');
-        await mediaStore.download(uploadId, sourcePath);
+        await context.services.mediaStore.download(uploadId, sourcePath);
         await runFfmpeg({ ...INPUT_OPTIONS, path: sourcePath }, [...OUTPUT_ARGUMENTS, outputPath]);
 
         const { durationSec } = await probeMediaFile({ ...INPUT_OPTIONS, path: outputPath });
@@ -46,9 +46,7 @@ export default async function processVoiceNote(uploadId, { ownerId, parentPath }
             );
         }
 
-        const metadata = { ownerId, kind: 'audio', contentType: 'audio/mp4' };
-        const { id } = await mediaStore.upload(outputPath, metadata);
-        await attachMedia({ files: [uploadId, id].map(toAudioFile), ownerId, parentPath }, context);
+const id = await storeFile(outputPath, M4A_TYPE, owner, context);
         return { id, durationSec: Math.min(durationSec, MAX_VOICE_NOTE_SEC) };
     });
 }

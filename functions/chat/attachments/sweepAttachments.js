@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { toRecord } from '../../domain/records.js';
 import { DAY_MS } from '../../domain/time.js';
 import { db } from '../../runtime/firebase.js';
+import runForEach from '../../runtime/runForEach.js';
 import { ignoreConflict } from '../../runtime/writeConflicts.js';
 import removeAttachmentIfUnused from './removeAttachmentIfUnused.js';
 
@@ -25,5 +26,5 @@ export default async function sweepAttachments(context) {
         .where('checkAt', '<=', new Date(context.now))
         .limit(BATCH_SIZE)
         .get();
-    await Promise.all(docs.map((snapshot) => checkAttachment(snapshot, context)));
+    await runForEach(docs, (snapshot) => checkAttachment(snapshot, context));
 }

@@ -1,5 +1,4 @@
 /** Returns the one direct chat of the caller and another member, creating it on first use. */
-import { GrpcStatus } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { getDirectConversationId } from '../../domain/chat.js';
 import { idSchema } from '../../domain/commonSchemas.js';
@@ -11,6 +10,7 @@ import enforceRateLimit from '../../runtime/enforceRateLimit.js';
 import { db } from '../../runtime/firebase.js';
 import loadRecord from '../../runtime/loadRecord.js';
 import loadRecords from '../../runtime/loadRecords.js';
+import { ignoreExistingDocument } from '../../runtime/writeConflicts.js';
 import requireInboxEntry from '../inbox/requireInboxEntry.js';
 import createConversation from './createConversation.js';
 
@@ -32,10 +32,8 @@ async function createDirectChat(id, profiles, { viewer, now }) {
     const pendingIds = await listPendingIds(profiles);
     const batch = db.batch();
     createConversation(batch, { id, kind: 'direct', profiles, pendingIds }, now);
-    await batch.commit().catch((error) => {
-        // The other member created it concurrently.
-        if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
-    });
+// The other member may have created it concurrently.
+await batch.commit().catch(ignoreExistingDocument);
 }
 
 async function openDirectChat({ userId }, context) {

@@ -3,6 +3,7 @@ import { xor } from 'es-toolkit';
 import { getPairId } from '../../domain/chat.js';
 import { joinIds } from '../../domain/records.js';
 import { db } from '../../runtime/firebase.js';
+import runForEachDocument from '../../runtime/runForEachDocument.js';
 import removeViewedAttachments from '../attachments/removeViewedAttachments.js';
 import { queryConversationsOf } from '../chatRefs.js';
 import refreshInbox from '../inbox/refreshInbox.js';
@@ -26,10 +27,9 @@ async function getBlockChanges({ kind, memberIds, blockedPairIds }, userIds, tra
 
 export default async function syncBlock({ id: blockId }, context) {
     const userIds = blockId.split('_');
-    const { docs } = await queryConversationsOf(userIds[0]).select('kind', 'participantIds').get();
-    const updates = docs
-        .filter((snapshot) => snapshot.get('participantIds').includes(userIds[1]))
-        .map(async (snapshot) => {
+const conversations = queryConversationsOf(userIds[0]).select('kind', 'participantIds');
+await runForEachDocument(conversations, async (snapshot) => {
+if (!snapshot.get('participantIds').includes(userIds[1])) return;
             await updateConversation(snapshot.id, (conversation, transaction) =>
                 getBlockChanges(conversation, userIds, transaction),
             );
@@ -38,5 +38,4 @@ export default async function syncBlock({ id: blockId }, context) {
             }
             await removeViewedAttachments(snapshot.id, context);
         });
-    await Promise.all(updates);
 }

@@ -3,6 +3,7 @@ import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { REACTION_EMOJIS } from '../../domain/chatSchemas.js';
 import { idSchema } from '../../domain/commonSchemas.js';
+import { ignoreMissingDocument } from '../../runtime/writeConflicts.js';
 import { getMessageRef } from '../chatRefs.js';
 import loadVisibleMessage from './loadVisibleMessage.js';
 
@@ -16,7 +17,7 @@ async function setReaction({ messageId, emoji }, { viewer }) {
         emoji ?? FieldValue.delete(),
         'reactorIds',
         emoji ? FieldValue.arrayUnion(viewer.id) : FieldValue.arrayRemove(viewer.id),
-    );
+    ).catch(ignoreMissingDocument);
 }
 
 export default { schema, handler: setReaction };

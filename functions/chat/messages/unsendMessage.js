@@ -4,6 +4,7 @@ import { buildMessage } from '../../domain/chat.js';
 import { idSchema } from '../../domain/commonSchemas.js';
 import UserError from '../../domain/UserError.js';
 import loadRecord from '../../runtime/loadRecord.js';
+import { ignoreMissingDocument } from '../../runtime/writeConflicts.js';
 import { getMessageRef } from '../chatRefs.js';
 
 const schema = z.object({ messageId: idSchema });
@@ -21,7 +22,7 @@ async function unsendMessage({ messageId }, { viewer, now }) {
         reactions: {},
         reactorIds: [],
         deletedAt: new Date(now),
-    });
+    }).catch(ignoreMissingDocument);
 }
 
 export default { schema, handler: unsendMessage };

@@ -12,5 +12,5 @@ export default async function handlePresenceChange({ before, after }, context) {
     // A killed app can return after its lease has ended but before the sweeper has run.
     const hasLeaseEnded = before?.isPresent && !isPresenceActive(before, after.heartbeatAt);
     if (!after.isPresent) await deleteVanishedMessages(after, context);
-    else if (hasLeaseEnded) await deleteVanishedMessages(before, context);
+    else if (hasLeaseEnded) await deleteVanishedMessages(before, context, after.heartbeatAt);
 }
