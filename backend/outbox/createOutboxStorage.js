@@ -30,7 +30,8 @@ export default function createOutboxStorage(userId) {
     const keyPrefix = getAccountKey(userId, 'outbox:');
 
     async function load() {
-        const entries = await Promise.all((await listStoredKeys(keyPrefix)).map(readEntry));
+        const keys = await listStoredKeys(keyPrefix).catch(() => []);
+        const entries = await Promise.all(keys.map(readEntry));
         return sortBy(entries.filter(Boolean), ['sequence']);
     }
 

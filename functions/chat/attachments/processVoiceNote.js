@@ -29,8 +29,8 @@ const M4A_TYPE = { kind: 'audio', contentType: 'audio/mp4' };
 
 /** Attaches both the upload and the converted file to `owner.parentPath`. Returns the converted one. */
 export default async function processVoiceNote(uploadId, owner, context) {
-const files = [{ id: uploadId, kind: 'audio', maxBytes: MAX_RECORDING_BYTES }];
-await attachMedia({ files, ...owner }, context);
+    const files = [{ id: uploadId, kind: 'audio', maxBytes: MAX_RECORDING_BYTES }];
+    await attachMedia({ files, ...owner }, context);
 
     return withTemporaryDirectory(async (directory) => {
         const sourcePath = join(directory, 'upload');
@@ -46,7 +46,7 @@ await attachMedia({ files, ...owner }, context);
             );
         }
 
-const id = await storeFile(outputPath, M4A_TYPE, owner, context);
+        const id = await storeFile(outputPath, M4A_TYPE, owner, context);
         return { id, durationSec: Math.min(durationSec, MAX_VOICE_NOTE_SEC) };
     });
 }

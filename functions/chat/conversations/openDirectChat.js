@@ -32,8 +32,8 @@ async function createDirectChat(id, profiles, { viewer, now }) {
     const pendingIds = await listPendingIds(profiles);
     const batch = db.batch();
     createConversation(batch, { id, kind: 'direct', profiles, pendingIds }, now);
-// The other member may have created it concurrently.
-await batch.commit().catch(ignoreExistingDocument);
+    // The other member may have created it concurrently.
+    await batch.commit().catch(ignoreExistingDocument);
 }
 
 async function openDirectChat({ userId }, context) {

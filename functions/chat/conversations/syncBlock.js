@@ -27,15 +27,15 @@ async function getBlockChanges({ kind, memberIds, blockedPairIds }, userIds, tra
 
 export default async function syncBlock({ id: blockId }, context) {
     const userIds = blockId.split('_');
-const conversations = queryConversationsOf(userIds[0]).select('kind', 'participantIds');
-await runForEachDocument(conversations, async (snapshot) => {
-if (!snapshot.get('participantIds').includes(userIds[1])) return;
-            await updateConversation(snapshot.id, (conversation, transaction) =>
-                getBlockChanges(conversation, userIds, transaction),
-            );
-            if (snapshot.get('kind') === 'group') {
-                await refreshInbox({ conversationId: snapshot.id }, context);
-            }
-            await removeViewedAttachments(snapshot.id, context);
-        });
+    const conversations = queryConversationsOf(userIds[0]).select('kind', 'participantIds');
+    await runForEachDocument(conversations, async (snapshot) => {
+        if (!snapshot.get('participantIds').includes(userIds[1])) return;
+        await updateConversation(snapshot.id, (conversation, transaction) =>
+            getBlockChanges(conversation, userIds, transaction),
+        );
+        if (snapshot.get('kind') === 'group') {
+            await refreshInbox({ conversationId: snapshot.id }, context);
+        }
+        await removeViewedAttachments(snapshot.id, context);
+    });
 }

@@ -7,7 +7,6 @@ import refreshInbox from '../inbox/refreshInbox.js';
 import toParticipant from './toParticipant.js';
 import updateConversation from './updateConversation.js';
 
-
 /** Reads the profile again, because events can arrive out of order. */
 async function copyProfile(profileRef, conversationId, context) {
     await updateConversation(conversationId, async ({ participants }, transaction) => {
@@ -24,5 +23,7 @@ async function copyProfile(profileRef, conversationId, context) {
 
 export default async function syncParticipant({ id, ref, before, after }, context) {
     if (!before || !after || isEqual(toParticipant(before), toParticipant(after))) return;
-await runForEachDocument(queryConversationsOf(id).select(), (conversation) => copyProfile(ref, conversation.id, context));
+    await runForEachDocument(queryConversationsOf(id).select(), (conversation) =>
+        copyProfile(ref, conversation.id, context),
+    );
 }

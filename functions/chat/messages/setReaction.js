@@ -12,12 +12,14 @@ const schema = z.object({ messageId: idSchema, emoji: z.enum(REACTION_EMOJIS).nu
 async function setReaction({ messageId, emoji }, { viewer }) {
     // A queued reaction can arrive after its message is gone, which is not a failure.
     if (!(await loadVisibleMessage(messageId, viewer))) return;
-    await getMessageRef(messageId).update(
-        new FieldPath('reactions', viewer.id),
-        emoji ?? FieldValue.delete(),
-        'reactorIds',
-        emoji ? FieldValue.arrayUnion(viewer.id) : FieldValue.arrayRemove(viewer.id),
-    ).catch(ignoreMissingDocument);
+    await getMessageRef(messageId)
+        .update(
+            new FieldPath('reactions', viewer.id),
+            emoji ?? FieldValue.delete(),
+            'reactorIds',
+            emoji ? FieldValue.arrayUnion(viewer.id) : FieldValue.arrayRemove(viewer.id),
+        )
+        .catch(ignoreMissingDocument);
 }
 
 export default { schema, handler: setReaction };

@@ -17,12 +17,14 @@ async function unsendMessage({ messageId }, { viewer, now }) {
             code: 'permission-denied',
         });
     }
-    await getMessageRef(messageId).update({
-        ...buildMessage({ vanish: message.vanish }),
-        reactions: {},
-        reactorIds: [],
-        deletedAt: new Date(now),
-    }).catch(ignoreMissingDocument);
+    await getMessageRef(messageId)
+        .update({
+            ...buildMessage({ vanish: message.vanish }),
+            reactions: {},
+            reactorIds: [],
+            deletedAt: new Date(now),
+        })
+        .catch(ignoreMissingDocument);
 }
 
 export default { schema, handler: unsendMessage };

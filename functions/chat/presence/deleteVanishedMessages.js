@@ -8,15 +8,27 @@ import { queryByConversation } from '../chatRefs.js';
  * @param departure The presence of the member who left. They may have returned since.
  * @param absentAt The latest time at which that member is known to have been absent.
  */
-export default async function deleteVanishedMessages(departure, { now }, absentAt = departure.heartbeatAt) {
+export default async function deleteVanishedMessages(
+    departure,
+    { now },
+    absentAt = departure.heartbeatAt,
+) {
     const { conversationId } = departure;
     const conversation = await loadRecord('conversations', conversationId);
     if (!conversation || conversation.kind === 'group') return;
 
     const otherId = conversation.memberIds.find((userId) => userId !== departure.userId);
-    const [current, stored] = await Promise.all([departure.userId, otherId].map((userId) =>
-        loadRecord('presences', joinIds(conversationId, userId))));
-    const otherPresence = stored ?? { userId: otherId, isPresent: false, readAt: 0, heartbeatAt: 0 };
+    const [current, stored] = await Promise.all(
+        [departure.userId, otherId].map((userId) =>
+            loadRecord('presences', joinIds(conversationId, userId)),
+        ),
+    );
+    const otherPresence = stored ?? {
+        userId: otherId,
+        isPresent: false,
+        readAt: 0,
+        heartbeatAt: 0,
+    };
     const hasReturned = current !== null && isPresenceActive(current, now);
     if (isPresenceActive(otherPresence, now)) return;
     if (hasReturned && otherPresence.heartbeatAt > absentAt) return;

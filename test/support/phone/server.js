@@ -1,0 +1,73 @@
+/**
+ * The Firebase SDK calls and the MediaStore that the outbox uses, over a server in memory.
+ * Like the rules, it denies a write to a document that already exists.
+ */
+import { onlineManager } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
+import { File } from 'expo-file-system';
+import { runStep } from './faults.js';
+
+export const server = { documents: new Map(), uploads: new Map(), areTriggersRunning: true };
+
+function sendRequest(stepName, applyEffect) {
+    return runStep(stepName, () => {
+        if (!onlineManager.isOnline()) throw new Error('The phone is offline.');
+        return applyEffect();
+    });
+}
+
+function createDocument(path, data) {
+    if (server.documents.has(path)) {
+        throw Object.assign(new Error(`${path} exists.`), { code: 'permission-denied' });
+    }
+    const isPublished = data.state === 'pending' && server.areTriggersRunning;
+    server.documents.set(
+        path,
+        isPublished ? { ...data, state: 'published', publishedAt: Date.now() } : data,
+    );
+}
+
+export const doc = (_db, path) => path;
+export const where = noop;
+export const serverTimestamp = () => Date.now();
+
+export function runTransaction(_db, addWrites) {
+    const transaction = { set: createDocument, delete: (path) => server.documents.delete(path) };
+    return sendRequest('firestore', () => addWrites(transaction));
+}
+
+export async function getDocFromServer(path) {
+    const data = await sendRequest('firestore', () => server.documents.get(path));
+    return { id: path.split('/')[1], data: () => data, metadata: { fromCache: false } };
+}
+
+export function onSnapshot(path, _options, onNext, onError) {
+    getDocFromServer(path).then(onNext, onError);
+    return noop;
+}
+
+/** Of the queued actions, only attachToMessage has a result: the message's media. */
+export function httpsCallable() {
+    return ({ input }) => sendRequest('functions', () => ({ data: input.upload }));
+}
+
+export const mediaStore = {
+    upload(uri, _kind, { signal }) {
+        const content = new File(uri).textSync();
+        function storeUpload() {
+            const id = `upload${server.uploads.size}`;
+            server.uploads.set(id, content);
+            return { id };
+        }
+        return new Promise((resolve, reject) => {
+            signal.addEventListener('abort', () => reject(new Error('The upload was aborted.')));
+            sendRequest('upload', storeUpload).then(resolve, reject);
+        });
+    },
+};
+
+export function listDocuments(collectionName) {
+    return [...server.documents]
+        .filter(([path]) => path.startsWith(`${collectionName}/`))
+        .map(([, data]) => data);
+}
