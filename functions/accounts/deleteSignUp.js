@@ -1,6 +1,7 @@
 /** Deletes an account that has not finished Profile Setup. Returns false for any other account. */
+import deleteAuthUser from '../auth/deleteAuthUser.js';
 import removeAttachedMedia from '../media/removeAttachedMedia.js';
-import { auth, db } from '../runtime/firebase.js';
+import { db } from '../runtime/firebase.js';
 
 export default async function deleteSignUp(userId, context) {
     const userRef = db.doc(`users/${userId}`);
@@ -18,8 +19,6 @@ export default async function deleteSignUp(userId, context) {
     const uploadIds = await mediaStore.listByOwner(userId);
     await Promise.all(uploadIds.map((id) => mediaStore.remove(id)));
     // The Auth record is deleted last, so that the sweep finds a half-deleted account.
-    await auth.deleteUser(userId).catch((error) => {
-        if (error.code !== 'auth/user-not-found') throw error;
-    });
+    await deleteAuthUser(userId);
     return true;
 }

@@ -3,35 +3,27 @@ import getHandleRef from '../accounts/getHandleRef.js';
 import { handleSchema } from '../domain/accountSchemas.js';
 import parseInput from '../domain/parseInput.js';
 import { db } from '../runtime/firebase.js';
+import loadRecord from '../runtime/loadRecord.js';
 
 const USAGE = 'Usage: npm run moderator -- <grant|revoke> <handle>';
-const TYPES_BY_COMMAND = new Map([
-    ['grant', 'moderator'],
-    ['revoke', 'member'],
-]);
+const COMMANDS = ['grant', 'revoke'];
 
-/** The public profile keeps the type "member", so other members cannot tell who moderates. */
-async function setAccountType(handle, type) {
+/** The public profile keeps its type, so other members cannot tell who moderates. */
+async function setModerator(handle, isModerator) {
     const claim = await getHandleRef(handle).get();
     if (!claim.exists) throw new Error(`No account has the handle "${handle}".`);
 
-    const user = await db.doc(`users/${claim.get('userId')}`).get();
-    if (![...TYPES_BY_COMMAND.values()].includes(user.get('type'))) {
-        throw new Error(`@${handle} is a ${user.get('type')} account. Use a member account.`);
-    }
-    await user.ref.update({ type });
-}
-
-async function runCommand([command, handleArgument]) {
-    const type = TYPES_BY_COMMAND.get(command);
-    if (!type || !handleArgument) throw new Error(USAGE);
-    const handle = parseInput(handleSchema, handleArgument);
-    await setAccountType(handle, type);
+    const profile = await loadRecord('profiles', claim.get('userId'));
+    if (profile.type === 'gym') throw new Error(`@${handle} is a gym account, which cannot moderate.`);
+    const type = isModerator ? 'moderator' : profile.type;
+    await db.doc(`users/${profile.id}`).update({ type });
     console.log(`@${handle} is now a ${type}.`);
 }
 
 try {
-    await runCommand(process.argv.slice(2));
+    const [command, handle] = process.argv.slice(2);
+    if (!COMMANDS.includes(command) || !handle) throw new Error(USAGE);
+    await setModerator(parseInput(handleSchema, handle), command === 'grant');
 } catch (error) {
     console.error(error.message);
     process.exitCode = 1;

@@ -1,0 +1,42 @@
+/** The ways in which the purge treats the documents that a row of memberDocuments.js matches. */
+import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import closeCheckIn from '../gyms/checkIns/closeCheckIn.js';
+
+const BATCH_SIZE = 50;
+
+export function ignoreMissingDocument(error) {
+    if (error.code !== GrpcStatus.NOT_FOUND) throw error;
+}
+
+export function keepMatches() {}
+
+/** Creates a step that calls `purgeDocument(snapshot, userId, context)` for each match. */
+export function forEachMatch(purgeDocument) {
+    return async function purgeMatches(query, userId, context) {
+        let { docs } = await query.limit(BATCH_SIZE).get();
+        while (docs.length > 0) {
+            await Promise.all(docs.map((snapshot) => purgeDocument(snapshot, userId, context)));
+            ({ docs } = await query.startAfter(docs.at(-1)).limit(BATCH_SIZE).get());
+        }
+    };
+}
+
+export function setFields(fields) {
+    return forEachMatch(({ ref }) => ref.update(fields).catch(ignoreMissingDocument));
+}
+
+export function removeFromArray(field) {
+    return forEachMatch(({ ref }, userId) =>
+        ref.update(field, FieldValue.arrayRemove(userId)).catch(ignoreMissingDocument),
+    );
+}
+
+/** The record is deleted last, so that a rerun still finds the file. */
+export async function removeFile({ id, ref }, _userId, { services }) {
+    await services.mediaStore.remove(id);
+    await ref.delete();
+}
+
+export function closeVisit(activeCheckIn, _gymId, { now }) {
+    return closeCheckIn(activeCheckIn.id, now);
+}
