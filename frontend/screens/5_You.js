@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText.js';
 import IconButton from '../components/IconButton.js';
 import OfflineBanner from '../components/OfflineBanner.js';
+import ModeratorButton from '../components/profile/ModeratorButton.js';
 import OwnActions from '../components/profile/OwnActions.js';
 import ProfileBody from '../components/profile/ProfileBody.js';
 import Screen from '../components/Screen.js';
@@ -56,6 +57,7 @@ export default function You({ navigation }) {
             <OfflineBanner />
             <ProfileBody profile={profile} posts={posts}>
                 <OwnActions />
+<ModeratorButton />
             </ProfileBody>
         </Screen>
     );

@@ -2,6 +2,7 @@
 import * as z from 'zod';
 import { idSchema } from '../domain/commonSchemas.js';
 import { captionSchema } from '../domain/postSchemas.js';
+import { HOUR_MS } from '../domain/time.js';
 import UserError from '../domain/UserError.js';
 import { db } from '../runtime/firebase.js';
 
@@ -17,4 +18,4 @@ async function editCaption({ postId, caption }, { viewer }) {
     });
 }
 
-export default { schema, handler: editCaption };
+export default { schema, rateLimit: { limit: 120, windowMs: HOUR_MS }, handler: editCaption };

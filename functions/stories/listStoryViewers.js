@@ -29,7 +29,7 @@ async function listStoryViewers({ storyId, cursor }, { viewer, now }) {
             ...toMemberSummary(profiles.get(view.userId)),
             viewedAt: view.createdAt,
         }));
-    return { items, nextCursor: page.nextCursor };
+    return { items, nextCursor: page.getVisibleCursor((view) => profiles.has(view.userId)) };
 }
 
 export default { schema, handler: listStoryViewers };

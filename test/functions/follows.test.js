@@ -1,8 +1,10 @@
+import { range } from 'es-toolkit';
 import { deleteDoc, doc, updateDoc } from 'firebase/firestore';
+import createDocuments from '../../dev/seed/createDocuments.js';
 import { readDocument, waitForDocument } from '../support/admin.js';
 import { createMember, followMember, requestFollow } from '../support/members.js';
 import { publishPost } from '../support/posts.js';
-import { listIds } from '../support/social.js';
+import { blockMember, listIds } from '../support/social.js';
 
 let owner;
 let requester;
@@ -77,4 +79,15 @@ test("a row carries the caller's own follow status", async () => {
     });
 
     expect(items).toMatchObject([{ id: owner.id, followStatus: 'requested' }]);
+});
+
+test("the cursor of a page that ends with a hidden follower does not hold that member's id", async () => {
+    const [target, blocker] = await Promise.all([createMember(), createMember()]);
+    await blockMember(blocker, requester);
+    const followerIds = [blocker.id, ...range(18).map((index) => `gone-${index}`), owner.id];
+    await createDocuments(
+        followerIds.map((followerId, index) => ({ path: `follows/${followerId}_${target.id}`, followerId, targetId: target.id, status: 'active', createdAt: index })),
+    );
+    const { nextCursor } = await requester.call('follows', 'listConnections', { userId: target.id, kind: 'followers' });
+    expect(nextCursor.id).toBe(`${owner.id}_${target.id}`);
 });

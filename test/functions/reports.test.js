@@ -1,8 +1,9 @@
 import { deleteDoc, doc } from 'firebase/firestore';
 import { adminDb, waitForDeletion } from '../support/admin.js';
-import { downloadMedia } from '../support/media.js';
+import { downloadMedia, hasMedia } from '../support/media.js';
 import { createMember } from '../support/members.js';
 import { addComment, publishPost } from '../support/posts.js';
+import { publishReel } from '../support/reelsAndStories.js';
 
 let author;
 let reporter;
@@ -53,6 +54,16 @@ test('a reported photo outlives the deletion of its post', async () => {
 
     const [{ content }] = await readReports(post.id);
     expect(await downloadMedia(content.media[0].id)).toEqual(originalBytes);
+});
+
+test("a reported reel's poster outlives the deletion of the reel", async () => {
+    const reel = await publishReel(author);
+    await submitReport(reporter, { targetId: reel.id });
+    await deleteDoc(doc(author.db, `posts/${reel.id}`));
+    await waitForDeletion(`media/${reel.media[0].posterId}`);
+
+    const [{ content }] = await readReports(reel.id);
+    expect(await hasMedia(content.media[0].posterId)).toBe(true);
 });
 
 test('simultaneous reports of one photo share one copy', async () => {
