@@ -57,7 +57,7 @@ export default function You({ navigation }) {
             <OfflineBanner />
             <ProfileBody profile={profile} posts={posts}>
                 <OwnActions />
-<ModeratorButton />
+                <ModeratorButton />
             </ProfileBody>
         </Screen>
     );

@@ -5,10 +5,11 @@
  */
 import { hash } from 'node:crypto';
 import { isEqual } from 'es-toolkit';
-import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import { FORMAT_VERSION } from '../domain/records.js';
 import { HOUR_MS } from '../domain/time.js';
 import { db } from '../runtime/firebase.js';
+import ignoreNotFound from '../runtime/ignoreNotFound.js';
 
 const MAX_SAMPLES = 120;
 const EVENT_HASH_BYTES = 6;
@@ -26,12 +27,8 @@ async function addSample(key, eventHash, expiresAt) {
     return (await ref.get()).get('eventHashes').length;
 }
 
-async function throttleMember(userId, throttledUntil) {
-    try {
-        await db.doc(`users/${userId}`).update({ throttledUntil });
-    } catch (error) {
-        if (error.code !== GrpcStatus.NOT_FOUND) throw error;
-    }
+function throttleMember(userId, throttledUntil) {
+    return db.doc(`users/${userId}`).update({ throttledUntil }).catch(ignoreNotFound);
 }
 
 /** @param writeLimit An entry of writeLimits.js. */

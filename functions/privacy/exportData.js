@@ -9,14 +9,17 @@ import sections from './exportSections.js';
 import { MEMBER_DOCUMENTS, queryMemberDocuments } from './memberDocuments.js';
 
 const PAGE_SIZE = 1000;
-const EXPORTED_ROWS = Object.values(sections).map((section) => MEMBER_DOCUMENTS.find((row) => row.export === section));
+const EXPORTED_ROWS = Object.values(sections).map((section) =>
+    MEMBER_DOCUMENTS.find((row) => row.export === section),
+);
 
 const schema = z.object({
     cursor: z.object({ section: z.enum(Object.keys(sections)), afterId: idSchema }).nullish(),
 });
 
 function toIsoRecord(snapshot) {
-    const formatTimestamp = (value) => (value instanceof Timestamp ? value.toDate().toISOString() : undefined);
+    const formatTimestamp = (value) =>
+        value instanceof Timestamp ? value.toDate().toISOString() : undefined;
     return { id: snapshot.id, ...cloneDeepWith(snapshot.data(), formatTimestamp) };
 }
 
@@ -26,7 +29,10 @@ async function buildEntries(records, { toEntry, getMemberId }, context) {
     const profiles = await loadRecords('profiles', compact(records.map(getMemberId)));
     return records.map((record) => {
         const profile = profiles.get(getMemberId(record));
-        return { ...toEntry(record, context), handle: profile?.status === 'active' ? profile.handle : null };
+        return {
+            ...toEntry(record, context),
+            handle: profile?.status === 'active' ? profile.handle : null,
+        };
     });
 }
 
@@ -52,11 +58,19 @@ async function exportData({ cursor }, context) {
             afterId: section === cursor?.section ? cursor.afterId : null,
             limit: Math.max(1, PAGE_SIZE - documentCount),
         });
-        items.push({ section, records: await buildEntries(docs.map(toIsoRecord), row.export, context) });
+        items.push({
+            section,
+            records: await buildEntries(docs.map(toIsoRecord), row.export, context),
+        });
         if (!isComplete) return { items, nextCursor: { section, afterId: docs.at(-1).id } };
         documentCount += docs.length;
     }
     return { items, nextCursor: null };
 }
 
-export default { schema, access: 'memberOrBanned', rateLimit: { limit: 500, windowMs: HOUR_MS }, handler: exportData };
+export default {
+    schema,
+    access: 'memberOrBanned',
+    rateLimit: { limit: 500, windowMs: HOUR_MS },
+    handler: exportData,
+};

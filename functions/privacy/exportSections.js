@@ -11,7 +11,9 @@ import { getCellCenter } from '../domain/grid.js';
 
 const INTERNAL_FIELDS = ['v', 'countedAt', 'searchPrefixes'];
 
-const omitFields = (...fields) => ({ toEntry: (record) => omit(record, [...INTERNAL_FIELDS, ...fields]) });
+const omitFields = (...fields) => ({
+    toEntry: (record) => omit(record, [...INTERNAL_FIELDS, ...fields]),
+});
 const pickFields = (...fields) => ({ toEntry: (record) => pick(record, fields) });
 const pickWithHandle = (memberField, ...fields) => ({
     ...pickFields(...fields),
@@ -23,7 +25,13 @@ const SECTIONS = {
     profile: omitFields(),
     gym: omitFields(),
     devices: pickFields('updatedAt'),
-    media: { toEntry: ({ id, kind }, { services }) => ({ id, kind, url: services.mediaStore.getUrl(id) }) },
+    media: {
+        toEntry: ({ id, kind }, { services }) => ({
+            id,
+            kind,
+            url: services.mediaStore.getUrl(id),
+        }),
+    },
 
     posts: omitFields('isHiddenByGym', 'collaborator'),
     tags: { toEntry: ({ id }) => ({ postId: id }) },
@@ -44,13 +52,31 @@ const SECTIONS = {
         hasSecretIds: true,
     },
     activity: {
-        toEntry: (activity) => (activity.isListed ? pick(activity, ['kind', 'postId', 'isUnread', 'createdAt']) : null),
+        toEntry: (activity) =>
+            activity.isListed ? pick(activity, ['kind', 'postId', 'isUnread', 'createdAt']) : null,
     },
 
     chats: pickFields('conversationId', 'kind', 'name', 'isMuted', 'isRequest'),
     chatVisits: pickFields('conversationId', 'heartbeatAt', 'readAt'),
-    messages: pickFields('id', 'conversationId', 'kind', 'event', 'body', 'media', 'postId', 'replyToId', 'viewOnce', 'vanish', 'createdAt'),
-    reactions: { toEntry: ({ id, reactions }, { viewer }) => ({ messageId: id, emoji: reactions[viewer.id] }) },
+    messages: pickFields(
+        'id',
+        'conversationId',
+        'kind',
+        'event',
+        'body',
+        'media',
+        'postId',
+        'replyToId',
+        'viewOnce',
+        'vanish',
+        'createdAt',
+    ),
+    reactions: {
+        toEntry: ({ id, reactions }, { viewer }) => ({
+            messageId: id,
+            emoji: reactions[viewer.id],
+        }),
+    },
     viewOnceOpens: { toEntry: ({ id }) => ({ messageId: id }) },
 
     datingProfile: omitFields(),
@@ -67,7 +93,10 @@ const SECTIONS = {
 
     reports: pickFields('targetType', 'reason', 'details', 'state', 'createdAt'),
     moderationDecisions: {
-        toEntry: (decision) => (decision.isDisclosed ? pick(decision, ['action', 'reason', 'isUndone', 'createdAt']) : null),
+        toEntry: (decision) =>
+            decision.isDisclosed
+                ? pick(decision, ['action', 'reason', 'isUndone', 'createdAt'])
+                : null,
         hasSecretIds: true,
     },
 };

@@ -9,8 +9,20 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import { db } from '../runtime/firebase.js';
 import sections from './exportSections.js';
-import { removeFromConversation, removeFromNotice, removeReaction, removeView } from './purgeChat.js';
-import { closeVisit, forEachMatch, keepMatches, removeFile, removeFromArray, setFields } from './purgeSteps.js';
+import {
+    removeFromConversation,
+    removeFromNotice,
+    removeReaction,
+    removeView,
+} from './purgeChat.js';
+import {
+    closeVisit,
+    forEachMatch,
+    keepMatches,
+    removeFile,
+    removeFromArray,
+    setFields,
+} from './purgeSteps.js';
 
 const ID = FieldPath.documentId();
 
@@ -24,7 +36,9 @@ const createArrayRow = (collection, field, options) =>
 export const MEMBER_DOCUMENTS = [
     createRow('posts', 'authorId', { export: sections.posts }),
     createArrayRow('posts', 'taggedUserIds', { export: sections.tags }),
-    createArrayRow('posts', 'collaboratorIds', { purge: setFields({ collaboratorIds: [], collaborator: null }) }),
+    createArrayRow('posts', 'collaboratorIds', {
+        purge: setFields({ collaboratorIds: [], collaborator: null }),
+    }),
     createRow('comments', 'userId', { export: sections.comments }),
     createRow('likes', 'userId', { export: sections.likes }),
     createRow('storyViews', 'userId', { export: sections.storyViews }),
@@ -39,10 +53,18 @@ export const MEMBER_DOCUMENTS = [
 
     // Messages come before conversations, whose previews are rebuilt from what remains.
     createRow('messages', 'senderId', { export: sections.messages }),
-    createArrayRow('messages', 'reactorIds', { purge: forEachMatch(removeReaction), export: sections.reactions }),
-    createArrayRow('messages', 'viewedBy', { purge: forEachMatch(removeView), export: sections.viewOnceOpens }),
+    createArrayRow('messages', 'reactorIds', {
+        purge: forEachMatch(removeReaction),
+        export: sections.reactions,
+    }),
+    createArrayRow('messages', 'viewedBy', {
+        purge: forEachMatch(removeView),
+        export: sections.viewOnceOpens,
+    }),
     createArrayRow('messages', 'subjectIds', { purge: forEachMatch(removeFromNotice) }),
-    createArrayRow('conversations', 'participantIds', { purge: forEachMatch(removeFromConversation) }),
+    createArrayRow('conversations', 'participantIds', {
+        purge: forEachMatch(removeFromConversation),
+    }),
     createRow('inboxEntries', 'userId', { export: sections.chats }),
     createRow('presences', 'userId', { export: sections.chatVisits }),
     createRow('messageAttachments', 'senderId'),
@@ -81,10 +103,16 @@ export const MEMBER_DOCUMENTS = [
     createRow('gyms', ID, { export: sections.gym }),
 
     // Moderation records outlive the account, until deleteExpiredRecords removes them.
-    createRow('reports', 'reporterId', { purge: setFields({ reporterId: null }), export: sections.reports }),
+    createRow('reports', 'reporterId', {
+        purge: setFields({ reporterId: null }),
+        export: sections.reports,
+    }),
     createRow('reports', 'targetUserId', { purge: keepMatches }),
     createRow('moderationCases', 'targetUserId', { purge: keepMatches }),
-    createRow('moderationDecisions', 'targetUserId', { purge: setFields({ changes: [] }), export: sections.moderationDecisions }),
+    createRow('moderationDecisions', 'targetUserId', {
+        purge: setFields({ changes: [] }),
+        export: sections.moderationDecisions,
+    }),
     createRow('moderationDecisions', 'moderatorId', { purge: setFields({ moderatorId: null }) }),
     createRow('moderationDecisions', 'undoneById', { purge: setFields({ undoneById: null }) }),
 

@@ -7,23 +7,30 @@ import updateConversation from '../chat/conversations/updateConversation.js';
 import refreshInbox from '../chat/inbox/refreshInbox.js';
 import removeConversation from '../chat/removeConversation.js';
 import deleteByQuery from '../runtime/deleteByQuery.js';
-import { ignoreMissingDocument } from './purgeSteps.js';
+import ignoreNotFound from '../runtime/ignoreNotFound.js';
 
 export async function removeReaction({ ref }, userId) {
     await ref
-        .update(new FieldPath('reactions', userId), FieldValue.delete(), 'reactorIds', FieldValue.arrayRemove(userId))
-        .catch(ignoreMissingDocument);
+        .update(
+            new FieldPath('reactions', userId),
+            FieldValue.delete(),
+            'reactorIds',
+            FieldValue.arrayRemove(userId),
+        )
+        .catch(ignoreNotFound);
 }
 
 export async function removeView({ id, ref }, userId) {
-    await getAttachmentRef(id).update(new FieldPath('claims', userId), FieldValue.delete()).catch(ignoreMissingDocument);
-    await ref.update({ viewedBy: FieldValue.arrayRemove(userId) }).catch(ignoreMissingDocument);
+    await getAttachmentRef(id)
+        .update(new FieldPath('claims', userId), FieldValue.delete())
+        .catch(ignoreNotFound);
+    await ref.update({ viewedBy: FieldValue.arrayRemove(userId) }).catch(ignoreNotFound);
 }
 
 export async function removeFromNotice(notice, userId) {
     const subjectIds = without(notice.get('subjectIds'), userId);
     if (subjectIds.length === 0) await notice.ref.delete();
-    else await notice.ref.update({ subjectIds }).catch(ignoreMissingDocument);
+    else await notice.ref.update({ subjectIds }).catch(ignoreNotFound);
 }
 
 /** A rerun finds a chat by its conversation document, so the contents are deleted before it. */

@@ -18,11 +18,18 @@ async function runJob(job, context) {
     if (job.get('isFinalPass')) {
         await job.ref.delete();
     } else {
-        await job.ref.update({ isFinalPass: true, dueAt: new Date(context.now + FINAL_PASS_DELAY_MS) });
+        await job.ref.update({
+            isFinalPass: true,
+            dueAt: new Date(context.now + FINAL_PASS_DELAY_MS),
+        });
     }
 }
 
 export default async function purgeDeletedAccounts(context) {
-    const { docs } = await db.collection('deletionJobs').where('dueAt', '<=', new Date(context.now)).limit(BATCH_SIZE).get();
+    const { docs } = await db
+        .collection('deletionJobs')
+        .where('dueAt', '<=', new Date(context.now))
+        .limit(BATCH_SIZE)
+        .get();
     await runHandlers(docs.map((job) => () => runJob(job, context)));
 }

@@ -1,12 +1,9 @@
 /** The ways in which the purge treats the documents that a row of memberDocuments.js matches. */
-import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import closeCheckIn from '../gyms/checkIns/closeCheckIn.js';
+import updateByQuery from '../runtime/updateByQuery.js';
 
 const BATCH_SIZE = 50;
-
-export function ignoreMissingDocument(error) {
-    if (error.code !== GrpcStatus.NOT_FOUND) throw error;
-}
 
 export function keepMatches() {}
 
@@ -22,13 +19,11 @@ export function forEachMatch(purgeDocument) {
 }
 
 export function setFields(fields) {
-    return forEachMatch(({ ref }) => ref.update(fields).catch(ignoreMissingDocument));
+    return (query) => updateByQuery(query, fields);
 }
 
 export function removeFromArray(field) {
-    return forEachMatch(({ ref }, userId) =>
-        ref.update(field, FieldValue.arrayRemove(userId)).catch(ignoreMissingDocument),
-    );
+    return (query, userId) => updateByQuery(query, { [field]: FieldValue.arrayRemove(userId) });
 }
 
 /** The record is deleted last, so that a rerun still finds the file. */

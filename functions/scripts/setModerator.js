@@ -14,7 +14,8 @@ async function setModerator(handle, isModerator) {
     if (!claim.exists) throw new Error(`No account has the handle "${handle}".`);
 
     const profile = await loadRecord('profiles', claim.get('userId'));
-    if (profile.type === 'gym') throw new Error(`@${handle} is a gym account, which cannot moderate.`);
+    if (profile.type === 'gym')
+        throw new Error(`@${handle} is a gym account, which cannot moderate.`);
     const type = isModerator ? 'moderator' : profile.type;
     await db.doc(`users/${profile.id}`).update({ type });
     console.log(`@${handle} is now a ${type}.`);

@@ -23,9 +23,14 @@ async function decideInQueue(page, member, { button, confirmation }) {
 /** Resolves with the localStorage entries and IndexedDB file names that name the member. */
 function listStoredData(page, member) {
     return page.evaluate(async (userId) => {
-        const getResult = (request) => new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)));
+        const getResult = (request) =>
+            new Promise((resolve) =>
+                request.addEventListener('success', () => resolve(request.result)),
+            );
         const database = await getResult(indexedDB.open('keyval-store'));
-        const fileNames = await getResult(database.transaction('keyval').objectStore('keyval').getAllKeys());
+        const fileNames = await getResult(
+            database.transaction('keyval').objectStore('keyval').getAllKeys(),
+        );
         const entries = Object.entries(localStorage).map((entry) => entry.join('='));
         return [...entries, ...fileNames].filter((text) => text.includes(userId));
     }, member.id);
@@ -34,12 +39,16 @@ function listStoredData(page, member) {
 async function storeHealthEntryAndDraft(page) {
     await addHealthEntry(page, 'Weight', '80');
     await page.getByRole('tab', { name: 'Home' }).click();
-await startDraft(page, await generateQuadrantPhoto());
-await expect(page.getByRole('button', { name: 'Next' })).toBeVisible();
+    await startDraft(page, await generateQuadrantPhoto());
+    await expect(page.getByRole('button', { name: 'Next' })).toBeVisible();
 }
 
 test('a report leads to a removal, and a second one to a ban', async ({ openApp }) => {
-    const [author, reporter, moderator] = await Promise.all([createMember(), createMember(), createMember({ type: 'moderator' })]);
+    const [author, reporter, moderator] = await Promise.all([
+        createMember(),
+        createMember(),
+        createMember({ type: 'moderator' }),
+    ]);
     const post = await publishPost(author, { caption: 'Dry scoop challenge' });
     const reporterPage = await openApp(reporter, `/post/${post.id}`);
     await clickButton(reporterPage, 'Post options');
@@ -48,7 +57,10 @@ test('a report leads to a removal, and a second one to a ban', async ({ openApp 
     await clickButton(reporterPage, 'Send report');
     await clickButton(reporterPage, 'Done');
 
-    const [authorPage, moderatorPage] = await Promise.all([openApp(author), openApp(moderator, '/you')]);
+    const [authorPage, moderatorPage] = await Promise.all([
+        openApp(author),
+        openApp(moderator, '/you'),
+    ]);
     await clickButton(moderatorPage, 'Moderation Queue');
     await expect(getRow(moderatorPage, author)).toContainText('Dry scoop challenge');
     await reportTarget(reporter, 'user', author.id, { reason: 'underage' });
@@ -58,14 +70,22 @@ test('a report leads to a removal, and a second one to a ban', async ({ openApp 
 
     await expect(getRow(moderatorPage, author)).toContainText('Someone under 18');
     await decideInQueue(moderatorPage, author, { button: 'Ban', confirmation: 'Ban account' });
-    await expect(authorPage.getByRole('heading', { name: 'Your account has been banned' })).toBeVisible();
+    await expect(
+        authorPage.getByRole('heading', { name: 'Your account has been banned' }),
+    ).toBeVisible();
     await expect(getRow(moderatorPage, author)).toBeHidden();
 });
 
 test('undoing a ban from the log lets the member back in', async ({ openApp }) => {
-    const [member, moderator] = await Promise.all([createMember(), createMember({ type: 'moderator' })]);
+    const [member, moderator] = await Promise.all([
+        createMember(),
+        createMember({ type: 'moderator' }),
+    ]);
     await banMember(moderator, member);
-    const [memberPage, moderatorPage] = await Promise.all([openApp(member), openApp(moderator, '/moderation/log')]);
+    const [memberPage, moderatorPage] = await Promise.all([
+        openApp(member),
+        openApp(moderator, '/moderation/log'),
+    ]);
     await expect(memberPage.getByText('community rules: spam or scam')).toBeVisible();
 
     await moderatorPage.getByRole('searchbox').fill(member.handle);
@@ -88,7 +108,10 @@ test('Export my data downloads one JSON file', async ({ openApp }) => {
     const member = await createMember();
     await publishPost(member, { caption: 'Exported caption' });
     const page = await openApp(member, '/settings');
-    const [download] = await Promise.all([page.waitForEvent('download'), clickButton(page, 'Export my data')]);
+    const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        clickButton(page, 'Export my data'),
+    ]);
     expect(JSON.parse(await readFile(await download.path(), 'utf8'))).toMatchObject({
         account: [{ address: member.email }],
         posts: [{ caption: 'Exported caption' }],
@@ -118,13 +141,19 @@ test('a deletion from another device wipes this phone too', async ({ openApp }) 
     await expect.poll(() => listStoredData(page, member)).toEqual([]);
 });
 
-test('a throttled member is told how long to wait, and keeps their comment', async ({ openApp }) => {
+test('a throttled member is told how long to wait, and keeps their comment', async ({
+    openApp,
+}) => {
     const member = await createMember();
     const post = await publishPost(member);
-    await adminDb.doc(`users/${member.id}`).update({ throttledUntil: new Date(Date.now() + HOUR_MS) });
+    await adminDb
+        .doc(`users/${member.id}`)
+        .update({ throttledUntil: new Date(Date.now() + HOUR_MS) });
     const page = await openApp(member, `/post/${post.id}?sheet=comments`);
     await getField(page, 'Add a comment').fill('One more set');
-await clickButton(page, 'Send comment');
-    await expect(page.getByText(/You're doing that too fast. Try again in \d+ min/).last()).toBeVisible();
+    await clickButton(page, 'Send comment');
+    await expect(
+        page.getByText(/You're doing that too fast. Try again in \d+ min/).last(),
+    ).toBeVisible();
     await expect(page.getByText('One more set')).toBeVisible();
 });

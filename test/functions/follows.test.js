@@ -86,8 +86,17 @@ test("the cursor of a page that ends with a hidden follower does not hold that m
     await blockMember(blocker, requester);
     const followerIds = [blocker.id, ...range(18).map((index) => `gone-${index}`), owner.id];
     await createDocuments(
-        followerIds.map((followerId, index) => ({ path: `follows/${followerId}_${target.id}`, followerId, targetId: target.id, status: 'active', createdAt: index })),
+        followerIds.map((followerId, index) => ({
+            path: `follows/${followerId}_${target.id}`,
+            followerId,
+            targetId: target.id,
+            status: 'active',
+            createdAt: index,
+        })),
     );
-    const { nextCursor } = await requester.call('follows', 'listConnections', { userId: target.id, kind: 'followers' });
+    const { nextCursor } = await requester.call('follows', 'listConnections', {
+        userId: target.id,
+        kind: 'followers',
+    });
     expect(nextCursor.id).toBe(`${owner.id}_${target.id}`);
 });

@@ -17,12 +17,20 @@ async function readThrottledUntil(member) {
 }
 
 /** Delivers one create event for each of `indexes` to a collection's counter. */
-async function deliverEvents(collectionName, member, indexes, { before = null, now = WINDOW_START } = {}) {
+async function deliverEvents(
+    collectionName,
+    member,
+    indexes,
+    { before = null, now = WINDOW_START } = {},
+) {
     const writeLimit = writeLimits[collectionName];
     const countWrite = createWriteCounter(writeLimit, collectionName);
     const after = { [writeLimit.ownerField]: member.id, isPrivate: true };
     for (const index of indexes) {
-        await countWrite({ id: 'same-id', before, after, changedAt: Timestamp.fromMillis(index) }, { now });
+        await countWrite(
+            { id: 'same-id', before, after, changedAt: Timestamp.fromMillis(index) },
+            { now },
+        );
     }
 }
 
@@ -47,12 +55,17 @@ describe('the write counter', () => {
 
     test('starts again in the next hour', async () => {
         await deliverEvents('profiles', member, range(limit), privacyChange);
-        await deliverEvents('profiles', member, [limit], { ...privacyChange, now: WINDOW_START + HOUR_MS });
+        await deliverEvents('profiles', member, [limit], {
+            ...privacyChange,
+            now: WINDOW_START + HOUR_MS,
+        });
         expect(await readThrottledUntil(member)).toBeUndefined();
     });
 
     test("ignores the server's updates, such as a follower count", async () => {
-        await deliverEvents('profiles', member, range(limit + 1), { before: { isPrivate: true, followerCount: 1 } });
+        await deliverEvents('profiles', member, range(limit + 1), {
+            before: { isPrivate: true, followerCount: 1 },
+        });
         expect(await readThrottledUntil(member)).toBeUndefined();
     });
 
@@ -80,12 +93,16 @@ test("the rules refuse a member's writes once the triggers have counted a flood"
 test('a burst of messages that were queued offline is accepted', async () => {
     const messageCount = 40;
     const { ana, ben, conversationId } = await createFriendsChat();
-    await Promise.all(range(messageCount).map((index) => sendText(ana, conversationId, `Set ${index}`)));
+    await Promise.all(
+        range(messageCount).map((index) => sendText(ana, conversationId, `Set ${index}`)),
+    );
     await waitForUnreadCount(ben, conversationId, messageCount);
     expect(await readThrottledUntil(ana)).toBeUndefined();
 });
 
 test('a callable refuses a request that is too large', async () => {
     const member = await createMember();
-    await expect(member.call('feed', 'listHomePosts', { padding: 'x'.repeat(200_000) })).rejects.toThrow('too much to send');
+    await expect(
+        member.call('feed', 'listHomePosts', { padding: 'x'.repeat(200_000) }),
+    ).rejects.toThrow('too much to send');
 });

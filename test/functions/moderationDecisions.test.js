@@ -1,7 +1,13 @@
 import { deleteDoc, doc, getDoc } from 'firebase/firestore';
 import { checkAccess, FULL_ACCESS, NO_ACCESS } from '../support/accounts.js';
 import { readDocument, waitForDocument } from '../support/admin.js';
-import { createFriendsChat, getInboxEntryPath, sendPhoto, sendText, waitForUnreadCount } from '../support/chat.js';
+import {
+    createFriendsChat,
+    getInboxEntryPath,
+    sendPhoto,
+    sendText,
+    waitForUnreadCount,
+} from '../support/chat.js';
 import { createDealtPair, listCards } from '../support/dating.js';
 import { hasMedia } from '../support/media.js';
 import { createMember } from '../support/members.js';
@@ -19,7 +25,10 @@ async function removeTarget(targetType, targetId, member = reporter) {
 const listVisiblePostIds = (post) => listIds(reporter, 'posts', 'getPosts', { postIds: [post.id] });
 
 beforeAll(async () => {
-    [moderator, reporter] = await Promise.all([createMember({ type: 'moderator' }), createMember()]);
+    [moderator, reporter] = await Promise.all([
+        createMember({ type: 'moderator' }),
+        createMember(),
+    ]);
 });
 
 describe('removing a post', () => {
@@ -42,7 +51,11 @@ describe('removing a post', () => {
 
     test('tells its author the reason and nothing about the reporter', async () => {
         const user = await getDoc(doc(author.db, `users/${author.id}`));
-        expect(user.get('removalNotice')).toEqual({ targetType: 'post', reason: 'spam', decisionId });
+        expect(user.get('removalNotice')).toEqual({
+            targetType: 'post',
+            reason: 'spam',
+            decisionId,
+        });
     });
 
     test('can be undone', async () => {
@@ -122,7 +135,10 @@ describe('removing a profile', () => {
     });
 
     test('clears its photo and leaves the account active', async () => {
-        expect(await readDocument(`profiles/${member.id}`)).toMatchObject({ photo: null, status: 'active' });
+        expect(await readDocument(`profiles/${member.id}`)).toMatchObject({
+            photo: null,
+            status: 'active',
+        });
     });
 
     test('can be undone with its photo', async () => {
@@ -133,7 +149,12 @@ describe('removing a profile', () => {
 
     test("is not undone over the member's later edit", async () => {
         const { handle, name } = member;
-        await member.call('accounts', 'updateProfile', { handle, name, bio: 'New', homeGymId: null });
+        await member.call('accounts', 'updateProfile', {
+            handle,
+            name,
+            bio: 'New',
+            homeGymId: null,
+        });
         await undoDecision(moderator, decisionId);
         expect(await readDocument(`profiles/${member.id}`)).toMatchObject({ bio: 'New' });
     });
@@ -175,7 +196,9 @@ describe('a ban', () => {
     });
 
     test('stops reads made with a token that is still valid', async () => {
-        await expect(getDoc(doc(member.db, `profiles/${reporter.id}`))).rejects.toMatchObject({ code: 'permission-denied' });
+        await expect(getDoc(doc(member.db, `profiles/${reporter.id}`))).rejects.toMatchObject({
+            code: 'permission-denied',
+        });
     });
 
     test("hides the member's posts", async () => {
@@ -183,7 +206,9 @@ describe('a ban', () => {
     });
 
     test('hides the member from search', async () => {
-        expect(await listIds(reporter, 'search', 'searchProfiles', { text: member.handle })).toEqual([]);
+        expect(
+            await listIds(reporter, 'search', 'searchProfiles', { text: member.handle }),
+        ).toEqual([]);
     });
 
     test('can be undone, which restores access and chats', async () => {
@@ -194,6 +219,8 @@ describe('a ban', () => {
     });
 
     test('is refused for a moderator', async () => {
-        await expect(banMember(moderator, await createMember({ type: 'moderator' }))).rejects.toThrow("A moderator can't be banned");
+        await expect(
+            banMember(moderator, await createMember({ type: 'moderator' })),
+        ).rejects.toThrow("A moderator can't be banned");
     });
 });

@@ -8,7 +8,14 @@ import { advanceClock } from '../support/clock.js';
 import { createDater, createMatchedPair, listCards } from '../support/dating.js';
 import { downloadMedia, hasMedia } from '../support/media.js';
 import { createMember } from '../support/members.js';
-import { banMember, decideCase, getCase, listCases, reportTarget, undoDecision } from '../support/moderation.js';
+import {
+    banMember,
+    decideCase,
+    getCase,
+    listCases,
+    reportTarget,
+    undoDecision,
+} from '../support/moderation.js';
 import { publishPost } from '../support/posts.js';
 import runSweeps from '../support/runSweeps.js';
 import { blockMember } from '../support/social.js';
@@ -22,13 +29,20 @@ async function reportNewPost(fields) {
 }
 
 beforeAll(async () => {
-    [moderator, author, reporter] = await Promise.all([createMember({ type: 'moderator' }), createMember(), createMember()]);
+    [moderator, author, reporter] = await Promise.all([
+        createMember({ type: 'moderator' }),
+        createMember(),
+        createMember(),
+    ]);
 });
 
 describe('the queue', () => {
-    test.each(['listCases', 'listDecisions', 'getReview', 'decideCase', 'undoDecision'])('%s refuses a member who is not a moderator', async (action) => {
-        await expect(reporter.call('moderation', action)).rejects.toThrow('Only moderators');
-    });
+    test.each(['listCases', 'listDecisions', 'getReview', 'decideCase', 'undoDecision'])(
+        '%s refuses a member who is not a moderator',
+        async (action) => {
+            await expect(reporter.call('moderation', action)).rejects.toThrow('Only moderators');
+        },
+    );
 
     test('groups the reports of one target into one case', async () => {
         const post = await publishPost(author, { caption: 'Buy my pills' });
@@ -63,17 +77,24 @@ describe('the queue', () => {
     });
 
     test('hides a case from the moderator whom it is about', async () => {
-        expect(await getCase(moderator, await reportTarget(reporter, 'user', moderator.id))).toBeNull();
+        expect(
+            await getCase(moderator, await reportTarget(reporter, 'user', moderator.id)),
+        ).toBeNull();
     });
 
     test('refuses a moderator who dismisses a case about themselves', async () => {
         const caseId = await reportTarget(reporter, 'user', moderator.id);
-        await expect(decideCase(moderator, caseId, 'dismiss')).rejects.toThrow('already been handled');
+        await expect(decideCase(moderator, caseId, 'dismiss')).rejects.toThrow(
+            'already been handled',
+        );
     });
 
     test('accepts one of two simultaneous decisions', async () => {
         const caseId = await reportNewPost();
-        const results = await Promise.allSettled([decideCase(moderator, caseId, 'dismiss'), decideCase(moderator, caseId, 'remove')]);
+        const results = await Promise.allSettled([
+            decideCase(moderator, caseId, 'dismiss'),
+            decideCase(moderator, caseId, 'remove'),
+        ]);
         expect(results.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
     });
 
@@ -81,7 +102,9 @@ describe('the queue', () => {
         const post = await publishPost(author);
         const caseId = await reportTarget(reporter, 'post', post.id);
         await reportTarget(moderator, 'post', post.id);
-        await expect(decideCase(moderator, caseId, 'dismiss', { reportCount: 1 })).rejects.toThrow('New reports');
+        await expect(decideCase(moderator, caseId, 'dismiss', { reportCount: 1 })).rejects.toThrow(
+            'New reports',
+        );
     });
 
     test('drops a dismissed case', async () => {
@@ -104,7 +127,14 @@ describe('the log', () => {
         await undoDecision(moderator, await banMember(moderator, member));
         const handle = `@${member.handle.toUpperCase()}`;
         const { items } = await moderator.call('moderation', 'listDecisions', { handle });
-        expect(items).toMatchObject([{ action: 'ban', isUndone: true, moderator: { id: moderator.id }, undoneBy: { id: moderator.id } }]);
+        expect(items).toMatchObject([
+            {
+                action: 'ban',
+                isUndone: true,
+                moderator: { id: moderator.id },
+                undoneBy: { id: moderator.id },
+            },
+        ]);
     });
 
     test('refuses to undo a decision twice', async () => {
@@ -118,7 +148,11 @@ describe('the copied content', () => {
     test('holds only the reported message, also after an unmatch', async () => {
         const { ana, ben, conversationId } = await createMatchedPair();
         await sendText(ben, conversationId, 'Not reported');
-        const caseId = await reportTarget(ana, 'message', await sendText(ben, conversationId, 'Send money'));
+        const caseId = await reportTarget(
+            ana,
+            'message',
+            await sendText(ben, conversationId, 'Send money'),
+        );
         await ben.call('dating', 'unmatchMember', { userId: ana.id });
         const { reports } = await getCase(moderator, caseId);
         expect(reports.map(({ content }) => content)).toEqual([{ text: 'Send money', media: [] }]);
@@ -140,10 +174,14 @@ describe('the copied content', () => {
         const dater = await createDater({ name: 'Reported' });
         for (const name of ['First', 'Second']) {
             const viewer = await createDater({ name, position: dater.position });
-            const card = (await listCards(viewer)).find((candidate) => candidate.name === 'Reported');
+            const card = (await listCards(viewer)).find(
+                (candidate) => candidate.name === 'Reported',
+            );
             await reportTarget(viewer, 'datingCard', card.id);
         }
-        expect(await getCase(moderator, `datingCard_${dater.id}`)).toMatchObject({ reportCount: 2 });
+        expect(await getCase(moderator, `datingCard_${dater.id}`)).toMatchObject({
+            reportCount: 2,
+        });
     });
 });
 
@@ -186,7 +224,11 @@ describe('after the retention period', () => {
 describe("the operator's script", () => {
     // Jest's process.env is a copy, and only that copy points the Admin SDK at the emulators.
     const runScript = (...scriptArguments) =>
-        promisify(execFile)(process.execPath, ['functions/scripts/setModerator.js', ...scriptArguments], { env: { ...process.env } });
+        promisify(execFile)(
+            process.execPath,
+            ['functions/scripts/setModerator.js', ...scriptArguments],
+            { env: { ...process.env } },
+        );
 
     test('grants the role to a session that is already signed in', async () => {
         const member = await createMember();
@@ -201,6 +243,8 @@ describe("the operator's script", () => {
     });
 
     test('fails for an unknown handle', async () => {
-        await expect(runScript('grant', 'no.such.handle')).rejects.toThrow('No account has the handle');
+        await expect(runScript('grant', 'no.such.handle')).rejects.toThrow(
+            'No account has the handle',
+        );
     });
 });

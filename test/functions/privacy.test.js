@@ -2,11 +2,22 @@ import { difference, range, uniq } from 'es-toolkit';
 import createDocuments from '../../dev/seed/createDocuments.js';
 import serverServices, { uploadBytes } from '../../dev/standIns/serverServices.js';
 import { MINUTE_MS } from '../../functions/domain/time.js';
-import { ANONYMOUS_COLLECTIONS, MEMBER_DOCUMENTS } from '../../functions/privacy/memberDocuments.js';
-import { FINAL_PASS_DELAY_MS, PURGE_LEASE_MS } from '../../functions/privacy/purgeDeletedAccounts.js';
+import {
+    ANONYMOUS_COLLECTIONS,
+    MEMBER_DOCUMENTS,
+} from '../../functions/privacy/memberDocuments.js';
+import {
+    FINAL_PASS_DELAY_MS,
+    PURGE_LEASE_MS,
+} from '../../functions/privacy/purgeDeletedAccounts.js';
 import { checkAccess, hasAuthUser, NO_ACCESS } from '../support/accounts.js';
 import { readDocument, waitForDeletion, waitForDocument } from '../support/admin.js';
-import { createFriendsChat, getInboxEntryPath, sendText, waitForUnreadCount } from '../support/chat.js';
+import {
+    createFriendsChat,
+    getInboxEntryPath,
+    sendText,
+    waitForUnreadCount,
+} from '../support/chat.js';
 import { advanceClock } from '../support/clock.js';
 import createFullAccount from '../support/createFullAccount.js';
 import { downloadMedia, listMediaIds } from '../support/media.js';
@@ -27,7 +38,10 @@ async function runBothPurgePasses() {
 }
 
 test('every collection in the source is in the table of member documents or is anonymous', () => {
-    const listedNames = [...MEMBER_DOCUMENTS.map((row) => row.collection), ...ANONYMOUS_COLLECTIONS];
+    const listedNames = [
+        ...MEMBER_DOCUMENTS.map((row) => row.collection),
+        ...ANONYMOUS_COLLECTIONS,
+    ];
     expect(uniq(listedNames).sort()).toEqual(listCollectionNames());
 });
 
@@ -40,9 +54,9 @@ describe('a member who has used every feature', () => {
 
     test("is named in every collection that an email account's use can reach", async () => {
         const usedNames = toCollectionNames(await findMemberTraces(scene.member));
-        expect(difference(listCollectionNames(), [...usedNames, ...ANONYMOUS_COLLECTIONS])).toEqual([
-            'checkInTotals', 'deletionJobs', 'fanOutJobs', 'gyms', 'passwords',
-        ]);
+        expect(difference(listCollectionNames(), [...usedNames, ...ANONYMOUS_COLLECTIONS])).toEqual(
+            ['checkInTotals', 'deletionJobs', 'fanOutJobs', 'gyms', 'passwords'],
+        );
     });
 
     describe('gets an export that', () => {
@@ -57,12 +71,21 @@ describe('a member who has used every feature', () => {
 
         test("has records in every section except a gym account's", () => {
             const emptyNames = Object.keys(sections).filter((name) => sections[name].length === 0);
-            expect(emptyNames).toEqual(['gym', 'checkInTotals', 'creatorCollaborations', 'removedTrainers']);
+            expect(emptyNames).toEqual([
+                'gym',
+                'checkInTotals',
+                'creatorCollaborations',
+                'removedTrainers',
+            ]);
         });
 
         test('holds their private details, with ISO times', () => {
             expect(sections.account).toMatchObject([
-                { address: scene.member.email, birthDate: '1995-04-12', createdAt: expect.stringMatching(/^\d{4}-.+Z$/) },
+                {
+                    address: scene.member.email,
+                    birthDate: '1995-04-12',
+                    createdAt: expect.stringMatching(/^\d{4}-.+Z$/),
+                },
             ]);
         });
 
@@ -85,7 +108,9 @@ describe('a member who has used every feature', () => {
         });
 
         test('does not identify the member behind a card that they liked, reported and blocked', () => {
-            expect(replyText).not.toMatch(new RegExp(`${scene.stranger.id}|${scene.stranger.handle}`));
+            expect(replyText).not.toMatch(
+                new RegExp(`${scene.stranger.id}|${scene.stranger.handle}`),
+            );
         });
 
         test('holds the reports that they made, and none about them', () => {
@@ -100,16 +125,24 @@ describe('a member who has used every feature', () => {
         });
 
         test('is in no document, Auth record or file, apart from moderation records', async () => {
-            expect(toCollectionNames(await findMemberTraces(scene.member))).toEqual(MODERATION_COLLECTIONS);
+            expect(toCollectionNames(await findMemberTraces(scene.member))).toEqual(
+                MODERATION_COLLECTIONS,
+            );
         });
 
         test("is not counted on another member's post", async () => {
-            const post = await waitForDocument(`posts/${scene.friendPost.id}`, ({ likeCount, commentCount }) => likeCount + commentCount === 0);
+            const post = await waitForDocument(
+                `posts/${scene.friendPost.id}`,
+                ({ likeCount, commentCount }) => likeCount + commentCount === 0,
+            );
             expect(post).toMatchObject({ state: 'published', taggedUserIds: [] });
         });
 
         test("is not counted on another member's profile", async () => {
-            const profile = await waitForDocument(`profiles/${scene.friend.id}`, ({ followerCount, followingCount }) => followerCount + followingCount === 3);
+            const profile = await waitForDocument(
+                `profiles/${scene.friend.id}`,
+                ({ followerCount, followingCount }) => followerCount + followingCount === 3,
+            );
             expect(profile).toMatchObject({ followerCount: 1, followingCount: 2 });
         });
 
@@ -122,7 +155,9 @@ describe('a member who has used every feature', () => {
 
         test('leaves their handle free', async () => {
             const { handle } = scene.member;
-            expect(await scene.friend.call('accounts', 'checkHandle', { handle })).toEqual({ isAvailable: true });
+            expect(await scene.friend.call('accounts', 'checkHandle', { handle })).toEqual({
+                isAvailable: true,
+            });
         });
     });
 
@@ -137,31 +172,44 @@ describe('a member who has used every feature', () => {
         });
 
         test('a post that tagged the gym stays, without the tag', async () => {
-            const { items } = await scene.friend.call('posts', 'getPosts', { postIds: [scene.friendPost.id] });
+            const { items } = await scene.friend.call('posts', 'getPosts', {
+                postIds: [scene.friendPost.id],
+            });
             expect(items).toMatchObject([{ gymId: null, collaborator: null }]);
         });
 
         test("a visitor's open check-in is closed and stays in their history", async () => {
             const { sections } = await exportData(scene.friend);
-            expect(sections.checkIns).toMatchObject([{ gymName: 'Deleted gym', endedAt: expect.any(String) }]);
+            expect(sections.checkIns).toMatchObject([
+                { gymName: 'Deleted gym', endedAt: expect.any(String) },
+            ]);
         });
     });
 });
 
 describe('an export', () => {
-    test('holds each of 10,000 records once', async () => {
-        const member = await createMember();
-        const ids = range(10_000).map((index) => `${member.id}-${index}`);
-        await createDocuments(ids.map((id) => ({ path: `challenges/${id}`, userId: member.id })));
-        const { sections } = await exportData(member);
-        // Other tests read the whole database.
-        await deleteAccount(member);
-        await runPurge();
-        expect(sections.challenges.map(({ id }) => id).sort()).toEqual(ids.sort());
-    }, 2 * MINUTE_MS);
+    test(
+        'holds each of 10,000 records once',
+        async () => {
+            const member = await createMember();
+            const ids = range(10_000).map((index) => `${member.id}-${index}`);
+            await createDocuments(
+                ids.map((id) => ({ path: `challenges/${id}`, userId: member.id })),
+            );
+            const { sections } = await exportData(member);
+            // Other tests read the whole database.
+            await deleteAccount(member);
+            await runPurge();
+            expect(sections.challenges.map(({ id }) => id).sort()).toEqual(ids.sort());
+        },
+        2 * MINUTE_MS,
+    );
 
     test('is available to a banned member', async () => {
-        const [moderator, member] = await Promise.all([createMember({ type: 'moderator' }), createMember()]);
+        const [moderator, member] = await Promise.all([
+            createMember({ type: 'moderator' }),
+            createMember(),
+        ]);
         await banMember(moderator, member);
         const { sections } = await exportData(member);
         expect(sections.moderationDecisions).toMatchObject([{ action: 'ban', reason: 'spam' }]);
@@ -187,11 +235,15 @@ describe('deletion, before any purge,', () => {
     });
 
     test('hides the member', async () => {
-        expect(await listIds(chat.ana, 'search', 'searchProfiles', { text: chat.ben.handle })).toEqual([]);
+        expect(
+            await listIds(chat.ana, 'search', 'searchProfiles', { text: chat.ben.handle }),
+        ).toEqual([]);
     });
 
     test("removes their unread messages from the recipient's badge", async () => {
-        await expect(waitForDeletion(getInboxEntryPath(chat.ana, chat.conversationId))).resolves.toBeUndefined();
+        await expect(
+            waitForDeletion(getInboxEntryPath(chat.ana, chat.conversationId)),
+        ).resolves.toBeUndefined();
     });
 
     test('frees the address for a new account', async () => {
@@ -208,7 +260,10 @@ test('deletion is refused without a recent sign-in', async () => {
 test('an interrupted purge resumes after its lease', async () => {
     const member = await createMember({ hasPhoto: true });
     await deleteAccount(member);
-    const mediaStore = { ...serverServices.mediaStore, remove: () => Promise.reject(new Error('Store outage')) };
+    const mediaStore = {
+        ...serverServices.mediaStore,
+        remove: () => Promise.reject(new Error('Store outage')),
+    };
     await expect(runPurge({ ...serverServices, mediaStore })).rejects.toThrow('Store outage');
     await advanceClock(PURGE_LEASE_MS);
     await runBothPurgePasses();
@@ -219,7 +274,11 @@ test('the final pass removes an upload that finished after the first', async () 
     const member = await createMember();
     await deleteAccount(member);
     await runPurge();
-    await uploadBytes(Buffer.from('late'), { ownerId: member.id, kind: 'image', contentType: 'image/webp' });
+    await uploadBytes(Buffer.from('late'), {
+        ownerId: member.id,
+        kind: 'image',
+        contentType: 'image/webp',
+    });
     await advanceClock(FINAL_PASS_DELAY_MS);
     await runPurge();
     expect(await listMediaIds(member)).toEqual([]);
@@ -231,7 +290,10 @@ describe('a banned member who deletes their account', () => {
     let decisionId;
 
     beforeEach(async () => {
-        [moderator, member] = await Promise.all([createMember({ type: 'moderator' }), createMember()]);
+        [moderator, member] = await Promise.all([
+            createMember({ type: 'moderator' }),
+            createMember(),
+        ]);
         decisionId = await banMember(moderator, member);
         await deleteAccount(member);
     });

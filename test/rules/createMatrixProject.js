@@ -5,7 +5,20 @@
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { mapValues } from 'es-toolkit';
 import { initializeApp } from 'firebase/app';
-import { collection, connectFirestoreEmulator, deleteDoc, doc, getDoc, getDocs, getFirestore, query, setDoc, setLogLevel, updateDoc, writeBatch } from 'firebase/firestore/lite';
+import {
+    collection,
+    connectFirestoreEmulator,
+    deleteDoc,
+    doc,
+    getDoc,
+    getDocs,
+    getFirestore,
+    query,
+    setDoc,
+    setLogLevel,
+    updateDoc,
+    writeBatch,
+} from 'firebase/firestore/lite';
 import { PROJECT_ID } from '../../dev/project.js';
 import { getStackPorts, LOOPBACK_HOST } from '../../dev/stack/environment.js';
 import { FORMAT_VERSION } from '../../functions/domain/records.js';
@@ -49,7 +62,16 @@ function buildPrerequisites(userId) {
     const conversationId = `chat-${userId}`;
     return [
         [`saveFolders/folder-${userId}`, { userId }],
-        [`inboxEntries/${conversationId}_${userId}`, { conversationId, userId, kind: 'group', isTextOnly: false, historyStartsAt: new Date(0) }],
+        [
+            `inboxEntries/${conversationId}_${userId}`,
+            {
+                conversationId,
+                userId,
+                kind: 'group',
+                isTextOnly: false,
+                historyStartsAt: new Date(0),
+            },
+        ],
     ];
 }
 
@@ -69,7 +91,12 @@ const BASE_DOCUMENTS = [
 ];
 const ROW_DOCUMENTS = rows
     .filter(({ name }) => !['users', 'profiles'].includes(name))
-    .flatMap((row) => SUBJECT_IDS.map((userId) => [getPath(row, userId), { ...getData(row, userId), ...row.serverFields }]));
+    .flatMap((row) =>
+        SUBJECT_IDS.map((userId) => [
+            getPath(row, userId),
+            { ...getData(row, userId), ...row.serverFields },
+        ]),
+    );
 
 setLogLevel('silent');
 
@@ -105,7 +132,10 @@ export default async function createMatrixProject(name, rules) {
         }
     }
 
-    const environment = await initializeTestEnvironment({ projectId, firestore: { host: LOOPBACK_HOST, port, rules } });
+    const environment = await initializeTestEnvironment({
+        projectId,
+        firestore: { host: LOOPBACK_HOST, port, rules },
+    });
     await environment.clearFirestore();
     await seedDocuments(BASE_DOCUMENTS);
     return { isAllowed, seedRowDocuments: () => seedDocuments(ROW_DOCUMENTS) };

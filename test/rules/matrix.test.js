@@ -18,7 +18,9 @@ describe('the roles that may get, list, create, update and delete', () => {
     /** The owner goes last, so that their write does not change what the other roles request. */
     async function listAllowedRoles(project, operation, row) {
         const [ownerRole, ...otherRoles] = ROLES;
-        const results = await Promise.all(otherRoles.map((role) => project.isAllowed(operation, row, role)));
+        const results = await Promise.all(
+            otherRoles.map((role) => project.isAllowed(operation, row, role)),
+        );
         results.unshift(await project.isAllowed(operation, row, ownerRole));
         return ROLES.filter((_role, index) => results[index]);
     }
@@ -27,7 +29,11 @@ describe('the roles that may get, list, create, update and delete', () => {
         return Promise.all(
             rows.map(async (row) => {
                 for (const operation of operations) {
-                    allowedByCollection[row.name][operation] = await listAllowedRoles(project, operation, row);
+                    allowedByCollection[row.name][operation] = await listAllowedRoles(
+                        project,
+                        operation,
+                        row,
+                    );
                 }
             }),
         );
@@ -51,10 +57,15 @@ describe('rule lookups in a query, of which the emulator allows 20 and productio
     /** Returns the queries that are allowed when every list rule makes `lookupCount` more lookups. */
     async function listAllowedQueries(lookupCount) {
         const lookups = range(lookupCount).map((index) => `!hasDocument('padding', '${index}')`);
-        const rules = RULES.replace(/(allow [\w, ]*(?:read|list)[\w, ]*: if )([^;]+);/g, `$1${lookups.join(' && ')} && ($2);`);
+        const rules = RULES.replace(
+            /(allow [\w, ]*(?:read|list)[\w, ]*: if )([^;]+);/g,
+            `$1${lookups.join(' && ')} && ($2);`,
+        );
         const project = await createMatrixProject(`lookups-${lookupCount}`, rules);
         await project.seedRowDocuments();
-        const results = await Promise.all(queries.map(({ row, role }) => project.isAllowed('list', row, role)));
+        const results = await Promise.all(
+            queries.map(({ row, role }) => project.isAllowed('list', row, role)),
+        );
         return queries.filter((_query, index) => results[index]);
     }
 
@@ -67,7 +78,9 @@ describe('rule lookups in a query, of which the emulator allows 20 and productio
     });
 
     test('the app sends no disjunction, which would repeat the lookups for each value', () => {
-        const disjunctions = readSourceFiles('backend').flatMap((source) => source.match(/'(in|array-contains-any)'|[^.\w]or\(/g) ?? []);
+        const disjunctions = readSourceFiles('backend').flatMap(
+            (source) => source.match(/'(in|array-contains-any)'|[^.\w]or\(/g) ?? [],
+        );
         expect(disjunctions).toEqual([]);
     });
 });

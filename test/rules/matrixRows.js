@@ -16,10 +16,31 @@ const OWNER = ['owner'];
 const UNBLOCKED_MEMBERS = ['owner', 'follower', 'stranger', 'moderator'];
 
 const SERVER_ONLY_COLLECTIONS = [
-    'blocks', 'checkInTotals', 'codes', 'collaborations', 'conversations', 'datingCards', 'deletionJobs',
-    'exploreEntries', 'fanOutJobs', 'handles', 'media', 'messageAttachments', 'moderationCases',
-    'moderationDecisions', 'passwords', 'positions', 'pushTokens', 'rateLimits', 'relations',
-    'removedAffiliations', 'reportedFiles', 'reports', 'sweepCursors', 'swipes', 'timelineEntries',
+    'blocks',
+    'checkInTotals',
+    'codes',
+    'collaborations',
+    'conversations',
+    'datingCards',
+    'deletionJobs',
+    'exploreEntries',
+    'fanOutJobs',
+    'handles',
+    'media',
+    'messageAttachments',
+    'moderationCases',
+    'moderationDecisions',
+    'passwords',
+    'positions',
+    'pushTokens',
+    'rateLimits',
+    'relations',
+    'removedAffiliations',
+    'reportedFiles',
+    'reports',
+    'sweepCursors',
+    'swipes',
+    'timelineEntries',
 ];
 
 const addCreatedAt = (fields) => ({ ...fields, createdAt: serverTimestamp() });
@@ -52,7 +73,10 @@ const ROWS = {
         allowed: { get: OWNER, list: OWNER },
         getId: (userId) => `host_${userId}`,
         getFields: (userId) => ({ userIds: ['host', userId], state: 'active' }),
-        getFilters: (userId) => [where('userIds', 'array-contains', userId), where('state', '==', 'active')],
+        getFilters: (userId) => [
+            where('userIds', 'array-contains', userId),
+            where('state', '==', 'active'),
+        ],
     },
     activities: {
         allowed: { list: OWNER },
@@ -61,10 +85,19 @@ const ROWS = {
         changes: { isUnread: false },
     },
     posts: {
-        allowed: { get: ['owner', 'follower'], list: ['owner', 'follower'], create: OWNER, delete: OWNER },
+        allowed: {
+            get: ['owner', 'follower'],
+            list: ['owner', 'follower'],
+            create: OWNER,
+            delete: OWNER,
+        },
         getFields: (id) => addCreatedAt(buildPendingPost({ id }, { media: [], tappedAt: 0 })),
         serverFields: { state: 'published' },
-        getFilters: (userId) => [where('authorId', '==', userId), where('state', '==', 'published'), where('type', '==', 'photo')],
+        getFilters: (userId) => [
+            where('authorId', '==', userId),
+            where('state', '==', 'published'),
+            where('type', '==', 'photo'),
+        ],
         changes: { caption: 'Edited' },
     },
     comments: {
@@ -85,7 +118,8 @@ const ROWS = {
     follows: {
         allowed: { get: OWNER, create: OWNER, delete: OWNER },
         getId: (userId) => `${userId}_host`,
-        getFields: (followerId) => addCreatedAt({ followerId, targetId: 'host', status: 'requested' }),
+        getFields: (followerId) =>
+            addCreatedAt({ followerId, targetId: 'host', status: 'requested' }),
         getFilters: (userId) => [where('followerId', '==', userId)],
         changes: { status: 'active' },
     },
@@ -97,20 +131,36 @@ const ROWS = {
     savedItems: {
         allowed: { get: OWNER, create: OWNER, update: OWNER, delete: OWNER },
         getId: (userId) => `photo_${userId}`,
-        getFields: (userId) => addCreatedAt({ userId, postId: 'photo', folderId: `folder-${userId}` }),
+        getFields: (userId) =>
+            addCreatedAt({ userId, postId: 'photo', folderId: `folder-${userId}` }),
         changes: addCreatedAt({}),
     },
-    inboxEntries: { allowed: { get: OWNER, list: OWNER, update: OWNER }, changes: { isMuted: true } },
+    inboxEntries: {
+        allowed: { get: OWNER, list: OWNER, update: OWNER },
+        changes: { isMuted: true },
+    },
     messages: {
         allowed: { get: OWNER, list: OWNER, create: OWNER },
-        getFields: (senderId) => addCreatedAt(buildMessage({ conversationId: `chat-${senderId}`, senderId, body: 'Hi' })),
-        getFilters: (userId) => [where('conversationId', '==', `chat-${userId}`), where('createdAt', '>=', new Date(0))],
+        getFields: (senderId) =>
+            addCreatedAt(
+                buildMessage({ conversationId: `chat-${senderId}`, senderId, body: 'Hi' }),
+            ),
+        getFilters: (userId) => [
+            where('conversationId', '==', `chat-${userId}`),
+            where('createdAt', '>=', new Date(0)),
+        ],
         changes: { body: 'Edited' },
     },
     presences: {
         allowed: { get: OWNER, list: OWNER, create: OWNER, update: OWNER },
         getId: (userId) => `chat-${userId}_${userId}`,
-        getFields: (userId) => ({ conversationId: `chat-${userId}`, userId, isPresent: true, heartbeatAt: serverTimestamp(), readAt: 0 }),
+        getFields: (userId) => ({
+            conversationId: `chat-${userId}`,
+            userId,
+            isPresent: true,
+            heartbeatAt: serverTimestamp(),
+            readAt: 0,
+        }),
         getFilters: (userId) => [where('conversationId', '==', `chat-${userId}`)],
         changes: { isPresent: false, heartbeatAt: serverTimestamp() },
     },

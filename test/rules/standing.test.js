@@ -2,7 +2,8 @@ import { doc, setDoc, updateDoc } from 'firebase/firestore';
 import { HOUR_MS } from '../../functions/domain/time.js';
 import { assertFails, assertSucceeds, buildNewDocument, seedMember } from '../support/rules.js';
 
-const createFolder = (db) => setDoc(doc(db, 'saveFolders/legs'), buildNewDocument({ userId: 'ana', name: 'Legs' }));
+const createFolder = (db) =>
+    setDoc(doc(db, 'saveFolders/legs'), buildNewDocument({ userId: 'ana', name: 'Legs' }));
 
 test.each([
     ['users', { type: 'moderator' }],
@@ -20,7 +21,9 @@ test('a banned member cannot lift their own ban', async () => {
 });
 
 test('a member can write again once their throttle has ended', async () => {
-    const db = await seedMember('ana', { user: { throttledUntil: new Date(Date.now() - HOUR_MS) } });
+    const db = await seedMember('ana', {
+        user: { throttledUntil: new Date(Date.now() - HOUR_MS) },
+    });
     await assertSucceeds(createFolder(db));
 });
 

@@ -1,8 +1,21 @@
 /** Creates a member who has used every feature, and the members and gym they used it with. */
 import { readDocument, waitForDocument } from './admin.js';
-import { createGroup, openDirectChat, readChat, sendPhoto, sendText, sendVoiceNote } from './chat.js';
+import {
+    createGroup,
+    openDirectChat,
+    readChat,
+    sendPhoto,
+    sendText,
+    sendVoiceNote,
+} from './chat.js';
 import { enableDating, getMatchPath, listCards, swipeCard } from './dating.js';
-import { checkIn, createGym, saveTrainerProfile, sharePosition, startCollaboration } from './gyms.js';
+import {
+    checkIn,
+    createGym,
+    saveTrainerProfile,
+    sharePosition,
+    startCollaboration,
+} from './gyms.js';
 import { uploadImage } from './media.js';
 import { createMember, createUniqueName, followMember, makeFriends } from './members.js';
 import { decideCase, reportTarget } from './moderation.js';
@@ -28,8 +41,17 @@ async function publishContent(author, fields) {
 async function addPosts({ member, friend, gym }) {
     await startChallenge(member);
     const [own, friends] = await Promise.all([
-        publishContent(member, { caption: 'Own caption', category: 'legs', gymId: gym.id, taggedUserIds: [friend.id] }),
-        publishContent(friend, { gymId: gym.id, taggedUserIds: [member.id], collaboratorIds: [gym.id] }),
+        publishContent(member, {
+            caption: 'Own caption',
+            category: 'legs',
+            gymId: gym.id,
+            taggedUserIds: [friend.id],
+        }),
+        publishContent(friend, {
+            gymId: gym.id,
+            taggedUserIds: [member.id],
+            collaboratorIds: [gym.id],
+        }),
         publishPost(gym, { collaboratorIds: [member.id] }),
         uploadImage(member),
     ]);
@@ -48,7 +70,10 @@ async function addChats({ member, friend, third }) {
     await Promise.all([readChat(member, directId), readChat(friend, directId)]);
 
     const groupId = await createGroup(friend, [third]);
-    await friend.call('chat', 'addGroupMembers', { conversationId: groupId, memberIds: [member.id] });
+    await friend.call('chat', 'addGroupMembers', {
+        conversationId: groupId,
+        memberIds: [member.id],
+    });
     const { messageId } = await sendPhoto(friend, groupId, { viewOnce: true });
     await member.call('chat', 'openViewOnce', { messageId, requestId: 'first' });
     await member.call('chat', 'setReaction', { messageId, emoji: '💪' });
@@ -81,7 +106,11 @@ async function addDating({ member, friend, stranger, gym: { position } }) {
 async function addGymLinks(member, gym) {
     await sharePosition(member, gym.position);
     await saveTrainerProfile(member, { gyms: [gym] });
-    await Promise.all([checkIn(member, gym), startCollaboration(gym, member), followMember(member, gym)]);
+    await Promise.all([
+        checkIn(member, gym),
+        startCollaboration(gym, member),
+        followMember(member, gym),
+    ]);
 }
 
 async function addReports({ member, friend, moderator }, post) {
@@ -107,10 +136,20 @@ export default async function createFullAccount() {
     await addGymLinks(friend, gym);
     await gym.call('gyms', 'removeTrainer', { userId: member.id });
     await member.call('accounts', 'addPushToken', { token: createUniqueName('push-token') });
-    const [posts, chats] = await Promise.all([addPosts(accounts), addChats(accounts), addDating(accounts)]);
+    const [posts, chats] = await Promise.all([
+        addPosts(accounts),
+        addChats(accounts),
+        addDating(accounts),
+    ]);
     await addReports(accounts, posts.post);
     await blockMember(third, member);
-    await waitForDocument(`conversations/${chats.groupId}`, ({ blockedPairIds }) => blockedPairIds.length === 1);
-    await waitForDocument(`posts/${posts.friendPost.id}`, ({ likeCount, commentCount }) => likeCount + commentCount === 2);
+    await waitForDocument(
+        `conversations/${chats.groupId}`,
+        ({ blockedPairIds }) => blockedPairIds.length === 1,
+    );
+    await waitForDocument(
+        `posts/${posts.friendPost.id}`,
+        ({ likeCount, commentCount }) => likeCount + commentCount === 2,
+    );
     return { ...accounts, ...posts, ...chats };
 }

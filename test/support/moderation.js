@@ -3,7 +3,12 @@ import { joinIds } from '../../functions/domain/records.js';
 
 /** Resolves with the case's id. A dating card's case is named by its member, not by `targetId`. */
 export async function reportTarget(reporter, targetType, targetId, fields) {
-    await reporter.call('moderation', 'submitReport', { targetType, targetId, reason: 'spam', ...fields });
+    await reporter.call('moderation', 'submitReport', {
+        targetType,
+        targetId,
+        reason: 'spam',
+        ...fields,
+    });
     return joinIds(targetType, targetId);
 }
 

@@ -29,7 +29,9 @@ export async function runPurge(services = serverServices) {
 async function listServerRecords() {
     const collections = await adminDb.listCollections();
     const snapshots = await Promise.all(collections.map((collection) => collection.get()));
-    return snapshots.flatMap(({ docs }) => docs.map((snapshot) => ({ path: snapshot.ref.path, data: snapshot.data() })));
+    return snapshots.flatMap(({ docs }) =>
+        docs.map((snapshot) => ({ path: snapshot.ref.path, data: snapshot.data() })),
+    );
 }
 
 /** Resolves with the paths of the documents, Auth records and files that name `member`. */

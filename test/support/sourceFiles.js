@@ -17,7 +17,10 @@ export function readSourceFiles(directory) {
 
 /** Returns the sorted names of the collections that the server, the app or the rules refer to. */
 export function listCollectionNames() {
-    const source = [...['functions', 'backend'].flatMap(readSourceFiles), readFileSync('firestore.rules', 'utf8')].join('\n');
+    const source = [
+        ...['functions', 'backend'].flatMap(readSourceFiles),
+        readFileSync('firestore.rules', 'utf8'),
+    ].join('\n');
     const matches = COLLECTION_PATTERNS.flatMap((pattern) => [...source.matchAll(pattern)]);
     return uniq(matches.map(([, name]) => name)).sort();
 }

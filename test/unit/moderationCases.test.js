@@ -4,7 +4,10 @@ import { REPORT_REASON_LABELS } from '../../functions/domain/reportSchemas.js';
 
 const OPTIONS = { seed: 10 };
 const reportArbitrary = fc
-    .record({ reason: fc.constantFrom(...Object.keys(REPORT_REASON_LABELS)), createdAt: fc.integer({ min: 1, max: 4e12 }) })
+    .record({
+        reason: fc.constantFrom(...Object.keys(REPORT_REASON_LABELS)),
+        createdAt: fc.integer({ min: 1, max: 4e12 }),
+    })
     .map((report) => ({ ...report, targetType: 'post', targetId: 'a', content: report.createdAt }));
 const reportsArbitrary = fc.array(reportArbitrary, { minLength: 1, maxLength: 4 });
 
@@ -29,7 +32,11 @@ test("the order in which reports are added does not change a case's position or 
     fc.assert(
         fc.property(reportsArbitrary, (reports) => {
             const { sortKey, content, reportCount } = buildCase(reports);
-            expect(buildCase(reports.toReversed())).toMatchObject({ sortKey, content, reportCount });
+            expect(buildCase(reports.toReversed())).toMatchObject({
+                sortKey,
+                content,
+                reportCount,
+            });
         }),
         OPTIONS,
     );

@@ -19,9 +19,12 @@ async function createPost({ author, text, picture, createdAt }) {
 async function createComment({ author, text, createdAt }, { posts, accounts }) {
     const id = randomUUID();
     const post = posts.find(
-        ({ authorId, type, publishedAt }) => authorId === accounts.trainer.id && type === 'photo' && publishedAt < createdAt,
+        ({ authorId, type, publishedAt }) =>
+            authorId === accounts.trainer.id && type === 'photo' && publishedAt < createdAt,
     );
-    await createDocuments([{ path: `comments/${id}`, createdAt, postId: post.id, userId: author.id, text }]);
+    await createDocuments([
+        { path: `comments/${id}`, createdAt, postId: post.id, userId: author.id, text },
+    ]);
     return id;
 }
 
@@ -35,11 +38,20 @@ async function createMessage({ author, text, createdAt, reports }, { getMember }
 }
 
 /** Each resolves with the target's id. */
-const TARGET_CREATORS = { post: createPost, comment: createComment, message: createMessage, user: ({ author }) => author.id };
+const TARGET_CREATORS = {
+    post: createPost,
+    comment: createComment,
+    message: createMessage,
+    user: ({ author }) => author.id,
+};
 
 export default async function seedReports(town) {
     for (const { targetType, author, ...fields } of readJson('content/reports.json')) {
-        const target = { ...fields, author: town.getMember(author), createdAt: town.now - TARGET_AGE_MS };
+        const target = {
+            ...fields,
+            author: town.getMember(author),
+            createdAt: town.now - TARGET_AGE_MS,
+        };
         const targetId = await TARGET_CREATORS[targetType](target, town);
         for (const { from, minutesAgo, ...report } of target.reports) {
             const input = { ...report, targetType, targetId };
