@@ -9,7 +9,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { FORMAT_VERSION } from '../domain/records.js';
 import { HOUR_MS } from '../domain/time.js';
 import { db } from '../runtime/firebase.js';
-import ignoreNotFound from '../runtime/ignoreNotFound.js';
+import { ignoreMissingDocument } from '../runtime/writeConflicts.js';
 
 const MAX_SAMPLES = 120;
 const EVENT_HASH_BYTES = 6;
@@ -28,7 +28,7 @@ async function addSample(key, eventHash, expiresAt) {
 }
 
 function throttleMember(userId, throttledUntil) {
-    return db.doc(`users/${userId}`).update({ throttledUntil }).catch(ignoreNotFound);
+    return db.doc(`users/${userId}`).update({ throttledUntil }).catch(ignoreMissingDocument);
 }
 
 /** @param writeLimit An entry of writeLimits.js. */

@@ -1,9 +1,8 @@
 /** Copies a stored file so that its owner cannot delete it. Reports of one file share one copy. */
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { FORMAT_VERSION } from '../domain/records.js';
 import { db } from '../runtime/firebase.js';
+import withTemporaryDirectory from '../video/withTemporaryDirectory.js';
 
 export const MODERATION_OWNER_ID = 'moderation';
 
@@ -11,8 +10,7 @@ async function uploadCopy(mediaId, mediaStore) {
     const metadata = await mediaStore.getMetadata(mediaId);
     if (!metadata) return null;
 
-    const directory = await mkdtemp(join(tmpdir(), 'liftfolk-report-'));
-    try {
+    return withTemporaryDirectory(async (directory) => {
         const filePath = join(directory, 'file');
         await mediaStore.download(mediaId, filePath);
         const { kind, contentType } = metadata;
@@ -22,9 +20,7 @@ async function uploadCopy(mediaId, mediaStore) {
             contentType,
         });
         return copy.id;
-    } finally {
-        await rm(directory, { recursive: true });
-    }
+    });
 }
 
 /** Returns the copy's media id, or null if the file no longer exists. */

@@ -3,6 +3,7 @@ import { MODERATION_RETENTION_MS } from '../domain/moderation.js';
 import removeAttachedMedia from '../media/removeAttachedMedia.js';
 import deleteByQuery from '../runtime/deleteByQuery.js';
 import { db } from '../runtime/firebase.js';
+import runForEach from '../runtime/runForEach.js';
 
 const BATCH_SIZE = 200;
 
@@ -23,7 +24,7 @@ async function deleteDecision(snapshot, context) {
 
 async function deleteBatch(query, deleteDocument, context) {
     const { docs } = await query.limit(BATCH_SIZE).get();
-    await Promise.all(docs.map((snapshot) => deleteDocument(snapshot, context)));
+    await runForEach(docs, (snapshot) => deleteDocument(snapshot, context));
 }
 
 export default async function deleteExpiredRecords(context) {

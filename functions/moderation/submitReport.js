@@ -41,7 +41,10 @@ async function copyMediaItem(item, context) {
 function saveReport(report) {
     const caseId = getCaseId(report);
     return db.runTransaction(async (transaction) => {
-        saveCase(transaction, await transaction.get(getCaseRef(caseId)), [report]);
+        const caseSnapshot = await transaction.get(getCaseRef(caseId));
+        // A retry can overlap the first call's copying. The lock on the case serializes the two.
+        if (await hasOpenReport(report.reporterId, report)) return;
+        saveCase(transaction, caseSnapshot, [report]);
         transaction.create(db.collection('reports').doc(), {
             ...report,
             v: FORMAT_VERSION,

@@ -7,6 +7,7 @@
  * export   What the member's export holds of the matches: a section of exportSections.js.
  */
 import { FieldPath } from 'firebase-admin/firestore';
+import { NO_COLLABORATOR } from '../gyms/collaborations/resolveCollaborator.js';
 import { db } from '../runtime/firebase.js';
 import sections from './exportSections.js';
 import {
@@ -37,7 +38,7 @@ export const MEMBER_DOCUMENTS = [
     createRow('posts', 'authorId', { export: sections.posts }),
     createArrayRow('posts', 'taggedUserIds', { export: sections.tags }),
     createArrayRow('posts', 'collaboratorIds', {
-        purge: setFields({ collaboratorIds: [], collaborator: null }),
+        purge: setFields(NO_COLLABORATOR),
     }),
     createRow('comments', 'userId', { export: sections.comments }),
     createRow('likes', 'userId', { export: sections.likes }),

@@ -2,12 +2,11 @@
 import { without } from 'es-toolkit';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import removeViewedAttachments from '../chat/attachments/removeViewedAttachments.js';
-import { getAttachmentRef, queryByConversation } from '../chat/chatRefs.js';
+import { getAttachmentRef } from '../chat/chatRefs.js';
 import updateConversation from '../chat/conversations/updateConversation.js';
 import refreshInbox from '../chat/inbox/refreshInbox.js';
 import removeConversation from '../chat/removeConversation.js';
-import deleteByQuery from '../runtime/deleteByQuery.js';
-import ignoreNotFound from '../runtime/ignoreNotFound.js';
+import { ignoreMissingDocument } from '../runtime/writeConflicts.js';
 
 export async function removeReaction({ ref }, userId) {
     await ref
@@ -17,27 +16,20 @@ export async function removeReaction({ ref }, userId) {
             'reactorIds',
             FieldValue.arrayRemove(userId),
         )
-        .catch(ignoreNotFound);
+        .catch(ignoreMissingDocument);
 }
 
 export async function removeView({ id, ref }, userId) {
     await getAttachmentRef(id)
         .update(new FieldPath('claims', userId), FieldValue.delete())
-        .catch(ignoreNotFound);
-    await ref.update({ viewedBy: FieldValue.arrayRemove(userId) }).catch(ignoreNotFound);
+        .catch(ignoreMissingDocument);
+    await ref.update({ viewedBy: FieldValue.arrayRemove(userId) }).catch(ignoreMissingDocument);
 }
 
 export async function removeFromNotice(notice, userId) {
     const subjectIds = without(notice.get('subjectIds'), userId);
     if (subjectIds.length === 0) await notice.ref.delete();
-    else await notice.ref.update({ subjectIds }).catch(ignoreNotFound);
-}
-
-/** A rerun finds a chat by its conversation document, so the contents are deleted before it. */
-async function deleteConversation(conversationId, context) {
-    await deleteByQuery(queryByConversation('messages', conversationId));
-    await deleteByQuery(queryByConversation('presences', conversationId));
-    await removeConversation(conversationId, context);
+    else await notice.ref.update({ subjectIds }).catch(ignoreMissingDocument);
 }
 
 async function removeFromGroup(conversationId, userId, context) {
@@ -56,6 +48,6 @@ export async function removeFromConversation(conversation, userId, context) {
     if (kind === 'group' && without(memberIds, userId).length > 0) {
         await removeFromGroup(conversation.id, userId, context);
     } else {
-        await deleteConversation(conversation.id, context);
+        await removeConversation(conversation.id, context);
     }
 }

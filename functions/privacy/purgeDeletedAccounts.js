@@ -4,7 +4,7 @@
  */
 import { HOUR_MS, MINUTE_MS } from '../domain/time.js';
 import { db } from '../runtime/firebase.js';
-import runHandlers from '../runtime/runHandlers.js';
+import runForEach from '../runtime/runForEach.js';
 import purgeMember from './purgeMember.js';
 
 export const FINAL_PASS_DELAY_MS = HOUR_MS;
@@ -31,5 +31,5 @@ export default async function purgeDeletedAccounts(context) {
         .where('dueAt', '<=', new Date(context.now))
         .limit(BATCH_SIZE)
         .get();
-    await runHandlers(docs.map((job) => () => runJob(job, context)));
+    await runForEach(docs, (job) => runJob(job, context));
 }

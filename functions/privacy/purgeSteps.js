@@ -1,21 +1,15 @@
 /** The ways in which the purge treats the documents that a row of memberDocuments.js matches. */
 import { FieldValue } from 'firebase-admin/firestore';
 import closeCheckIn from '../gyms/checkIns/closeCheckIn.js';
+import runForEachDocument from '../runtime/runForEachDocument.js';
 import updateByQuery from '../runtime/updateByQuery.js';
-
-const BATCH_SIZE = 50;
 
 export function keepMatches() {}
 
 /** Creates a step that calls `purgeDocument(snapshot, userId, context)` for each match. */
 export function forEachMatch(purgeDocument) {
-    return async function purgeMatches(query, userId, context) {
-        let { docs } = await query.limit(BATCH_SIZE).get();
-        while (docs.length > 0) {
-            await Promise.all(docs.map((snapshot) => purgeDocument(snapshot, userId, context)));
-            ({ docs } = await query.startAfter(docs.at(-1)).limit(BATCH_SIZE).get());
-        }
-    };
+    return (query, userId, context) =>
+        runForEachDocument(query, (snapshot) => purgeDocument(snapshot, userId, context));
 }
 
 export function setFields(fields) {

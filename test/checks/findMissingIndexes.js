@@ -7,7 +7,7 @@ const EQUALITY_FIELD_PATTERNS = [
     /(Id|Path|Type)$/,
     /^is[A-Z]/,
     /^searchPrefixes\./,
-    /^(status|state|type|kind|category|handle|address|cell|parentCell|discoverable|vanish|enabled)$/,
+    /^(status|state|type|kind|action|category|handle|address|cell|parentCell|discoverable|vanish|enabled)$/,
 ];
 
 function isEqualityFilter({ fieldPath, order, arrayConfig }) {

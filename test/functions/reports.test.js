@@ -80,6 +80,12 @@ test('repeating a report adds no second one', async () => {
     expect(await readReports(post.id)).toHaveLength(1);
 });
 
+test('a retry that overlaps the first call adds no second report', async () => {
+    await Promise.all([submitReport(reporter), submitReport(reporter)]);
+
+    expect(await readReports(post.id)).toHaveLength(1);
+});
+
 test('a reported comment is copied', async () => {
     const targetId = await addComment(author, post, 'DM me for pills');
     await submitReport(reporter, { targetType: 'comment', targetId });
