@@ -1,5 +1,6 @@
 /** Trigger: a block between a gym and a member ends their collaboration, affiliation, tags and check-in. */
 import listDirections from '../blocks/listDirections.js';
+import loadCurrentBlock from '../blocks/loadCurrentBlock.js';
 import { db } from '../runtime/firebase.js';
 import loadRecords from '../runtime/loadRecords.js';
 import updateByQuery from '../runtime/updateByQuery.js';
@@ -22,7 +23,8 @@ function unlinkMember(gymId, userId, context) {
     ]);
 }
 
-export default async function unlinkBlockedGym({ after: block }, context) {
+export default async function unlinkBlockedGym(change, context) {
+    const block = await loadCurrentBlock(change);
     if (!block) return;
     const gyms = await loadRecords('gyms', [block.blockerId, block.blockedId]);
     for (const [gymId, userId] of listDirections(block)) {

@@ -1,11 +1,10 @@
 /** Sweep: closes check-ins that are past their duration. Reads already treat them as closed. */
-import { chunk } from 'es-toolkit/array';
 import { CHECK_IN_DURATION_MS, isCheckInOpen } from '../../domain/checkIns.js';
 import { db } from '../../runtime/firebase.js';
+import runForEach from '../../runtime/runForEach.js';
 import closeCheckIn from './closeCheckIn.js';
 
 const MAX_CHECK_INS_PER_SWEEP = 2000;
-const MAX_CONCURRENT_TRANSACTIONS = 50;
 
 export default async function closeExpiredCheckIns({ now }) {
     const { docs } = await db
@@ -16,7 +15,5 @@ export default async function closeExpiredCheckIns({ now }) {
         .get();
     // The member may have checked in again since the query ran.
     const isExpired = (checkIn) => !isCheckInOpen(checkIn, now);
-    for (const snapshots of chunk(docs, MAX_CONCURRENT_TRANSACTIONS)) {
-        await Promise.all(snapshots.map(({ id }) => closeCheckIn(id, now, isExpired)));
-    }
+    await runForEach(docs, ({ id }) => closeCheckIn(id, now, isExpired));
 }

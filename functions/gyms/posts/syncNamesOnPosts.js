@@ -4,19 +4,31 @@ import loadRecord from '../../runtime/loadRecord.js';
 import updateByQuery from '../../runtime/updateByQuery.js';
 import toCollaborator from '../collaborations/toCollaborator.js';
 
-export default async function syncNamesOnPosts({ id, before, after }) {
-    const hasChanged = (field) => before[field] !== after?.[field];
-    if (!before || !['name', 'handle', 'status'].some(hasChanged)) return;
+function hasBylineChanged(before, after) {
+    return ['name', 'handle', 'status'].some((field) => before?.[field] !== after?.[field]);
+}
 
-    // Events arrive in any order, so the stored profile is used instead of `after`.
-    const profile = await loadRecord('profiles', id);
+async function writeNames({ id, type }, profile) {
     const isActive = profile?.status === 'active';
     const posts = db.collection('posts');
     await updateByQuery(posts.where('collaboratorIds', 'array-contains', id), {
         collaborator: isActive ? toCollaborator(profile) : null,
     });
-    if (before.type === 'gym') {
+    if (type === 'gym') {
         const gymName = isActive ? profile.name : null;
         await updateByQuery(posts.where('gymId', '==', id), { gymName });
     }
+}
+
+export default async function syncNamesOnPosts({ id, before, after }) {
+    if (!before || !hasBylineChanged(before, after)) return;
+
+    // Events overlap and arrive in any order, so this writes the stored profile until it is stable.
+    let profile = await loadRecord('profiles', id);
+    let writtenProfile;
+    do {
+        await writeNames(before, profile);
+        writtenProfile = profile;
+        profile = await loadRecord('profiles', id);
+    } while (hasBylineChanged(writtenProfile, profile));
 }
