@@ -7,7 +7,7 @@ import { expect, test } from '../support/fixtures.js';
 import { createMemberAt, createUniquePosition, getGeolocationOptions } from '../support/gyms.js';
 import { createMember } from '../support/members.js';
 
-const NEARBY_PATH = '/meet?pane=nearby';
+const NEARBY_PATH = '/meet/nearby';
 
 test('a wider radius finds a member, shown by band, to follow and message', async ({ openApp }) => {
     const origin = createUniquePosition();
