@@ -2,20 +2,18 @@
 import { StyleSheet, View } from 'react-native';
 import discardWrite from '../../backend/outbox/discardWrite.js';
 import retryWrite from '../../backend/outbox/retryWrite.js';
-import confirmAction from '../helper/confirmAction.js';
-import showError from '../helper/showError.js';
+import runConfirmedAction from '../helper/runConfirmedAction.js';
 import { spacing } from '../theme.js';
 import Button from './Button.js';
 
 export default function FailedWriteActions({ entry }) {
-    async function confirmDiscard() {
-        const isConfirmed = await confirmAction({
+    function confirmDiscard() {
+        runConfirmedAction({
             title: 'Discard this?',
             message: "It hasn't been sent, and will be removed from your phone.",
             confirmLabel: 'Discard',
-            isDestructive: true,
+            action: () => discardWrite(entry),
         });
-        if (isConfirmed) await discardWrite(entry).catch(showError);
     }
 
     return (

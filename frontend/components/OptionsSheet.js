@@ -1,4 +1,4 @@
-/** A Sheet of actions. Choosing one closes the sheet, then calls its `onPress`. */
+/** A Sheet of `options`, without the falsy ones. Choosing one closes it, then calls `onPress`. */
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme.js';
 import LinkRow from './LinkRow.js';
@@ -9,7 +9,7 @@ export default function OptionsSheet({ isOpen, onClose, title = 'Options', heade
         <Sheet isOpen={isOpen} title={title} onClose={onClose}>
             <View style={styles.options}>
                 {header}
-                {options.map(({ onPress, ...option }) => (
+                {options.filter(Boolean).map(({ onPress, ...option }) => (
                     <LinkRow
                         key={option.label}
                         {...option}

@@ -1,9 +1,7 @@
 /** Copies the link that opens an in-app `path`. */
-import { setStringAsync } from 'expo-clipboard';
 import { createURL } from 'expo-linking';
-import showToast from './showToast.js';
+import copyText from './copyText.js';
 
-export default async function copyLink(path) {
-    const isCopied = await setStringAsync(createURL(path.replace(/^\//, '')));
-    showToast(isCopied ? 'Link copied.' : "The link couldn't be copied.");
+export default function copyLink(path) {
+    return copyText(createURL(path.replace(/^\//, '')), 'Link copied.');
 }

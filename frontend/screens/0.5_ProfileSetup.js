@@ -13,9 +13,8 @@ import HomeGymField from '../components/profileForm/HomeGymField.js';
 import NameField from '../components/profileForm/NameField.js';
 import PhotoField from '../components/profileForm/PhotoField.js';
 import SubmitButton from '../components/SubmitButton.js';
-import confirmAction from '../helper/confirmAction.js';
 import requireDistinctGym from '../helper/requireDistinctGym.js';
-import showError from '../helper/showError.js';
+import runConfirmedAction from '../helper/runConfirmedAction.js';
 import useSession from '../hooks/useSession.js';
 import useSubmitForm from '../hooks/useSubmitForm.js';
 
@@ -30,15 +29,14 @@ const DEFAULT_VALUES = {
     lng: '',
 };
 
-async function confirmCancel() {
-    const isConfirmed = await confirmAction({
+function confirmCancel() {
+    runConfirmedAction({
         title: 'Cancel your sign-up?',
         message: "We'll delete what you've entered so far. You can join again any time.",
         confirmLabel: 'Cancel sign-up',
         cancelLabel: 'Keep going',
-        isDestructive: true,
+        action: cancelSignUp,
     });
-    if (isConfirmed) await cancelSignUp().catch(showError);
 }
 
 export default function ProfileSetup() {

@@ -2,10 +2,9 @@
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import { StyleSheet, View } from 'react-native';
 import deleteDraft from '../../../backend/drafts/deleteDraft.js';
-import confirmAction from '../../helper/confirmAction.js';
 import formatElapsedTime from '../../helper/formatElapsedTime.js';
 import joinLabels from '../../helper/joinLabels.js';
-import showError from '../../helper/showError.js';
+import runConfirmedAction from '../../helper/runConfirmedAction.js';
 import { colors, radii, spacing } from '../../theme.js';
 import AppText from '../AppText.js';
 import IconButton from '../IconButton.js';
@@ -16,15 +15,14 @@ import { POST_TYPES } from './postTypes.js';
 export default function DraftRow({ draft, onPress }) {
     const title = POST_TYPES[draft.type]?.label ?? 'Draft';
 
-    async function confirmDeletion() {
-        const isConfirmed = await confirmAction({
+    function confirmDeletion() {
+        runConfirmedAction({
             title: 'Delete this draft?',
             message:
                 'Its edits, its caption and anything you shot for it in Liftfolk will be lost.',
             confirmLabel: 'Delete',
-            isDestructive: true,
+            action: () => deleteDraft(draft),
         });
-        if (isConfirmed) await deleteDraft(draft).catch(showError);
     }
 
     return (

@@ -10,7 +10,7 @@ import addDraftItems from '../../../backend/drafts/addDraftItems.js';
 import removeDraftItem from '../../../backend/drafts/removeDraftItem.js';
 import updateDraft from '../../../backend/drafts/updateDraft.js';
 import { MAX_PHOTOS_PER_POST } from '../../../functions/domain/postSchemas.js';
-import confirmAction from '../../helper/confirmAction.js';
+import runConfirmedAction from '../../helper/runConfirmedAction.js';
 import showError from '../../helper/showError.js';
 import useMediaImport from '../../hooks/useMediaImport.js';
 import { colors, sizes, spacing } from '../../theme.js';
@@ -30,14 +30,13 @@ function listPhotoOptions(draft, item) {
         updateDraft(draft.id, { items });
     }
 
-    async function confirmRemoval() {
-        const isConfirmed = await confirmAction({
+    function confirmRemoval() {
+        runConfirmedAction({
             title: 'Remove this photo?',
             message: 'Its crop, filter and text go with it.',
             confirmLabel: 'Remove',
-            isDestructive: true,
+            action: () => removeDraftItem(draft.id, item),
         });
-        if (isConfirmed) await removeDraftItem(draft.id, item).catch(showError);
     }
 
     return [
@@ -48,7 +47,7 @@ function listPhotoOptions(draft, item) {
             onPress: () => movePhoto(1),
         },
         { icon: Trash, label: 'Remove photo', isDestructive: true, onPress: confirmRemoval },
-    ].filter(Boolean);
+    ];
 }
 
 export default function PhotoStrip({ draft, selectedItem, onSelect }) {

@@ -9,8 +9,7 @@ import removeDraftItem from '../../../backend/drafts/removeDraftItem.js';
 import updateDraft from '../../../backend/drafts/updateDraft.js';
 import { MAX_VIDEO_SEC } from '../../../functions/domain/videoLimits.js';
 import { getTrimDuration } from '../../../functions/domain/videoTrim.js';
-import confirmAction from '../../helper/confirmAction.js';
-import showError from '../../helper/showError.js';
+import runConfirmedAction from '../../helper/runConfirmedAction.js';
 import useMediaImport from '../../hooks/useMediaImport.js';
 import { spacing } from '../../theme.js';
 import { IMPORTING_LABEL } from '../1.4_Create/SourceTile.js';
@@ -53,14 +52,13 @@ export default function TransformationMedia({ draft }) {
         updateDraft(draft.id, { items: items.filter(Boolean) });
     }
 
-    async function confirmHighlightRemoval() {
-        const isConfirmed = await confirmAction({
+    function confirmHighlightRemoval() {
+        runConfirmedAction({
             title: 'Remove the highlight reel?',
             message: 'Your photos and dates stay.',
             confirmLabel: 'Remove',
-            isDestructive: true,
+            action: () => removeDraftItem(draft.id, highlight),
         });
-        if (isConfirmed) await removeDraftItem(draft.id, highlight).catch(showError);
     }
 
     const filledSlotOption =

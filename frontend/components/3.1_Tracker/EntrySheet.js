@@ -1,10 +1,10 @@
 /** Adds a manual entry, or edits one when `initial.value` is not null. Mount it to open it. */
-import confirmAction from '../../helper/confirmAction.js';
 import { formatValue, METRIC_DISPLAY } from '../../helper/health/metricDisplay.js';
+import runConfirmedAction from '../../helper/runConfirmedAction.js';
 import showToast from '../../helper/showToast.js';
 import useEntryForm from '../../hooks/health/useEntryForm.js';
 import Button from '../Button.js';
-import Sheet from '../Sheet.js';
+import FormSheet from '../FormSheet.js';
 import EntryFields from './EntryFields.js';
 import HealthBoundary from './HealthBoundary.js';
 
@@ -19,39 +19,24 @@ export default function EntrySheet({ initial, units, today, onClose }) {
         },
     });
 
-    async function confirmClose() {
-        const question = {
-            title: 'Discard what you typed?',
-            confirmLabel: 'Discard',
-            cancelLabel: 'Keep editing',
-            isDestructive: true,
-        };
-        if (!form.hasChanges || (await confirmAction(question))) {
-            onClose();
-        }
-    }
-
-    async function confirmDelete() {
+    function confirmDelete() {
         const syncedValue = initial.syncedValue ?? null;
-        const isConfirmed = await confirmAction({
+        runConfirmedAction({
             title: 'Delete this entry?',
             message:
                 syncedValue !== null &&
                 `The synced ${formatValue(initial.metric, syncedValue, units)} will show again.`,
             confirmLabel: 'Delete',
-            isDestructive: true,
+            action: form.remove,
         });
-        if (isConfirmed) {
-            form.remove();
-        }
     }
 
     return (
-        <Sheet
-            isOpen
+        <FormSheet
             title={form.isEditing ? 'Edit entry' : 'Add entry'}
-            canSwipeToClose={!form.hasChanges}
-            onClose={confirmClose}
+            hasChanges={form.hasChanges}
+            discardTitle="Discard what you typed?"
+            onClose={onClose}
             footer={
                 <>
                     <Button label="Save" size="large" isLoading={form.isBusy} onPress={form.save} />
@@ -69,6 +54,6 @@ export default function EntrySheet({ initial, units, today, onClose }) {
             <HealthBoundary>
                 <EntryFields form={form} units={units} today={today} />
             </HealthBoundary>
-        </Sheet>
+        </FormSheet>
     );
 }

@@ -1,7 +1,7 @@
 /** Reports a month whose stored entries cannot be read, and offers to reset it. */
 import dayjs from 'dayjs';
 import resetMonth from '../../../backend/health/resetMonth.js';
-import confirmAction from '../../helper/confirmAction.js';
+import runConfirmedAction from '../../helper/runConfirmedAction.js';
 import useHealthAction from '../../hooks/health/useHealthAction.js';
 import Banner from '../Banner.js';
 
@@ -9,17 +9,14 @@ export default function UnreadableMonthBanner({ month }) {
     const { mutate } = useHealthAction(resetMonth);
     const monthName = dayjs(`${month}-01`).format('MMMM YYYY');
 
-    async function confirmReset() {
-        const isConfirmed = await confirmAction({
+    function confirmReset() {
+        runConfirmedAction({
             title: `Reset ${monthName}?`,
             message:
                 'What is stored for that month is erased, so that you can add entries to it again.',
             confirmLabel: 'Reset month',
-            isDestructive: true,
+            action: () => mutate(month),
         });
-        if (isConfirmed) {
-            mutate(month);
-        }
     }
 
     return (

@@ -4,18 +4,11 @@ import {
     createFolderNameSchema,
     MAX_FOLDER_NAME_GRAPHEMES,
 } from '../../../functions/domain/folders.js';
-import runConfirmedAction from '../../helper/runConfirmedAction.js';
 import useFolders from '../../hooks/useFolders.js';
 import useSubmitForm from '../../hooks/useSubmitForm.js';
 import FormField from '../FormField.js';
-import Sheet from '../Sheet.js';
+import FormSheet from '../FormSheet.js';
 import SubmitButton from '../SubmitButton.js';
-
-const DISCARD_DIALOG = {
-    title: 'Discard this name?',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
-};
 
 export default function FolderNameSheet({ title, submitLabel, folder, onSubmit, onClose }) {
     const { items: folders } = useFolders({ refetchOnMount: false });
@@ -28,15 +21,13 @@ export default function FolderNameSheet({ title, submitLabel, folder, onSubmit, 
             onClose();
         },
     });
-    const { isDirty } = form.formState;
-    const confirmDiscard = () => runConfirmedAction({ ...DISCARD_DIALOG, action: onClose });
 
     return (
-        <Sheet
-            isOpen
+        <FormSheet
             title={title}
-            canSwipeToClose={!isDirty}
-            onClose={isDirty ? confirmDiscard : onClose}
+            hasChanges={form.formState.isDirty}
+            discardTitle="Discard this name?"
+            onClose={onClose}
         >
             <FormField
                 autoFocus
@@ -48,6 +39,6 @@ export default function FolderNameSheet({ title, submitLabel, folder, onSubmit, 
                 onSubmitEditing={form.submit}
             />
             <SubmitButton form={form} label={submitLabel} />
-        </Sheet>
+        </FormSheet>
     );
 }

@@ -3,7 +3,7 @@ import Health from 'iconsax-react-nativejs/dist/esm/Health';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import disconnectHealth from '../../../backend/health/disconnectHealth.js';
 import eraseSyncedEntries from '../../../backend/health/eraseSyncedEntries.js';
-import confirmAction from '../../helper/confirmAction.js';
+import runConfirmedAction from '../../helper/runConfirmedAction.js';
 import showToast from '../../helper/showToast.js';
 import useConnectHealth from '../../hooks/health/useConnectHealth.js';
 import useHealth from '../../hooks/health/useHealth.js';
@@ -20,18 +20,15 @@ export default function HealthSettings() {
     const disconnecting = useHealthAction(disconnectHealth);
     const hasSynced = syncedAt !== null;
 
-    async function offerErase() {
-        const isConfirmed = await confirmAction({
+    function offerErase() {
+        runConfirmedAction({
             title: 'Erase synced values?',
             message:
                 'Syncing is off. Erasing removes the synced values from Liftfolk. Your manual entries and your health app keep theirs.',
             confirmLabel: 'Erase',
             cancelLabel: 'Keep them',
-            isDestructive: true,
+            action: erasing.mutate,
         });
-        if (isConfirmed) {
-            erasing.mutate();
-        }
     }
 
     function disconnect() {

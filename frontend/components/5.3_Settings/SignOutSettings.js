@@ -1,8 +1,8 @@
 /** The last section of Settings: who is signed in, and Sign out. */
 import { StyleSheet } from 'react-native';
 import signOut from '../../../backend/auth/signOut.js';
-import confirmAction from '../../helper/confirmAction.js';
 import formatAddress from '../../helper/formatAddress.js';
+import runConfirmedAction from '../../helper/runConfirmedAction.js';
 import useOutboxEntries from '../../hooks/useOutboxEntries.js';
 import useSession from '../../hooks/useSession.js';
 import { spacing } from '../../theme.js';
@@ -13,16 +13,15 @@ export default function SignOutSettings() {
     const { user } = useSession();
     const hasUnsentWrites = useOutboxEntries(() => true).length > 0;
 
-    async function confirmSignOut() {
-        const isConfirmed = await confirmAction({
+    function confirmSignOut() {
+        runConfirmedAction({
             title: 'Sign out?',
             message: hasUnsentWrites
                 ? "Some things haven't been sent yet. They'll wait on this phone until you sign in again."
                 : "You won't get notifications on this phone until you sign in again.",
             confirmLabel: 'Sign out',
-            isDestructive: true,
+            action: signOut,
         });
-        if (isConfirmed) await signOut();
     }
 
     return (

@@ -1,5 +1,4 @@
 /** The "more" button on a comment: delete one's own, remove one from one's post, or report it. */
-import { compact } from 'es-toolkit/array';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import More from 'iconsax-react-nativejs/dist/esm/More';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
@@ -27,7 +26,7 @@ export default function CommentOptionsButton({ comment, postAuthorId }) {
         });
     }
 
-    const options = compact([
+    const options = [
         (isOwn || postAuthorId === userId) && {
             icon: Trash,
             label: 'Delete comment',
@@ -40,7 +39,7 @@ export default function CommentOptionsButton({ comment, postAuthorId }) {
             isDestructive: true,
             onPress: () => setSheetName('report'),
         },
-    ]);
+    ];
     return (
         <>
             <IconButton

@@ -4,9 +4,8 @@ import { useState } from 'react';
 import editCaption from '../../../backend/posts/editCaption.js';
 import { MAX_CAPTION_GRAPHEMES } from '../../../functions/domain/postSchemas.js';
 import describeError from '../../helper/describeError.js';
-import runConfirmedAction from '../../helper/runConfirmedAction.js';
 import Button from '../Button.js';
-import Sheet from '../Sheet.js';
+import FormSheet from '../FormSheet.js';
 import TextField from '../TextField.js';
 
 export default function EditCaptionSheet({ post, onClose }) {
@@ -21,21 +20,12 @@ export default function EditCaptionSheet({ post, onClose }) {
         onSuccess: onClose,
     });
 
-    function confirmDiscard() {
-        runConfirmedAction({
-            title: 'Discard your changes?',
-            confirmLabel: 'Discard',
-            cancelLabel: 'Keep editing',
-            action: onClose,
-        });
-    }
-
     return (
-        <Sheet
-            isOpen
+        <FormSheet
             title="Edit caption"
-            canSwipeToClose={!isEdited}
-            onClose={isEdited ? confirmDiscard : onClose}
+            hasChanges={isEdited}
+            discardTitle="Discard your changes?"
+            onClose={onClose}
         >
             <TextField
                 multiline
@@ -52,6 +42,6 @@ export default function EditCaptionSheet({ post, onClose }) {
                 isLoading={isPending}
                 onPress={() => saveCaption()}
             />
-        </Sheet>
+        </FormSheet>
     );
 }

@@ -1,5 +1,4 @@
 /** What the viewer can do with a post: edit or delete their own; unfollow or report another's. */
-import { compact } from 'es-toolkit/array';
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import Link21 from 'iconsax-react-nativejs/dist/esm/Link21';
@@ -46,7 +45,7 @@ export default function PostOptionsSheet({ post, onEditCaption, onReport, onClos
     const isOwn = post.authorId === userId;
 
     // Unfollow is first: it can load late, and a row added at the top moves no other row.
-    const options = compact([
+    const options = [
         isFollowing && {
             icon: UserMinus,
             label: `Unfollow ${author.handle}`,
@@ -67,6 +66,6 @@ export default function PostOptionsSheet({ post, onEditCaption, onReport, onClos
             onPress: () => confirmDeletePost(post.id),
         },
         !isOwn && { icon: Flag, label: 'Report', isDestructive: true, onPress: onReport },
-    ]);
+    ];
     return <OptionsSheet isOpen title="Post options" options={options} onClose={onClose} />;
 }

@@ -1,5 +1,4 @@
 /** The "more" button on another member's profile: copy link, remove follower, report and block. */
-import { compact } from 'es-toolkit/array';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import Link21 from 'iconsax-react-nativejs/dist/esm/Link21';
 import More from 'iconsax-react-nativejs/dist/esm/More';
@@ -18,7 +17,7 @@ export default function MemberOptionsButton({ profile }) {
     const [sheetName, setSheetName] = useState(null);
     const closeSheet = () => setSheetName(null);
 
-    const options = compact([
+    const options = [
         { icon: Link21, label: 'Copy link', onPress: () => copyLink(getMemberPath(profile)) },
         profile.followerStatus === 'active' && {
             icon: UserRemove,
@@ -27,7 +26,7 @@ export default function MemberOptionsButton({ profile }) {
         },
         { icon: Flag, label: 'Report', isDestructive: true, onPress: () => setSheetName('report') },
         { icon: Slash, label: 'Block', isDestructive: true, onPress: () => confirmBlock(profile) },
-    ]);
+    ];
     return (
         <>
             <IconButton

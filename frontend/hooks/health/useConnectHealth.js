@@ -6,7 +6,7 @@ import describeConnection from '../../helper/health/describeConnection.js';
 import showToast from '../../helper/showToast.js';
 import useHealthAction from './useHealthAction.js';
 
-async function offerSystemSettings(source) {
+async function offerHealthSettings(source) {
     const isConfirmed = await confirmAction({
         title: `Allow access in ${source.name}`,
         message: `Find Liftfolk under apps in ${source.name} and turn on what it may read. Syncing starts when you come back.`,
@@ -29,7 +29,7 @@ export default function useConnectHealth(previousConnection) {
         }
         // After a refusal the system stops prompting, so only its own settings can grant access.
         if (isAccessMissing && source.openSettings) {
-            offerSystemSettings(source);
+            offerHealthSettings(source);
         } else {
             showToast(describeConnection(connection, source.name).status);
         }
