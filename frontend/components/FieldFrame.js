@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../theme.js';
 import AppText from './AppText.js';
+import FieldError from './FieldError.js';
 
 export default function FieldFrame({ label, counter, error, hint, isFocused, style, children }) {
     return (
@@ -16,9 +17,7 @@ export default function FieldFrame({ label, counter, error, hint, isFocused, sty
                 {children}
             </View>
             {error ? (
-                <AppText variant="error" role="alert" aria-live="polite">
-                    {error}
-                </AppText>
+                <FieldError message={error} />
             ) : (
                 Boolean(hint) && <AppText variant="caption">{hint}</AppText>
             )}

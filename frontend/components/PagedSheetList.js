@@ -1,16 +1,16 @@
 /** A usePagedList result in a tall Sheet, with its loading, offline, error and empty states. */
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import PagedListFooter from './PagedListFooter.js';
 import QueryState from './QueryState.js';
-import SheetList from './SheetList.js';
 
 export default function PagedSheetList({ list, emptyState, ...listProps }) {
     return (
-        <SheetList
+        <BottomSheetFlatList
             data={list.items}
             keyExtractor={(item) => item.id}
             ListEmptyComponent={<QueryState query={list}>{emptyState}</QueryState>}
             ListFooterComponent={<PagedListFooter list={list} />}
-            onEndReached={list.loadMore}
+            keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false} onEndReached={list.loadMore}
             {...listProps}
         />
     );

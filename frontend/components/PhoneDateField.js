@@ -5,11 +5,9 @@ import Calendar from 'iconsax-react-nativejs/dist/esm/Calendar';
 import { useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { toLocalDate } from '../../functions/domain/time.js';
-import { colors, spacing } from '../theme.js';
-import AppText from './AppText.js';
 import Button from './Button.js';
+import FieldButton from './FieldButton.js';
 import FieldFrame from './FieldFrame.js';
-import Touchable from './Touchable.js';
 
 // Android's picker stops at 1970 when it has a maximum and no minimum.
 const EARLIEST_DATE = '1900-01-01';
@@ -54,19 +52,7 @@ export default function PhoneDateField({
     return (
         <View style={style}>
             <FieldFrame label={label} error={error} hint={hint} isFocused={isOpen}>
-                <Touchable
-                    isWide
-                    label={label}
-                    aria-valuetext={text}
-                    aria-expanded={isOpen}
-                    style={styles.button}
-                    onPress={togglePicker}
-                >
-                    <AppText color={value ? colors.text : colors.secondaryText} style={styles.text}>
-                        {text}
-                    </AppText>
-                    <Calendar size={20} color={colors.secondaryText} />
-                </Touchable>
+                <FieldButton icon={Calendar} label={label} text={text} hasValue={Boolean(value)} aria-valuetext={text} aria-expanded={isOpen} onPress={togglePicker} />
             </FieldFrame>
             {isOpen && (
                 <>
@@ -84,7 +70,6 @@ export default function PhoneDateField({
 }
 
 const styles = StyleSheet.create({
-    button: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingHorizontal: 14 },
-    text: { flex: 1, fontSize: 16 },
+    
     picker: { alignSelf: 'center' },
 });

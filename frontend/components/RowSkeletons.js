@@ -3,10 +3,11 @@ import { range } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing } from '../theme.js';
 import Skeleton from './Skeleton.js';
+import SkeletonGroup from './SkeletonGroup.js';
 
 export default function RowSkeletons({ count = 6, style }) {
     return (
-        <View accessible role="progressbar" aria-label="Loading" style={style}>
+<SkeletonGroup style={style}>
             {range(count).map((index) => (
                 <View key={index} style={styles.row}>
                     <Skeleton style={styles.avatar} />
@@ -16,7 +17,7 @@ export default function RowSkeletons({ count = 6, style }) {
                     </View>
                 </View>
             ))}
-        </View>
+</SkeletonGroup>
     );
 }
 

@@ -1,6 +1,6 @@
 /**
  * A modal bottom sheet, mounted only while `isOpen`. Size 'auto' fits and scrolls its children;
- * size 'tall' has a fixed height for a SheetList and pins `footer` under it.
+ * size 'tall' has a fixed height for a PagedSheetList and pins `footer` under it.
  */
 import SheetModal from './SheetModal.js';
 

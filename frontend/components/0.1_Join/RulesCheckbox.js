@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme.js';
 import AppText from '../AppText.js';
 import CheckIcon from '../CheckIcon.js';
+import FieldError from '../FieldError.js';
 import Touchable from '../Touchable.js';
 
 const LABEL = 'I accept the community rules';
@@ -38,9 +39,7 @@ export default function RulesCheckbox({ control }) {
                 </Touchable>
             </View>
             {fieldState.error && (
-                <AppText variant="error" role="alert" aria-live="polite">
-                    {fieldState.error.message}
-                </AppText>
+                <FieldError message={fieldState.error.message} />
             )}
         </View>
     );

@@ -3,6 +3,7 @@ import { range } from 'es-toolkit/math';
 import { StyleSheet, View } from 'react-native';
 import { TILE_MARGIN } from '../post/PostGridTile.js';
 import Skeleton from '../Skeleton.js';
+import SkeletonGroup from '../SkeletonGroup.js';
 import MosaicRow, { getRowLayout } from './MosaicRow.js';
 
 const ROW_COUNT = 3;
@@ -14,11 +15,11 @@ export default function MosaicSkeleton() {
         </View>
     );
     return (
-        <View accessible role="progressbar" aria-label="Loading">
+<SkeletonGroup>
             {range(ROW_COUNT).map((index) => (
                 <MosaicRow key={index} layout={getRowLayout(index)} tiles={[tile, tile, tile]} />
             ))}
-        </View>
+</SkeletonGroup>
     );
 }
 

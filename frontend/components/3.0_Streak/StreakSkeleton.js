@@ -1,17 +1,18 @@
 /** The loading state of the Streak screen. */
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import useRingSize from '../../hooks/useRingSize.js';
 import { radii, spacing } from '../../theme.js';
 import Skeleton from '../Skeleton.js';
+import SkeletonGroup from '../SkeletonGroup.js';
 
 export default function StreakSkeleton() {
     const size = useRingSize();
     return (
-        <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
+<SkeletonGroup style={styles.skeleton}>
             <Skeleton style={[styles.ring, { width: size, height: size }]} />
             <Skeleton style={styles.card} />
             <Skeleton style={styles.card} />
-        </View>
+</SkeletonGroup>
     );
 }
 

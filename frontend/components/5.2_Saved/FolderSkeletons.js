@@ -1,15 +1,16 @@
 /** The loading state of the Saved grid. */
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii } from '../../theme.js';
 import Skeleton from '../Skeleton.js';
+import SkeletonGroup from '../SkeletonGroup.js';
 import { FOLDER_TILE_PADDING } from './FolderTile.js';
 
 export default function FolderSkeletons() {
     return (
-        <View accessible role="progressbar" aria-label="Loading" style={styles.row}>
+<SkeletonGroup style={styles.row}>
             <Skeleton style={styles.cover} />
             <Skeleton style={styles.cover} />
-        </View>
+</SkeletonGroup>
     );
 }
 

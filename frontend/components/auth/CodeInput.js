@@ -7,6 +7,7 @@ import parseCodeText from '../../helper/parseCodeText.js';
 import { colors, radii, spacing } from '../../theme.js';
 import AppText from '../AppText.js';
 import AppTextInput from '../AppTextInput.js';
+import FieldError from '../FieldError.js';
 
 export default function CodeInput({ control, onComplete }) {
     const {
@@ -50,9 +51,7 @@ export default function CodeInput({ control, onComplete }) {
                 onChangeText={changeText}
             />
             {error && (
-                <AppText variant="error" role="alert" aria-live="polite">
-                    {error.message}
-                </AppText>
+                <FieldError message={error.message} />
             )}
         </View>
     );

@@ -1,5 +1,4 @@
 /** The field for a new comment. Unsent text is kept when the sheet closes. */
-import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import enqueueComment from '../../../backend/comments/enqueueComment.js';
@@ -7,8 +6,8 @@ import describeError from '../../helper/describeError.js';
 import useDraftText from '../../hooks/useDraftText.js';
 import { colors, radii, spacing } from '../../theme.js';
 import AppTextInput from '../AppTextInput.js';
+import SendButton from '../chat/SendButton.js';
 import FormError from '../FormError.js';
-import IconButton from '../IconButton.js';
 
 export default function CommentComposer({ postId }) {
     const [text, setText] = useDraftText(`comment:${postId}`);
@@ -39,11 +38,7 @@ export default function CommentComposer({ postId }) {
                     onChangeText={setText}
                     onSubmitEditing={submitComment}
                 />
-                <IconButton
-                    icon={Send2}
-                    iconVariant="Bold"
-                    iconSize={20}
-                    variant="primary"
+                <SendButton
                     label="Send comment"
                     disabled={text.trim() === ''}
                     onPress={submitComment}

@@ -1,18 +1,15 @@
 /** A paged list of overlapping post cards. Focusing one scrolls it up and opens its comments. */
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import useBottomInset from '../../hooks/useBottomInset.js';
 import { sizes } from '../../theme.js';
-import PagedListFooter from '../PagedListFooter.js';
-import QueryState from '../QueryState.js';
+import PagedList from '../PagedList.js';
 import CommentsSheet from './CommentsSheet.js';
 import DeckCell from './DeckCell.js';
 import PostCard from './PostCard.js';
 import PostSkeleton from './PostSkeleton.js';
 
 const VIEWABILITY = { itemVisiblePercentThreshold: 60, minimumViewTime: 100 };
-const NO_SCROLL_ANCHOR = { disabled: true };
+
 
 /**
  * @param list The result of usePagedList. `emptyState` shows when it has no posts.
@@ -27,7 +24,7 @@ export default function PostDeck({
     scrollToTopKey,
 }) {
     const listRef = useRef(null);
-    const bottomInset = useBottomInset();
+    
     const isScreenFocused = useIsFocused();
     const [visiblePostId, setVisiblePostId] = useState(null);
     const [focusedPostId, setFocusedPostId] = useState(initialFocusedPostId);
@@ -61,32 +58,9 @@ export default function PostDeck({
 
     return (
         <>
-            <FlashList
-                ref={listRef}
-                data={list.items}
-                keyExtractor={(post) => post.id}
-                renderItem={renderPost}
-                initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-                maintainVisibleContentPosition={initialPostId ? undefined : NO_SCROLL_ANCHOR}
-                ListHeaderComponent={header}
-                ListEmptyComponent={
-                    <QueryState query={list} skeleton={<PostSkeleton />}>
-                        {emptyState}
-                    </QueryState>
-                }
-                ListFooterComponent={<PagedListFooter list={list} />}
-                ListFooterComponentStyle={{
-                    paddingTop: sizes.postOverlap,
-                    paddingBottom: bottomInset,
-                }}
-                showsVerticalScrollIndicator={false}
-                viewabilityConfig={VIEWABILITY}
-                onViewableItemsChanged={trackVisiblePost}
-                refreshing={list.isRefreshing}
-                onRefresh={list.refresh}
-                onEndReached={list.loadMore}
-                onEndReachedThreshold={2}
-                CellRendererComponent={DeckCell}
+            <PagedList ref={listRef} list={list} gutter={0} renderItem={renderPost} skeleton={<PostSkeleton />} emptyState={emptyState}
+initialScrollIndex={initialIndex > 0 ? initialIndex : undefined} maintainVisibleContentPosition={{ disabled: !initialPostId }} ListHeaderComponent={header} ListFooterComponentStyle={{ paddingTop: sizes.postOverlap }}
+viewabilityConfig={VIEWABILITY} onViewableItemsChanged={trackVisiblePost} onEndReachedThreshold={2} CellRendererComponent={DeckCell}
             />
             <CommentsSheet post={focusedPost} onClose={() => setFocusedPostId(null)} />
         </>

@@ -1,14 +1,15 @@
 /** The loading state of a post deck. */
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CARD_ASPECT_RATIO } from '../../../functions/domain/crop.js';
 import { radii } from '../../theme.js';
 import Skeleton from '../Skeleton.js';
+import SkeletonGroup from '../SkeletonGroup.js';
 
 export default function PostSkeleton() {
     return (
-        <View accessible role="progressbar" aria-label="Loading">
+<SkeletonGroup>
             <Skeleton style={styles.card} />
-        </View>
+</SkeletonGroup>
     );
 }
 

@@ -3,13 +3,10 @@ import { useQuery } from '@tanstack/react-query';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import getGymNameQuery from '../../../backend/accounts/getGymNameQuery.js';
-import { colors, spacing } from '../../theme.js';
-import AppText from '../AppText.js';
+import FieldButton from '../FieldButton.js';
 import FieldFrame from '../FieldFrame.js';
 import GymPicker from '../pickers/GymPicker.js';
-import Touchable from '../Touchable.js';
 
 const LABEL = 'Home gym';
 
@@ -33,21 +30,7 @@ export default function HomeGymField({ control }) {
     const text = gymId ? (pickedGym?.name ?? storedName ?? 'Your gym') : 'Find your gym';
     return (
         <FieldFrame label={LABEL} hint="Optional. Other members can see it." error={error?.message}>
-            <Touchable
-                isWide
-                label={`${LABEL}, ${text}`}
-                style={styles.button}
-                onPress={() => setIsPickerOpen(true)}
-            >
-                <AppText
-                    color={gymId ? colors.text : colors.secondaryText}
-                    numberOfLines={1}
-                    style={styles.text}
-                >
-                    {text}
-                </AppText>
-                <SearchNormal1 size={18} color={colors.secondaryText} />
-            </Touchable>
+            <FieldButton icon={SearchNormal1} label={`${LABEL}, ${text}`} text={text} hasValue={Boolean(gymId)} onPress={() => setIsPickerOpen(true)} />
             <GymPicker
                 isOpen={isPickerOpen}
                 title={LABEL}
@@ -59,7 +42,4 @@ export default function HomeGymField({ control }) {
     );
 }
 
-const styles = StyleSheet.create({
-    button: { flex: 1, flexDirection: 'row', gap: spacing.sm, paddingHorizontal: 14 },
-    text: { flex: 1, fontSize: 16 },
-});
+
