@@ -1,6 +1,6 @@
 /** Inclusive ranges of calendar dates: `{ startDate, endDate }`. */
 import { range, uniq } from 'es-toolkit';
-import { addDays, DAY_MS } from '../../functions/domain/time.js';
+import { addDays, countDaysBetween } from '../../functions/domain/time.js';
 
 export function getRangeEndingOn(endDate, dayCount) {
     return { startDate: addDays(endDate, 1 - dayCount), endDate };
@@ -8,7 +8,7 @@ export function getRangeEndingOn(endDate, dayCount) {
 
 /** Returns the zero-based index of `date` in the range. */
 export function getDayIndex({ startDate }, date) {
-    return (Date.parse(date) - Date.parse(startDate)) / DAY_MS;
+    return countDaysBetween(startDate, date);
 }
 
 export function countDays(dateRange) {

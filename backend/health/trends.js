@@ -1,9 +1,8 @@
 /** Smoothing and rate of change for `{ date, value }` readings, oldest first, with any gaps. */
 import { meanBy, sumBy } from 'es-toolkit';
-import { DAY_MS } from '../../functions/domain/time.js';
+import { DAY_MS, DAYS_PER_WEEK } from '../../functions/domain/time.js';
 
 const SMOOTHING_SIGMA_DAYS = 3;
-const DAYS_PER_WEEK = 7;
 
 function toPoints(readings) {
     return readings.map(({ date, value }) => ({ day: Date.parse(date) / DAY_MS, value }));

@@ -1,9 +1,8 @@
 /** The weeks, months and time left that the Streak screen shows. Weeks start on Monday. */
 import dayjs from 'dayjs';
 import { range } from 'es-toolkit/math';
-import { addDays, MINUTE_MS } from '../../functions/domain/time.js';
+import { addDays, DAYS_PER_WEEK, MINUTE_MS } from '../../functions/domain/time.js';
 
-const DAYS_PER_WEEK = 7;
 const MAX_WEEKS_PER_MONTH = 6;
 
 export function listWeekDates(date) {

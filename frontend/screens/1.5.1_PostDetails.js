@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import updateDraft from '../../backend/drafts/updateDraft.js';
 import validateDraft from '../../backend/drafts/validateDraft.js';
 import { MAX_CAPTION_GRAPHEMES } from '../../functions/domain/postSchemas.js';
-import { toLocalDate } from '../../functions/domain/time.js';
 import { POST_TYPES } from '../components/1.4_Create/postTypes.js';
 import DraftPreview from '../components/1.5.1_PostDetails/DraftPreview.js';
 import TagFields from '../components/1.5.1_PostDetails/TagFields.js';
@@ -14,14 +13,14 @@ import FormScreen from '../components/FormScreen.js';
 import TextField from '../components/TextField.js';
 import describeError from '../helper/describeError.js';
 import useBottomInset from '../hooks/useBottomInset.js';
-import useNow from '../hooks/useNow.js';
 import usePublishDraft from '../hooks/usePublishDraft.js';
+import useToday from '../hooks/useToday.js';
 import { colors, spacing } from '../theme.js';
 
 function PostDetails({ draft, navigation }) {
     const paddingBottom = useBottomInset();
     const { mutate: publish, isPending, error } = usePublishDraft(draft);
-    const fieldErrors = validateDraft(draft, toLocalDate(useNow()));
+    const fieldErrors = validateDraft(draft, useToday());
     const isErrorCurrent = error && (!error.field || error.field in fieldErrors);
 
     function editItem(item, toolId) {

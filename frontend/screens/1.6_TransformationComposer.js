@@ -2,7 +2,6 @@
 import { useState } from 'react';
 import updateDraft from '../../backend/drafts/updateDraft.js';
 import { validateTransformation } from '../../backend/drafts/validateDraft.js';
-import { toLocalDate } from '../../functions/domain/time.js';
 import {
     formatTimeBetween,
     MIN_TRANSFORMATION_DATE,
@@ -14,11 +13,11 @@ import Button from '../components/Button.js';
 import DateField from '../components/DateField.js';
 import FormError from '../components/FormError.js';
 import FormScreen from '../components/FormScreen.js';
-import useNow from '../hooks/useNow.js';
+import useToday from '../hooks/useToday.js';
 
 function TransformationComposer({ draft, navigation }) {
     const { beforeDate, afterDate } = draft;
-    const today = toLocalDate(useNow());
+    const today = useToday();
     const [isSubmitted, setIsSubmitted] = useState(false);
     const errors = validateTransformation(draft, today);
     const shownErrors = isSubmitted ? errors : {};

@@ -2,8 +2,8 @@
  * Consistency challenges, derived from a streak's `activeDates`. A streak's `recentChallenges`
  * are its latest challenge, last, and earlier ones that a late upload can still change.
  */
-import { calculateStreak, countDaysBetween, MAX_UPLOAD_DELAY_MS } from './streak.js';
-import { addDays, DAY_MS } from './time.js';
+import { calculateStreak, MAX_UPLOAD_DELAY_MS } from './streak.js';
+import { addDays, countDaysBetween, DAY_MS } from './time.js';
 import UserError from './UserError.js';
 
 export const CHALLENGE_LENGTHS = [30, 45, 75, 180, 365];

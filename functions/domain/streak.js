@@ -1,5 +1,5 @@
 /** Derives a streak from the set of local dates on which a member published. */
-import { addDays, DAY_MS, HOUR_MS, toLocalDate } from './time.js';
+import { addDays, countDaysBetween, HOUR_MS, toLocalDate } from './time.js';
 
 export const MAX_UPLOAD_DELAY_MS = 48 * HOUR_MS;
 
@@ -8,10 +8,6 @@ export function getCreditedDate({ tappedAt, utcOffsetMin }, receivedAt) {
     const delayMs = receivedAt - tappedAt;
     const isTapTimeValid = delayMs >= 0 && delayMs <= MAX_UPLOAD_DELAY_MS;
     return toLocalDate(isTapTimeValid ? tappedAt : receivedAt, utcOffsetMin);
-}
-
-export function countDaysBetween(earlierDate, laterDate) {
-    return (Date.parse(laterDate) - Date.parse(earlierDate)) / DAY_MS;
 }
 
 /** `current` is the length of the run that ends on `lastActiveDate`. */

@@ -8,6 +8,7 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const DAYS_PER_WEEK = 7;
 
 const DATE_FORMAT = 'YYYY-MM-DD';
 
@@ -18,6 +19,10 @@ export function getUtcOffsetMin(timestamp) {
 
 export function toLocalDate(timestamp, utcOffsetMin = getUtcOffsetMin(timestamp)) {
     return dayjs.utc(timestamp + utcOffsetMin * MINUTE_MS).format(DATE_FORMAT);
+}
+
+export function countDaysBetween(earlierDate, laterDate) {
+    return (Date.parse(laterDate) - Date.parse(earlierDate)) / DAY_MS;
 }
 
 export function addDays(date, dayCount) {

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FULL_SCREEN_ASPECT_RATIO } from '../../../functions/domain/crop.js';
 import useContentWidth from '../../hooks/useContentWidth.js';
 import useIsForeground from '../../hooks/useIsForeground.js';
 import usePlaybackProgress from '../../hooks/usePlaybackProgress.js';
@@ -20,11 +21,9 @@ import StorySegments from './StorySegments.js';
 import StorySheets from './StorySheets.js';
 import StoryTapZones from './StoryTapZones.js';
 
-const STORY_ASPECT_RATIO = 9 / 16;
-
 export default function StoryPage({ story, index, count, isSwiping, onStep }) {
     const insets = useSafeAreaInsets();
-    const maxHeight = useContentWidth() / STORY_ASPECT_RATIO;
+    const maxHeight = useContentWidth() / FULL_SCREEN_ASPECT_RATIO;
     const isOwn = useSession().userId === story.authorId;
     const isFocused = useIsFocused();
     const isForeground = useIsForeground();
@@ -89,7 +88,7 @@ const styles = StyleSheet.create({
     page: { flex: 1, justifyContent: 'center', gap: spacing.md },
     frame: {
         flex: 1,
-        aspectRatio: STORY_ASPECT_RATIO,
+        aspectRatio: FULL_SCREEN_ASPECT_RATIO,
         alignSelf: 'center',
         justifyContent: 'space-between',
         overflow: 'hidden',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Line, Text } from 'react-native-svg';
 import { countDays, getDayIndex } from '../../../backend/health/dateRanges.js';
 import { getUnit } from '../../../backend/health/units.js';
+import formatQuantity from '../../helper/formatQuantity.js';
 import getAxisTicks from '../../helper/health/getAxisTicks.js';
 import {
     formatDay,
@@ -23,7 +24,7 @@ const TICK_FONT_SIZE = 11;
 const TICK_CHARACTER_WIDTH = 6.5;
 
 function describeChart(metric, readings, units) {
-    const count = readings.length === 1 ? '1 reading' : `${readings.length} readings`;
+    const count = formatQuantity(readings.length, 'reading');
     const latest = formatValue(metric, readings.at(-1).value, units);
     return `${METRIC_DISPLAY[metric].label} chart, ${count}, latest ${latest}`;
 }

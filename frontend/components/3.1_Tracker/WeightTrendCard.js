@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { listReadings } from '../../../backend/health/dailyValues.js';
 import { countDays } from '../../../backend/health/dateRanges.js';
 import { formatDay, SOURCE_LABELS } from '../../helper/health/metricDisplay.js';
+import joinLabels from '../../helper/joinLabels.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';
 import ChartHeading from './ChartHeading.js';
@@ -25,7 +26,8 @@ export default function WeightTrendCard({ health, dateRange, today }) {
                 label="Weight trend"
                 value={latest?.value ?? null}
                 note={
-                    latest && `${SOURCE_LABELS[latest.source]} · ${formatDay(latest.date, today)}`
+                    latest &&
+                    joinLabels(SOURCE_LABELS[latest.source], formatDay(latest.date, today))
                 }
                 readings={readings}
                 units={health.units}

@@ -2,6 +2,7 @@
 import { meanBy } from 'es-toolkit';
 import { useState } from 'react';
 import { listReadings } from '../../../backend/health/dailyValues.js';
+import formatQuantity from '../../helper/formatQuantity.js';
 import {
     formatDay,
     formatValue,
@@ -51,11 +52,7 @@ export default function HistoryContents({ health, dateRange, metric, today }) {
                             metric={metric}
                             label="Average"
                             value={meanBy(readings, (reading) => reading.value)}
-                            note={
-                                readings.length === 1
-                                    ? '1 day recorded'
-                                    : `${readings.length} days recorded`
-                            }
+                            note={`${formatQuantity(readings.length, 'day')} recorded`}
                             readings={readings}
                             units={units}
                         />
