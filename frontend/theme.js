@@ -46,7 +46,6 @@ export const colors = {
     lightPill: 'rgba(255, 255, 255, 0.18)',
     darkPill: 'rgba(0, 0, 0, 0.6)',
     scrim: 'rgba(17, 20, 24, 0.45)',
-    heavyScrim: 'rgba(0, 0, 0, 0.72)',
 };
 
 /** Props for LinearGradient. The darker 55% keeps white text at 4.5:1 on a pure white photo. */

@@ -9,13 +9,12 @@ import MediaView from './MediaView.js';
 
 const BADGE_ICONS = { reel: VideoPlay, transformation: ArrangeHorizontalSquare };
 
-/** @param isLarge Loads the full picture, for a tile wider than a third of the screen. */
-export default function PostThumbnail({ post, isLarge = false, style }) {
+export default function PostThumbnail({ post, style }) {
     const cover = post.media[post.type === 'transformation' ? 1 : 0];
     const badgeIcon = BADGE_ICONS[post.type] ?? (post.media.length > 1 ? Copy : null);
     return (
         <View aria-hidden style={[styles.thumbnail, style]}>
-            <MediaView item={cover} isThumbnail={!isLarge} />
+            <MediaView item={cover} isThumbnail />
             {badgeIcon && <MediaPill icon={badgeIcon} style={styles.badge} />}
         </View>
     );

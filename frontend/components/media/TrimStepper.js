@@ -9,29 +9,24 @@ import IconButton from '../IconButton.js';
 
 const ICON_SIZE = 18;
 
-export default function TrimStepper({ label, timeSec, isOnDark, onStep }) {
-    const color = isOnDark ? colors.onDark : colors.text;
+export default function TrimStepper({ label, timeSec, onStep }) {
     return (
-        <View style={[styles.stepper, isOnDark && styles.onDark]}>
+        <View style={styles.stepper}>
             <IconButton
                 icon={ArrowLeft2}
                 iconSize={ICON_SIZE}
-                color={color}
+
                 label={`${label} earlier`}
                 onPress={() => onStep(-1)}
             />
             <View accessible aria-live="polite" style={styles.value}>
-                <AppText variant="tiny" color={isOnDark ? colors.onDarkMuted : undefined}>
-                    {label}
-                </AppText>
-                <AppText variant="labelStrong" color={color}>
-                    {formatPlaybackTime(timeSec)}
-                </AppText>
+                <AppText variant="tiny">{label}</AppText>
+                <AppText variant="labelStrong">{formatPlaybackTime(timeSec)}</AppText>
             </View>
             <IconButton
                 icon={ArrowRight2}
                 iconSize={ICON_SIZE}
-                color={color}
+
                 label={`${label} later`}
                 onPress={() => onStep(1)}
             />
@@ -47,6 +42,5 @@ const styles = StyleSheet.create({
         borderRadius: radii.button,
         backgroundColor: colors.surface,
     },
-    onDark: { backgroundColor: colors.darkSurface },
     value: { flex: 1, alignItems: 'center' },
 });

@@ -16,21 +16,15 @@ import TrimStepper from './TrimStepper.js';
 
 const END_STEP_SEC = 1;
 
-export default function VideoTrimmer({ uri, video, trim, isOnDark = false, onChange }) {
+export default function VideoTrimmer({ uri, video, trim, onChange }) {
     const error = getTrimError(trim);
     return (
         <View role="group" aria-label="Trim" style={styles.trimmer}>
             <View style={styles.summary}>
                 <View style={styles.labels}>
-                    <AppText variant="name" color={isOnDark ? colors.onDark : colors.text}>
-                        {getTrimDuration(trim).toFixed(1)} s selected
-                    </AppText>
+                    <AppText variant="name">{getTrimDuration(trim).toFixed(1)} s selected</AppText>
                     {error && (
-                        <AppText
-                            role="alert"
-                            variant="error"
-                            color={isOnDark ? colors.liked : colors.danger}
-                        >
+                        <AppText role="alert" variant="error">
                             {error}
                         </AppText>
                     )}
@@ -55,13 +49,13 @@ export default function VideoTrimmer({ uri, video, trim, isOnDark = false, onCha
                 <TrimStepper
                     label="Start"
                     timeSec={trim.startSec}
-                    isOnDark={isOnDark}
+
                     onStep={(direction) => onChange(stepTrimStart(trim, direction, video))}
                 />
                 <TrimStepper
                     label="End"
                     timeSec={trim.endSec}
-                    isOnDark={isOnDark}
+
                     onStep={(direction) =>
                         onChange(moveTrimEnd(trim, trim.endSec + direction * END_STEP_SEC, video))
                     }
