@@ -22,7 +22,7 @@ function watchProfile(userId, onProfile, onError) {
     };
     const records = {};
 
-    function updateRecord(name, record) {
+    function handleRecord(name, record) {
         records[name] = record;
         if (records.profile === null) {
             onProfile(null);
@@ -39,9 +39,9 @@ function watchProfile(userId, onProfile, onError) {
     const unsubscribers = Object.entries(paths).map(([name, path]) =>
         watchRecord(
             path,
-            (record) => updateRecord(name, record),
+            (record) => handleRecord(name, record),
             (error) =>
-                error.code === 'permission-denied' ? updateRecord(name, null) : onError(error),
+                error.code === 'permission-denied' ? handleRecord(name, null) : onError(error),
         ),
     );
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());

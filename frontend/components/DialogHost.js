@@ -32,7 +32,10 @@ export default function DialogHost() {
                     aria-label={dialog.title}
                     style={styles.dialog}
                 >
-                    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.copy}>
+                    <ScrollView
+                        alwaysBounceVertical={false}
+                        contentContainerStyle={styles.textColumn}
+                    >
                         <AppText variant="title" role="heading" style={styles.centered}>
                             {dialog.title}
                         </AppText>
@@ -74,6 +77,6 @@ const styles = StyleSheet.create({
         backgroundColor: colors.background,
         boxShadow: shadows.floating,
     },
-    copy: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
+    textColumn: { gap: spacing.sm, paddingTop: spacing.xs, paddingBottom: spacing.md },
     centered: { textAlign: 'center' },
 });

@@ -14,7 +14,7 @@ export default function EmptyState({ icon: Icon, title, message, actionLabel, on
                     <Icon size={34} variant="Bulk" color={colors.action} />
                 </View>
             )}
-            <View style={styles.copy}>
+            <View style={styles.textColumn}>
                 {Boolean(title) && (
                     <AppText variant="heading" role="heading" style={styles.centered}>
                         {title}
@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
         borderRadius: ICON_TILE_SIZE * radii.avatarRatio,
         backgroundColor: colors.tint,
     },
-    copy: { maxWidth: 290, gap: spacing.xs },
+    textColumn: { maxWidth: 290, gap: spacing.xs },
     centered: { textAlign: 'center' },
 });

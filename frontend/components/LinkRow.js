@@ -27,7 +27,7 @@ export default function LinkRow({
             {...touchableProps}
         >
             {Icon && <Icon size={22} color={isDestructive ? colors.danger : colors.action} />}
-            <View style={styles.copy}>
+            <View style={styles.textColumn}>
                 <AppText variant="bodyMedium" color={isDestructive ? colors.danger : colors.text}>
                     {label}
                 </AppText>
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
         borderRadius: radii.card,
         backgroundColor: colors.surface,
     },
-    copy: { flex: 1 },
+    textColumn: { flex: 1 },
     value: { maxWidth: '45%' },
     disabled: { opacity: opacities.disabled },
 });

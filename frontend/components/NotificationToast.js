@@ -36,7 +36,7 @@ export default function NotificationToast({ notification, onPress, onDismiss }) 
                 onPress={onPress}
             >
                 <BrandMark size={38} />
-                <View style={styles.copy}>
+                <View style={styles.textColumn}>
                     <AppText variant="name" numberOfLines={1}>
                         {title}
                     </AppText>
@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
         boxShadow: shadows.floating,
     },
     link: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: 12 },
-    copy: { flex: 1 },
+    textColumn: { flex: 1 },
 });

@@ -20,7 +20,7 @@ export default function ChallengeInvitation({ onChooseLength }) {
                 >
                     <Cup size={34} variant="Bold" color={colors.onDarkAccent} />
                 </ProgressRing>
-                <View style={styles.copy}>
+                <View style={styles.textColumn}>
                     <AppText variant="title" role="heading" color={colors.onDark}>
                         Fill the ring
                     </AppText>
@@ -37,5 +37,5 @@ export default function ChallengeInvitation({ onChooseLength }) {
 const styles = StyleSheet.create({
     card: { gap: spacing.lg, marginTop: spacing.xs, padding: 20, backgroundColor: colors.dark },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-    copy: { flex: 1, gap: 2 },
+    textColumn: { flex: 1, gap: 2 },
 });

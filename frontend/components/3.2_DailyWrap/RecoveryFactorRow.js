@@ -14,7 +14,7 @@ export default function RecoveryFactorRow({ metric, comparison, points }) {
             <View style={styles.iconTile}>
                 <Icon size={20} variant="Bold" color={colors.action} />
             </View>
-            <View style={styles.copy}>
+            <View style={styles.textColumn}>
                 <AppText variant="name">{label}</AppText>
                 <AppText variant="label">{comparison}</AppText>
             </View>
@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
         borderRadius: ICON_TILE_SIZE * radii.avatarRatio,
         backgroundColor: colors.background,
     },
-    copy: { flex: 1 },
+    textColumn: { flex: 1 },
 });

@@ -18,7 +18,7 @@ export default function ActivityRow({ activity }) {
         <View style={styles.row}>
             <Touchable isWide role="link" style={styles.subject} onPress={() => linkTo(path)}>
                 <Avatar member={actor} />
-                <View style={styles.copy}>
+                <View style={styles.textColumn}>
                     <AppText variant="secondary" color={colors.text} numberOfLines={4}>
                         <AppText variant="link" color={colors.text}>
                             {actor.handle}
@@ -49,7 +49,7 @@ export default function ActivityRow({ activity }) {
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     subject: { flex: 1, flexDirection: 'row', gap: 12, paddingVertical: spacing.sm },
-    copy: { flex: 1 },
+    textColumn: { flex: 1 },
     unread: { fontFamily: fonts.semiBold, color: colors.action },
     thumbnail: {
         width: sizes.avatar,
