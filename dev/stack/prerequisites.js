@@ -3,7 +3,13 @@ import { spawnSync } from 'node:child_process';
 import which from 'which';
 import { SetupError } from './lifecycle.js';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first: it opens a browser context without building a window's UI.
+const CHROMIUM_COMMANDS = [
+    'chromium-headless-shell',
+    'chromium',
+    'chromium-browser',
+    'google-chrome',
+];
 
 const findProgram = (command) => which.sync(command, { nothrow: true });
 
