@@ -2,8 +2,9 @@
 import { uniqBy } from 'es-toolkit';
 import { cursorSchema } from '../../domain/commonSchemas.js';
 import listConnections from '../../follows/listConnections.js';
+import loadFriendIds from '../../follows/loadFriendIds.js';
 import searchProfiles from '../../search/searchProfiles.js';
-import { filterFriendIds, loadMatchedMembers } from './contacts.js';
+import { loadMatchedMembers } from './contacts.js';
 
 const schema = searchProfiles.schema.pick({ text: true }).extend({ cursor: cursorSchema });
 
@@ -19,9 +20,9 @@ async function listContacts({ text, cursor }, context) {
         cursor ? [] : loadMatchedMembers(context.viewer),
     ]);
     const candidateIds = page.items.map(({ id }) => id);
-    const friendIds = await filterFriendIds(candidateIds, context.viewer);
+    const friendIds = await loadFriendIds(context.viewer.id, candidateIds);
     const contacts = [
-        ...page.items.filter(({ id }) => friendIds.includes(id)),
+        ...page.items.filter(({ id }) => friendIds.has(id)),
         ...matchedMembers.filter(({ id }) => !text || candidateIds.includes(id)),
     ];
     return { items: uniqBy(contacts, ({ id }) => id), nextCursor: page.nextCursor };
