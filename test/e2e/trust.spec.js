@@ -11,6 +11,9 @@ import { generateQuadrantPhoto } from '../support/photos.js';
 import { publishPost } from '../support/posts.js';
 import { deleteAccount } from '../support/privacy.js';
 
+// The queue also holds other tests' cases, and only rows near the viewport are rendered.
+const TALL_VIEWPORT = { width: 390, height: 2400 };
+
 const getRow = (page, member) => page.getByRole('button', { name: `@${member.handle}` });
 
 async function decideInQueue(page, member, { button, confirmation }) {
@@ -59,7 +62,7 @@ test('a report leads to a removal, and a second one to a ban', async ({ openApp 
 
     const [authorPage, moderatorPage] = await Promise.all([
         openApp(author),
-        openApp(moderator, '/you'),
+        openApp(moderator, '/you', { viewport: TALL_VIEWPORT }),
     ]);
     await clickButton(moderatorPage, 'Moderation Queue');
     await expect(getRow(moderatorPage, author)).toContainText('Dry scoop challenge');
