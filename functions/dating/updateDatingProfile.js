@@ -1,7 +1,6 @@
 /** Changes a dating profile and rebuilds its server-only card in the same transaction. */
 import { randomUUID } from 'node:crypto';
 import { omit } from 'es-toolkit/object';
-import { listAudienceKeys } from '../domain/dating.js';
 import { FORMAT_VERSION } from '../domain/records.js';
 import UserError from '../domain/UserError.js';
 import syncPosition from '../location/syncPosition.js';
@@ -17,7 +16,6 @@ function buildCard({ datingProfile, storedCard, user, position }) {
     return {
         ...omit(datingProfile, ['matchesSeenUntil']),
         birthDate: user?.birthDate ?? null,
-        audienceKeys: listAudienceKeys(datingProfile),
         cell: isListed ? position.cell : null,
         parentCell: isListed ? position.parentCell : null,
         sortKey: storedCard?.sortKey ?? randomUUID(),

@@ -55,27 +55,3 @@ export function isSwipeActive(swipe, now) {
     if (!swipe) return false;
     return swipe.action === 'like' || now - swipe.createdAt < PASS_DURATION_MS;
 }
-
-export function getAudienceKey({ gender, interestedIn, intent }) {
-    const genders = GENDERS.filter((candidate) => interestedIn.includes(candidate));
-    return [gender, genders.join('+'), intent].join(':');
-}
-
-function listSubsets([first, ...rest]) {
-    if (first === undefined) return [[]];
-    return listSubsets(rest).flatMap((subset) => [subset, [first, ...subset]]);
-}
-
-/**
- * Lists the audience key of every viewer whose gender, interests and intent are compatible with
- * `dater`, so that one `array-contains` filter applies all three in both directions.
- */
-export function listAudienceKeys(dater) {
-    const intents = INTENTS.filter((intent) => areIntentsCompatible(intent, dater.intent));
-    const interests = listSubsets(GENDERS).filter((genders) => genders.includes(dater.gender));
-    return dater.interestedIn.flatMap((gender) =>
-        interests.flatMap((interestedIn) =>
-            intents.map((intent) => getAudienceKey({ gender, interestedIn, intent })),
-        ),
-    );
-}

@@ -4,7 +4,7 @@ import dayjs from 'dayjs';
 import createDocuments from '../../dev/seed/createDocuments.js';
 import { createTokenKey } from '../../functions/dating/cards/tokens.js';
 import { getPairId } from '../../functions/domain/chat.js';
-import { GENDERS, listAudienceKeys } from '../../functions/domain/dating.js';
+import { GENDERS } from '../../functions/domain/dating.js';
 import { getCell, getParentCell } from '../../functions/domain/grid.js';
 import { joinIds } from '../../functions/domain/records.js';
 import { readDocument, waitForDocument } from './admin.js';
@@ -105,21 +105,18 @@ export async function copyDater(template, overridesList, { hasProfile = () => tr
             ...card,
             id: randomUUID(),
             parentCell: getParentCell(card.cell),
-            audienceKeys: listAudienceKeys(card),
             sortKey: randomUUID(),
             tokenKey: createTokenKey(),
         };
     });
     await createDocuments([
         ...cards.map(({ id, ...card }) => ({ ...card, path: `datingCards/${id}` })),
-        ...cards
-            .filter(hasProfile)
-            .map(({ id }, index) => ({
-                ...profile,
-                path: `profiles/${id}`,
-                name: `Dater${index}`,
-                handle: `dater_${index}`,
-            })),
+        ...cards.filter(hasProfile).map(({ id }, index) => ({
+            ...profile,
+            path: `profiles/${id}`,
+            name: `Dater${index}`,
+            handle: `dater_${index}`,
+        })),
     ]);
     return cards;
 }

@@ -6,11 +6,9 @@ import {
     areDatersCompatible,
     areHiddenByGym,
     GENDERS,
-    getAudienceKey,
     getDatingAge,
     getFirstName,
     INTENTS,
-    listAudienceKeys,
 } from '../../functions/domain/dating.js';
 import { createDatingProfileSchema } from '../../functions/domain/datingSchemas.js';
 
@@ -39,10 +37,11 @@ const daterArbitrary = fc
     .map((fields) => ({ ...DATER, ...fields }));
 
 describe('filters', () => {
-    test('the audience query selects exactly the compatible daters', () => {
+    test('compatibility is the same in both directions', () => {
         const property = fc.property(daterArbitrary, daterArbitrary, (viewer, candidate) => {
-            const isSelected = listAudienceKeys(candidate).includes(getAudienceKey(viewer));
-            expect(isSelected).toBe(areDatersCompatible(viewer, candidate, NOW));
+            expect(areDatersCompatible(candidate, viewer, NOW)).toBe(
+                areDatersCompatible(viewer, candidate, NOW),
+            );
         });
         fc.assert(property, PROPERTY_OPTIONS);
     });

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     buttons: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 20,
+        gap: spacing.lg,
         paddingTop: spacing.lg,
         paddingHorizontal: spacing.xs,
     },

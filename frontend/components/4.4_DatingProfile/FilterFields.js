@@ -11,7 +11,7 @@ import SwitchRow from '../SwitchRow.js';
 import ChoiceField from './ChoiceField.js';
 import InterestedInField from './InterestedInField.js';
 
-const DISTANCE_OPTIONS = NEARBY_RADII_KM.map((km) => ({ value: km, label: `${km} km` }));
+const DISTANCE_OPTIONS = NEARBY_RADII_KM.map((km) => ({ value: km, label: String(km) }));
 
 export default function FilterFields({ control }) {
     const { profile } = useSession();
@@ -29,7 +29,7 @@ export default function FilterFields({ control }) {
             <ChoiceField
                 control={control}
                 name="maxKm"
-                label="Distance"
+                label="Distance in km"
                 hint="Filters work both ways: you see each other only if each of you fits the other's."
                 options={DISTANCE_OPTIONS}
             />

@@ -41,9 +41,8 @@ export default function DatingCard({ card, optionsButton, shouldIgnorePress, sty
             {photoCount > 1 && (
                 <>
                     <PhotoTapZones onStep={stepPhoto} />
-                    <PhotoGradient edge="top" style={styles.dashes}>
-                        <PageDashes count={photoCount} index={photoIndex} />
-                    </PhotoGradient>
+                    <PhotoGradient edge="top" style={styles.shade} />
+                    <PageDashes count={photoCount} index={photoIndex} style={styles.dashes} />
                 </>
             )}
             <CardDetails card={card} isBioExpanded={isBioExpanded} onToggleBio={toggleBio} />
@@ -59,14 +58,7 @@ const styles = StyleSheet.create({
         borderRadius: radii.post,
         backgroundColor: colors.skeleton,
     },
-    dashes: {
-        position: 'absolute',
-        top: 0,
-        right: 0,
-        left: 0,
-        paddingTop: spacing.lg,
-        paddingBottom: spacing.xxl,
-        paddingHorizontal: spacing.xl,
-    },
+    shade: { position: 'absolute', top: 0, right: 0, left: 0, height: 110, opacity: 0.65 },
+    dashes: { position: 'absolute', top: spacing.lg, right: spacing.xl, left: spacing.xl },
     options: { position: 'absolute', top: spacing.xxl, right: spacing.lg },
 });

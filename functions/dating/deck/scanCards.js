@@ -1,6 +1,6 @@
 /** Reads cards outward from the viewer until it has a batch or has spent its read budget. */
 import { sumBy } from 'es-toolkit/math';
-import { getAudienceKey, isSwipeActive } from '../../domain/dating.js';
+import { isSwipeActive } from '../../domain/dating.js';
 import { joinIds, toRecord } from '../../domain/records.js';
 import { db } from '../../runtime/firebase.js';
 import loadRecords from '../../runtime/loadRecords.js';
@@ -16,11 +16,7 @@ const MAX_QUERIES_PER_ROUND = 6;
 
 async function readRange({ filterIndex, afterKey }, limit, { viewerDater, cellFilters }) {
     const { field, values } = cellFilters[filterIndex];
-    const query = db
-        .collection('datingCards')
-        .where('audienceKeys', 'array-contains', getAudienceKey(viewerDater))
-        .where(field, 'in', values)
-        .orderBy('sortKey');
+    const query = db.collection('datingCards').where(field, 'in', values).orderBy('sortKey');
     const { docs } = await (afterKey ? query.startAfter(afterKey) : query).limit(limit).get();
     const cards = docs.map(toRecord);
     const nextRange = cards.length < limit ? null : { filterIndex, afterKey: cards.at(-1).sortKey };
