@@ -14,7 +14,7 @@ const MIN_BATCH_SIZE = 10;
 const MAX_CARDS_PER_ROUND = 30;
 const MAX_QUERIES_PER_ROUND = 6;
 
-async function readRange({ filterIndex, afterKey }, limit, { viewerDater, cellFilters }) {
+async function readRange({ filterIndex, afterKey }, limit, { cellFilters }) {
     const { field, values } = cellFilters[filterIndex];
     const query = db.collection('datingCards').where(field, 'in', values).orderBy('sortKey');
     const { docs } = await (afterKey ? query.startAfter(afterKey) : query).limit(limit).get();
