@@ -30,7 +30,7 @@ export default [
     {
         icon: Location,
         title: 'Location',
-        text: 'We read it only while the app is open. With discovery or dating on, we store the square of about 1 km that you were last in, and others see only a distance band. Turning both off deletes it. A check-in stores the gym and the time, not your position.',
+        text: 'We read it only while the app is open. With discovery or dating on, we store the square of about 1 km that you were last in, and others see only a distance band. Turning both off deletes it. A check-in stores the gym and the time, not your position. With discovery on, it shows on the Gym Page for up to two hours.',
     },
     {
         icon: Heart,

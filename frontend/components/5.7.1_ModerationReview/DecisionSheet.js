@@ -14,10 +14,10 @@ const REASON_OPTIONS = Object.entries(REPORT_REASON_LABELS).map(([value, label])
 
 function describeEffect(action, { member, targetType }) {
     const handle = formatHandle(member);
-    if (action === 'ban') return `${handle} is locked out and hidden at once, and is told why.`;
+    if (action === 'ban') return `${handle} will be locked out, hidden and given this reason.`;
     if (targetType === 'message')
-        return "It shows as unsent in the chat. To protect the reporter, the sender isn't told why.";
-    return `It's hidden from everyone, and ${handle} is told why.`;
+        return "It will show as unsent. To protect the reporter, the sender won't be told why.";
+    return `It will be hidden, and ${handle} will be given this reason.`;
 }
 
 /** Mount it to open it. */

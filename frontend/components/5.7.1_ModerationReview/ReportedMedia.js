@@ -6,6 +6,7 @@ import Play from 'iconsax-react-nativejs/dist/esm/Play';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import getMediaUrl from '../../../backend/media/getMediaUrl.js';
+import { CARD_ASPECT_RATIO } from '../../../functions/domain/crop.js';
 import { colors, radii, spacing } from '../../theme.js';
 import IconButton from '../IconButton.js';
 import MediaView from '../media/MediaView.js';
@@ -15,10 +16,11 @@ export default function ReportedMedia({ item }) {
     const [isPlaying, setIsPlaying] = useState(false);
     const isFocused = useIsFocused();
     const isVideo = item.kind === 'video';
+    const aspectRatio = item.width >= item.height ? 1 : CARD_ASPECT_RATIO;
     const label = isVideo ? 'Reported video' : 'Reported photo';
 
     return (
-        <View style={[styles.frame, item.width && { aspectRatio: item.width / item.height }]}>
+        <View style={[styles.frame, { aspectRatio }]}>
             {item.width ? (
                 <MediaView
                     isPreloaded
@@ -56,8 +58,6 @@ export default function ReportedMedia({ item }) {
 
 const styles = StyleSheet.create({
     frame: {
-        aspectRatio: 1,
-        justifyContent: 'flex-end',
         overflow: 'hidden',
         borderRadius: radii.bubble,
         backgroundColor: colors.mediaBackground,
