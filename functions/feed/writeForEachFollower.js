@@ -1,11 +1,14 @@
 /** Calls `addWrite(batch, followerId)` for each approved follower, committing in batches. */
-import { differenceBy } from 'es-toolkit/array';
+import { chunk, differenceBy } from 'es-toolkit/array';
 import { db } from '../runtime/firebase.js';
 import readPages from '../runtime/readPages.js';
 import runForEach from '../runtime/runForEach.js';
 import syncTimelineAuthor from './syncTimelineAuthor.js';
 
-/** Returns the follows of a page that no longer match `query`. Usually costs one read. */
+const PAGE_SIZE = 5000;
+const BATCH_SIZE = 500;
+
+/** Returns the follows of a page that no longer match `query`. Usually it only counts them. */
 async function listEndedFollows(follows, query) {
     const pageQuery = query.startAt(follows[0]).endAt(follows.at(-1));
     const { count } = (await pageQuery.count().get()).data();
@@ -19,10 +22,12 @@ export default async function writeForEachFollower(authorId, addWrite) {
         .where('targetId', '==', authorId)
         .where('status', '==', 'active');
 
-    for await (const follows of readPages(query.select('followerId'))) {
-        const batch = db.batch();
-        follows.forEach((follow) => addWrite(batch, follow.get('followerId')));
-        await batch.commit();
+    for await (const follows of readPages(query.select('followerId'), PAGE_SIZE)) {
+        for (const batchFollows of chunk(follows, BATCH_SIZE)) {
+            const batch = db.batch();
+            batchFollows.forEach((follow) => addWrite(batch, follow.get('followerId')));
+            await batch.commit();
+        }
 
         // The clean-up after an unfollow can finish between the page's read and its commit.
         await runForEach(await listEndedFollows(follows, query), (follow) =>

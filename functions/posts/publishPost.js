@@ -51,6 +51,13 @@ async function commitPost(ref, post, context) {
     });
 }
 
+async function commitBeforeDeadline(snapshot, submittedAt, context) {
+    if (snapshot.readTime.toMillis() - submittedAt.toMillis() > PUBLISH_DEADLINE_MS) {
+        throw new UserError("We couldn't finish publishing this. Try again.");
+    }
+    await commitPost(snapshot.ref, toRecord(snapshot), context);
+}
+
 function rejectPost(ref, error) {
     if (!(error instanceof UserError)) throw error;
     return updateIfPending(ref, (transaction) => {
@@ -63,10 +70,10 @@ export default async function publishPost({ id, ref, after, changedAt }, context
 
     // A repeated delivery carries the old snapshot, and must not transcode the video again.
     const snapshot = await ref.get();
-    if (snapshot.readTime.toMillis() - changedAt.toMillis() > PUBLISH_DEADLINE_MS) {
-        await rejectPost(ref, new UserError("We couldn't finish publishing this. Try again."));
-    } else if (snapshot.get('state') === 'pending') {
-        await commitPost(ref, toRecord(snapshot), context).catch((error) => rejectPost(ref, error));
+    if (snapshot.get('state') === 'pending') {
+        await commitBeforeDeadline(snapshot, changedAt, context).catch((error) =>
+            rejectPost(ref, error),
+        );
     }
     await Promise.all([runFanOut(id), removeUnusedPostMedia(id, context)]);
 }
