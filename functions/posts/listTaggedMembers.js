@@ -3,12 +3,12 @@ import * as z from 'zod';
 import { idSchema } from '../domain/commonSchemas.js';
 import toMemberSummary from '../domain/toMemberSummary.js';
 import loadVisibleProfiles from '../profiles/loadVisibleProfiles.js';
-import loadPostViews from './loadPostViews.js';
+import loadVisiblePosts from './loadVisiblePosts.js';
 
 const schema = z.object({ postId: idSchema });
 
 async function listTaggedMembers({ postId }, context) {
-    const [post] = await loadPostViews([postId], context);
+    const post = (await loadVisiblePosts([postId], context)).get(postId);
     const profiles = await loadVisibleProfiles(post?.taggedUserIds ?? [], context.viewer);
     return { items: [...profiles.values()].map(toMemberSummary), nextCursor: null };
 }

@@ -14,13 +14,15 @@ const PAGE_SIZE = 30;
 const schema = z.object({ storyId: idSchema, cursor: cursorSchema });
 
 async function listStoryViewers({ storyId, cursor }, { viewer, now }) {
-    const story = await loadRecord('posts', storyId);
+    const query = db.collection('storyViews').where('postId', '==', storyId);
+    const [story, page] = await Promise.all([
+        loadRecord('posts', storyId),
+        loadPage(query, { orderBy: 'createdAt', cursor, pageSize: PAGE_SIZE }),
+    ]);
     if (!isPostAvailable(story, now) || story.authorId !== viewer.id) {
         throw new UserError('This story is unavailable.', { code: 'not-found' });
     }
 
-    const query = db.collection('storyViews').where('postId', '==', storyId);
-    const page = await loadPage(query, { orderBy: 'createdAt', cursor, pageSize: PAGE_SIZE });
     const userIds = page.records.map((view) => view.userId).filter((id) => id !== viewer.id);
     const profiles = await loadVisibleProfiles(userIds, viewer);
     const items = page.records
