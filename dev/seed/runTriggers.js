@@ -55,6 +55,11 @@ async function runEvents(events) {
     );
 }
 
+/** Marks every change so far as handled. */
+export async function skipPendingEvents() {
+    await Promise.all(triggers.map(detectEvents));
+}
+
 export default async function runTriggers() {
     // A new document's events run at its `createdAt`; all others run at the real time.
     const creationTimesByPath = new Map();
