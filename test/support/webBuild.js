@@ -5,8 +5,8 @@ import { SetupError } from '../../dev/stack/lifecycle.js';
 import listenOnPort from '../../dev/stack/listenOnPort.js';
 import runExpoExport from './runExpoExport.js';
 
-export async function exportWebBuild(outputDirectory) {
-    const args = ['--platform', 'web', '--output-dir', outputDirectory, 'dev'];
+export async function exportWebBuild(outputDirectory, extraArgs = []) {
+    const args = [...extraArgs, '--platform', 'web', '--output-dir', outputDirectory, 'dev'];
     if (!(await runExpoExport(args))) {
         throw new SetupError('The web export of the dev entry failed.');
     }
