@@ -65,6 +65,16 @@ const HEALTH_ZONES = HEALTH_DIRECTORIES.map((directory) => ({
     message: 'Only the Progress screens and HealthSettings may read health data.',
 }));
 
+const MISSING_INTL_CLASSES = [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+].map((property) => ({ object: 'Intl', property, message: 'Hermes does not have it.' }));
+
 function restrictImports(...patterns) {
     return {
         'no-restricted-imports': [
@@ -83,6 +93,7 @@ export default defineConfig([
         rules: {
             ...restrictImports(),
             'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
+            'no-restricted-properties': ['error', ...MISSING_INTL_CLASSES],
             'no-unused-vars': ['error', { ignoreRestSiblings: true }],
             'prefer-const': 'error',
         },
