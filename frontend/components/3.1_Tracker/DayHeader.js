@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EARLIEST_ENTRY_DATE } from '../../../backend/health/entrySchemas.js';
 import { addDays } from '../../../functions/domain/time.js';
-import { formatDay } from '../../helper/health/metricDisplay.js';
+import formatDay from '../../helper/health/formatDay.js';
 import { colors, spacing } from '../../theme.js';
 import AppText from '../AppText.js';
 import IconButton from '../IconButton.js';

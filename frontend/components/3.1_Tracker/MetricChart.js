@@ -5,13 +5,9 @@ import Svg, { G, Line, Text } from 'react-native-svg';
 import { countDays, getDayIndex } from '../../../backend/health/dateRanges.js';
 import { getUnit } from '../../../backend/health/units.js';
 import formatQuantity from '../../helper/formatQuantity.js';
+import formatDay from '../../helper/health/formatDay.js';
 import getAxisTicks from '../../helper/health/getAxisTicks.js';
-import {
-    formatDay,
-    formatNumber,
-    formatValue,
-    METRIC_DISPLAY,
-} from '../../helper/health/metricDisplay.js';
+import { formatNumber, formatValue, METRIC_DISPLAY } from '../../helper/health/metricDisplay.js';
 import useContentWidth from '../../hooks/useContentWidth.js';
 import { colors, fonts, spacing } from '../../theme.js';
 import AppText from '../AppText.js';

@@ -2,7 +2,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { listReadings } from '../../../backend/health/dailyValues.js';
 import { countDays } from '../../../backend/health/dateRanges.js';
-import { formatDay, SOURCE_LABELS } from '../../helper/health/metricDisplay.js';
+import formatDay from '../../helper/health/formatDay.js';
+import { SOURCE_LABELS } from '../../helper/health/metricDisplay.js';
 import joinLabels from '../../helper/joinLabels.js';
 import AppText from '../AppText.js';
 import Card from '../Card.js';

@@ -3,12 +3,8 @@ import { meanBy } from 'es-toolkit';
 import { useState } from 'react';
 import { listReadings } from '../../../backend/health/dailyValues.js';
 import formatQuantity from '../../helper/formatQuantity.js';
-import {
-    formatDay,
-    formatValue,
-    METRIC_DISPLAY,
-    SOURCE_LABELS,
-} from '../../helper/health/metricDisplay.js';
+import formatDay from '../../helper/health/formatDay.js';
+import { formatValue, METRIC_DISPLAY, SOURCE_LABELS } from '../../helper/health/metricDisplay.js';
 import ChartHeading from '../3.1_Tracker/ChartHeading.js';
 import EntrySheet from '../3.1_Tracker/EntrySheet.js';
 import MetricChart from '../3.1_Tracker/MetricChart.js';

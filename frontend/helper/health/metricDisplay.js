@@ -1,5 +1,4 @@
 /** The label and icon of each metric, and the text of its values. */
-import dayjs from 'dayjs';
 import { round } from 'es-toolkit';
 import Drop from 'iconsax-react-nativejs/dist/esm/Drop';
 import Flash from 'iconsax-react-nativejs/dist/esm/Flash';
@@ -10,7 +9,6 @@ import Routing from 'iconsax-react-nativejs/dist/esm/Routing';
 import Weight from 'iconsax-react-nativejs/dist/esm/Weight';
 import WeightMeter from 'iconsax-react-nativejs/dist/esm/WeightMeter';
 import { getUnit, toAmount } from '../../../backend/health/units.js';
-import { addDays } from '../../../functions/domain/time.js';
 
 export const MISSING_TEXT = '—';
 const ML_PER_LITER = 1000;
@@ -72,14 +70,4 @@ export function formatValueParts(metric, value, units) {
 export function formatValue(metric, value, units) {
     const parts = formatValueParts(metric, value, units);
     return `${parts.value} ${parts.unit}`.trim();
-}
-
-export function formatDay(date, today) {
-    if (date === today) {
-        return 'Today';
-    }
-    if (date === addDays(today, -1)) {
-        return 'Yesterday';
-    }
-    return dayjs(date).format(dayjs(date).isSame(today, 'year') ? 'ddd D MMM' : 'D MMM YYYY');
 }
