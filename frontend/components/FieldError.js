@@ -2,5 +2,9 @@
 import AppText from './AppText.js';
 
 export default function FieldError({ message }) {
-return <AppText variant="error" role="alert" aria-live="polite">{message}</AppText>;
+    return (
+        <AppText variant="error" role="alert" aria-live="polite">
+            {message}
+        </AppText>
+    );
 }

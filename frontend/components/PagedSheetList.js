@@ -10,7 +10,9 @@ export default function PagedSheetList({ list, emptyState, ...listProps }) {
             keyExtractor={(item) => item.id}
             ListEmptyComponent={<QueryState query={list}>{emptyState}</QueryState>}
             ListFooterComponent={<PagedListFooter list={list} />}
-            keyboardShouldPersistTaps="handled" showsVerticalScrollIndicator={false} onEndReached={list.loadMore}
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
+            onEndReached={list.loadMore}
             {...listProps}
         />
     );

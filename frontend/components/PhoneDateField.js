@@ -52,7 +52,15 @@ export default function PhoneDateField({
     return (
         <View style={style}>
             <FieldFrame label={label} error={error} hint={hint} isFocused={isOpen}>
-                <FieldButton icon={Calendar} label={label} text={text} hasValue={Boolean(value)} aria-valuetext={text} aria-expanded={isOpen} onPress={togglePicker} />
+                <FieldButton
+                    icon={Calendar}
+                    label={label}
+                    text={text}
+                    hasValue={Boolean(value)}
+                    aria-valuetext={text}
+                    aria-expanded={isOpen}
+                    onPress={togglePicker}
+                />
             </FieldFrame>
             {isOpen && (
                 <>
@@ -70,6 +78,5 @@ export default function PhoneDateField({
 }
 
 const styles = StyleSheet.create({
-    
     picker: { alignSelf: 'center' },
 });

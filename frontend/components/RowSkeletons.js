@@ -7,7 +7,7 @@ import SkeletonGroup from './SkeletonGroup.js';
 
 export default function RowSkeletons({ count = 6, style }) {
     return (
-<SkeletonGroup style={style}>
+        <SkeletonGroup style={style}>
             {range(count).map((index) => (
                 <View key={index} style={styles.row}>
                     <Skeleton style={styles.avatar} />
@@ -17,7 +17,7 @@ export default function RowSkeletons({ count = 6, style }) {
                     </View>
                 </View>
             ))}
-</SkeletonGroup>
+        </SkeletonGroup>
     );
 }
 

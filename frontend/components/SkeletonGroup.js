@@ -2,5 +2,5 @@
 import { View } from 'react-native';
 
 export default function SkeletonGroup(viewProps) {
-return <View accessible role="progressbar" aria-label="Loading" {...viewProps} />;
+    return <View accessible role="progressbar" aria-label="Loading" {...viewProps} />;
 }

@@ -38,9 +38,7 @@ export default function RulesCheckbox({ control }) {
                     <AppText variant="link">Read</AppText>
                 </Touchable>
             </View>
-            {fieldState.error && (
-                <FieldError message={fieldState.error.message} />
-            )}
+            {fieldState.error && <FieldError message={fieldState.error.message} />}
         </View>
     );
 }

@@ -15,11 +15,11 @@ export default function MosaicSkeleton() {
         </View>
     );
     return (
-<SkeletonGroup>
+        <SkeletonGroup>
             {range(ROW_COUNT).map((index) => (
                 <MosaicRow key={index} layout={getRowLayout(index)} tiles={[tile, tile, tile]} />
             ))}
-</SkeletonGroup>
+        </SkeletonGroup>
     );
 }
 

@@ -8,11 +8,11 @@ import SkeletonGroup from '../SkeletonGroup.js';
 export default function StreakSkeleton() {
     const size = useRingSize();
     return (
-<SkeletonGroup style={styles.skeleton}>
+        <SkeletonGroup style={styles.skeleton}>
             <Skeleton style={[styles.ring, { width: size, height: size }]} />
             <Skeleton style={styles.card} />
             <Skeleton style={styles.card} />
-</SkeletonGroup>
+        </SkeletonGroup>
     );
 }
 

@@ -7,10 +7,10 @@ import { FOLDER_TILE_PADDING } from './FolderTile.js';
 
 export default function FolderSkeletons() {
     return (
-<SkeletonGroup style={styles.row}>
+        <SkeletonGroup style={styles.row}>
             <Skeleton style={styles.cover} />
             <Skeleton style={styles.cover} />
-</SkeletonGroup>
+        </SkeletonGroup>
     );
 }
 

@@ -50,9 +50,7 @@ export default function CodeInput({ control, onComplete }) {
                 renderCell={renderCell}
                 onChangeText={changeText}
             />
-            {error && (
-                <FieldError message={error.message} />
-            )}
+            {error && <FieldError message={error.message} />}
         </View>
     );
 }

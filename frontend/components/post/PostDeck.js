@@ -10,7 +10,6 @@ import PostSkeleton from './PostSkeleton.js';
 
 const VIEWABILITY = { itemVisiblePercentThreshold: 60, minimumViewTime: 100 };
 
-
 /**
  * @param list The result of usePagedList. `emptyState` shows when it has no posts.
  * @param scrollToTopKey Each new truthy value scrolls the list to its header.
@@ -24,7 +23,7 @@ export default function PostDeck({
     scrollToTopKey,
 }) {
     const listRef = useRef(null);
-    
+
     const isScreenFocused = useIsFocused();
     const [visiblePostId, setVisiblePostId] = useState(null);
     const [focusedPostId, setFocusedPostId] = useState(initialFocusedPostId);
@@ -58,9 +57,21 @@ export default function PostDeck({
 
     return (
         <>
-            <PagedList ref={listRef} list={list} gutter={0} renderItem={renderPost} skeleton={<PostSkeleton />} emptyState={emptyState}
-initialScrollIndex={initialIndex > 0 ? initialIndex : undefined} maintainVisibleContentPosition={{ disabled: !initialPostId }} ListHeaderComponent={header} ListFooterComponentStyle={{ paddingTop: sizes.postOverlap }}
-viewabilityConfig={VIEWABILITY} onViewableItemsChanged={trackVisiblePost} onEndReachedThreshold={2} CellRendererComponent={DeckCell}
+            <PagedList
+                ref={listRef}
+                list={list}
+                gutter={0}
+                renderItem={renderPost}
+                skeleton={<PostSkeleton />}
+                emptyState={emptyState}
+                initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+                maintainVisibleContentPosition={{ disabled: !initialPostId }}
+                ListHeaderComponent={header}
+                ListFooterComponentStyle={{ paddingTop: sizes.postOverlap }}
+                viewabilityConfig={VIEWABILITY}
+                onViewableItemsChanged={trackVisiblePost}
+                onEndReachedThreshold={2}
+                CellRendererComponent={DeckCell}
             />
             <CommentsSheet post={focusedPost} onClose={() => setFocusedPostId(null)} />
         </>

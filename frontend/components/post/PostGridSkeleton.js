@@ -9,13 +9,13 @@ const ROW_COUNT = 3;
 
 export default function PostGridSkeleton() {
     return (
-<SkeletonGroup style={styles.grid}>
+        <SkeletonGroup style={styles.grid}>
             {range(ROW_COUNT * COLUMN_COUNT).map((index) => (
                 <View key={index} style={styles.cell}>
                     <Skeleton style={styles.tile} />
                 </View>
             ))}
-</SkeletonGroup>
+        </SkeletonGroup>
     );
 }
 

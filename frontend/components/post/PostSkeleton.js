@@ -7,9 +7,9 @@ import SkeletonGroup from '../SkeletonGroup.js';
 
 export default function PostSkeleton() {
     return (
-<SkeletonGroup>
+        <SkeletonGroup>
             <Skeleton style={styles.card} />
-</SkeletonGroup>
+        </SkeletonGroup>
     );
 }
 

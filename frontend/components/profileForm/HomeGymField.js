@@ -30,7 +30,13 @@ export default function HomeGymField({ control }) {
     const text = gymId ? (pickedGym?.name ?? storedName ?? 'Your gym') : 'Find your gym';
     return (
         <FieldFrame label={LABEL} hint="Optional. Other members can see it." error={error?.message}>
-            <FieldButton icon={SearchNormal1} label={`${LABEL}, ${text}`} text={text} hasValue={Boolean(gymId)} onPress={() => setIsPickerOpen(true)} />
+            <FieldButton
+                icon={SearchNormal1}
+                label={`${LABEL}, ${text}`}
+                text={text}
+                hasValue={Boolean(gymId)}
+                onPress={() => setIsPickerOpen(true)}
+            />
             <GymPicker
                 isOpen={isPickerOpen}
                 title={LABEL}
@@ -41,5 +47,3 @@ export default function HomeGymField({ control }) {
         </FieldFrame>
     );
 }
-
-
