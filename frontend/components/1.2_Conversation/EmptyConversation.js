@@ -5,14 +5,15 @@ import { colors, radii, spacing } from '../../theme.js';
 import EmptyState from '../EmptyState.js';
 import QueryState from '../QueryState.js';
 import Skeleton from '../Skeleton.js';
+import SkeletonGroup from '../SkeletonGroup.js';
 
 export default function EmptyConversation({ conversation, list }) {
     const skeleton = (
-        <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
+        <SkeletonGroup style={styles.skeleton}>
             <Skeleton style={styles.bubble} />
             <Skeleton style={[styles.bubble, styles.ownBubble]} />
             <Skeleton style={styles.bubble} />
-        </View>
+        </SkeletonGroup>
     );
     const message = conversation.isTextOnly
         ? "They don't follow you, so your message will arrive as a request."

@@ -1,9 +1,8 @@
 /** Turns messages, oldest first, into the rows of a chat: separators, notices and bubbles. */
 import dayjs from 'dayjs';
-import { HOUR_MS } from '../../../functions/domain/time.js';
+import { DAYS_PER_WEEK, HOUR_MS } from '../../../functions/domain/time.js';
 
 const MAX_GAP_MS = HOUR_MS;
-const DAYS_PER_WEEK = 7;
 
 export function formatMessageTime(timestamp, now) {
     const time = dayjs(timestamp);
