@@ -7,7 +7,7 @@ import {
     enqueueVoiceNote,
 } from '../../../backend/chat/messageActions.js';
 import describeError from '../../helper/describeError.js';
-import useDraftText from '../../hooks/useDraftText.js';
+import useUnsentText from '../../hooks/useUnsentText.js';
 import { spacing } from '../../theme.js';
 import AppText from '../AppText.js';
 import SendButton from '../chat/SendButton.js';
@@ -19,7 +19,7 @@ import ReplyBar from './ReplyBar.js';
 import VoiceRecorder from './VoiceRecorder.js';
 
 export default function Composer({ conversation, replyTo, onClearReply }) {
-    const [text, setText] = useDraftText(`message:${conversation.id}`);
+    const [text, setText] = useUnsentText(`message:${conversation.id}`);
     const [errorMessage, setErrorMessage] = useState(null);
     const [isRecording, setIsRecording] = useState(false);
     const { isTextOnly, vanish } = conversation;

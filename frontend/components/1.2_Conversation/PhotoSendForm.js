@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import preparePhoto from '../../../backend/media/preparePhoto.js';
 import describeError from '../../helper/describeError.js';
-import useDraftText from '../../hooks/useDraftText.js';
+import useUnsentText from '../../hooks/useUnsentText.js';
 import { colors, radii, spacing } from '../../theme.js';
 import Button from '../Button.js';
 import FormError from '../FormError.js';
@@ -16,7 +16,7 @@ import TextField from '../TextField.js';
 
 export default function PhotoSendForm({ assets, onSend, onSent }) {
     const [viewOnce, setViewOnce] = useState(false);
-    const [caption, setCaption] = useDraftText('photoCaption');
+    const [caption, setCaption] = useUnsentText('photoCaption');
 
     const sending = useMutation({
         async mutationFn() {

@@ -1,4 +1,4 @@
-/** A full-screen photo on a dark ground. `query` loads it; `right` is an extra header action. */
+/** A full-screen photo on a dark background. `query` loads it; `right` is an extra header action. */
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';

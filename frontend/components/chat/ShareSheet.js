@@ -7,7 +7,7 @@ import { enqueueMessage } from '../../../backend/chat/messageActions.js';
 import showSentToast from '../../helper/chat/showSentToast.js';
 import showError from '../../helper/showError.js';
 import showToast from '../../helper/showToast.js';
-import useDraftText from '../../hooks/useDraftText.js';
+import useUnsentText from '../../hooks/useUnsentText.js';
 import { colors, radii, spacing } from '../../theme.js';
 import AppTextInput from '../AppTextInput.js';
 import Button from '../Button.js';
@@ -18,7 +18,7 @@ const MAX_DESTINATIONS = 20;
 
 export default function ShareSheet({ postId, onClose }) {
     const [destinations, setDestinations] = useState([]);
-    const [note, setNote] = useDraftText(`share:${postId}`);
+    const [note, setNote] = useUnsentText(`share:${postId}`);
 
     const sharing = useMutation({
         mutationFn() {

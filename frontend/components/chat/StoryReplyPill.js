@@ -3,15 +3,15 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { enqueueMessage, getDirectDestination } from '../../../backend/chat/messageActions.js';
 import showSentToast from '../../helper/chat/showSentToast.js';
 import showError from '../../helper/showError.js';
-import useDraftText from '../../hooks/useDraftText.js';
 import useSession from '../../hooks/useSession.js';
+import useUnsentText from '../../hooks/useUnsentText.js';
 import { colors, radii, sizes, spacing } from '../../theme.js';
 import AppTextInput from '../AppTextInput.js';
 import SendButton from './SendButton.js';
 
 export default function StoryReplyPill({ story, onFocusChange, style }) {
     const { userId } = useSession();
-    const [text, setText] = useDraftText(`storyReply:${story.id}`);
+    const [text, setText] = useUnsentText(`storyReply:${story.id}`);
     const hasText = text.trim() !== '';
 
     async function sendReply() {

@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import enqueueComment from '../../../backend/comments/enqueueComment.js';
 import describeError from '../../helper/describeError.js';
-import useDraftText from '../../hooks/useDraftText.js';
+import useUnsentText from '../../hooks/useUnsentText.js';
 import { colors, radii, spacing } from '../../theme.js';
 import AppTextInput from '../AppTextInput.js';
 import SendButton from '../chat/SendButton.js';
 import FormError from '../FormError.js';
 
 export default function CommentComposer({ postId }) {
-    const [text, setText] = useDraftText(`comment:${postId}`);
+    const [text, setText] = useUnsentText(`comment:${postId}`);
     const [errorMessage, setErrorMessage] = useState(null);
 
     async function submitComment() {

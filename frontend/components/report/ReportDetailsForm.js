@@ -5,14 +5,14 @@ import {
     REPORT_REASON_LABELS,
 } from '../../../functions/domain/reportSchemas.js';
 import describeError from '../../helper/describeError.js';
-import useDraftText from '../../hooks/useDraftText.js';
+import useUnsentText from '../../hooks/useUnsentText.js';
 import Banner from '../Banner.js';
 import Button from '../Button.js';
 import LinkRow from '../LinkRow.js';
 import TextField from '../TextField.js';
 
 export default function ReportDetailsForm({ targetId, reason, submission, onChangeReason }) {
-    const [details, setDetails] = useDraftText(`report:${targetId}`);
+    const [details, setDetails] = useUnsentText(`report:${targetId}`);
     return (
         <>
             <LinkRow

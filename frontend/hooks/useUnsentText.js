@@ -4,7 +4,7 @@ import useSession from './useSession.js';
 
 const textsByKey = new Map();
 
-export default function useDraftText(name) {
+export default function useUnsentText(name) {
     const key = `${useSession().userId}:${name}`;
     const [text, setText] = useState(textsByKey.get(key) ?? '');
 
