@@ -1,5 +1,4 @@
 /** What can be done with a message: react, reply, copy, and unsend or report. Mount it to open it. */
-import { setStringAsync } from 'expo-clipboard';
 import Back from 'iconsax-react-nativejs/dist/esm/Back';
 import Copy from 'iconsax-react-nativejs/dist/esm/Copy';
 import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
@@ -7,9 +6,9 @@ import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import { setReaction, unsendMessage } from '../../../backend/chat/messageActions.js';
 import { describeMessage, getSenderName } from '../../../functions/domain/messageText.js';
 import { formatMessageTime } from '../../helper/chat/buildMessageRows.js';
+import copyText from '../../helper/copyText.js';
 import runConfirmedAction from '../../helper/runConfirmedAction.js';
 import showError from '../../helper/showError.js';
-import showToast from '../../helper/showToast.js';
 import useNow from '../../hooks/useNow.js';
 import OptionsSheet from '../OptionsSheet.js';
 import { OTHER_PALETTE } from './bubblePalettes.js';
@@ -25,10 +24,6 @@ export default function MessageOptionsSheet({ message, conversation, onReply, on
         setReaction(message.id, emoji).catch(showError);
     }
 
-    async function copyText() {
-        showToast((await setStringAsync(message.body)) ? 'Copied.' : "That couldn't be copied.");
-    }
-
     function confirmUnsend() {
         runConfirmedAction({
             title: 'Unsend this message?',
@@ -40,7 +35,7 @@ export default function MessageOptionsSheet({ message, conversation, onReply, on
 
     const options = [
         { icon: Back, label: 'Reply', onPress: onReply },
-        message.body && { icon: Copy, label: 'Copy', onPress: copyText },
+        message.body && { icon: Copy, label: 'Copy', onPress: () => copyText(message.body) },
         isOwn && { icon: Trash, label: 'Unsend', isDestructive: true, onPress: confirmUnsend },
         !isOwn && { icon: Flag, label: 'Report', isDestructive: true, onPress: onReport },
     ];
@@ -64,7 +59,7 @@ export default function MessageOptionsSheet({ message, conversation, onReply, on
             isOpen
             title={formatMessageTime(message.createdAt, now)}
             header={header}
-            options={options.filter(Boolean)}
+            options={options}
             onClose={onClose}
         />
     );
