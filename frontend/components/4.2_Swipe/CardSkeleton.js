@@ -1,13 +1,14 @@
 /** The shape of a card while the deck loads. */
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radii } from '../../theme.js';
 import Skeleton from '../Skeleton.js';
+import SkeletonGroup from '../SkeletonGroup.js';
 
 export default function CardSkeleton() {
     return (
-        <View accessible role="progressbar" aria-label="Loading" style={StyleSheet.absoluteFill}>
+        <SkeletonGroup style={StyleSheet.absoluteFill}>
             <Skeleton style={styles.card} />
-        </View>
+        </SkeletonGroup>
     );
 }
 

@@ -43,7 +43,7 @@ export default function MatchOptionsButton({ match: { member, card } }) {
             <OptionsSheet
                 isOpen={openSheet === 'options'}
                 title={member.name}
-                options={options.filter(Boolean)}
+                options={options}
                 onClose={closeSheet}
             />
             {openSheet === 'card' && card && (

@@ -2,6 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme.js';
 import AppText from '../AppText.js';
+import FieldError from '../FieldError.js';
 
 export default function FieldGroup({ label, error, hint, children }) {
     return (
@@ -9,11 +10,7 @@ export default function FieldGroup({ label, error, hint, children }) {
             <AppText variant="labelStrong">{label}</AppText>
             {children}
             {Boolean(hint) && !error && <AppText variant="caption">{hint}</AppText>}
-            {Boolean(error) && (
-                <AppText variant="error" role="alert" aria-live="polite">
-                    {error}
-                </AppText>
-            )}
+            {Boolean(error) && <FieldError message={error} />}
         </View>
     );
 }

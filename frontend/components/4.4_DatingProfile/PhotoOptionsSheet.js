@@ -15,12 +15,5 @@ export default function PhotoOptionsSheet({ index, photoCount, onMove, onRemove,
         { icon: Trash, label: 'Remove photo', isDestructive: true, onPress: onRemove },
     ];
 
-    return (
-        <OptionsSheet
-            isOpen
-            title={`Photo ${index + 1}`}
-            options={options.filter(Boolean)}
-            onClose={onClose}
-        />
-    );
+    return <OptionsSheet isOpen title={`Photo ${index + 1}`} options={options} onClose={onClose} />;
 }
