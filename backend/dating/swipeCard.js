@@ -1,4 +1,4 @@
-/** Likes or passes a card. Swiping one that was withdrawn after it was dealt does nothing. */
+/** Likes or passes a card. Swiping one that was withdrawn after it was loaded does nothing. */
 import callAction from '../firebase/callAction.js';
 
 export default async function swipeCard(token, action) {

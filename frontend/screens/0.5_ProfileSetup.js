@@ -7,7 +7,7 @@ import AccountTypeField from '../components/0.5_ProfileSetup/AccountTypeField.js
 import setupFormSchema from '../components/0.5_ProfileSetup/setupFormSchema.js';
 import Button from '../components/Button.js';
 import FormScreen from '../components/FormScreen.js';
-import GymPlaceFields from '../components/profileForm/GymPlaceFields.js';
+import GymLocationFields from '../components/profileForm/GymLocationFields.js';
 import HandleField from '../components/profileForm/HandleField.js';
 import HomeGymField from '../components/profileForm/HomeGymField.js';
 import NameField from '../components/profileForm/NameField.js';
@@ -64,7 +64,7 @@ export default function ProfileSetup() {
             <NameField control={control} isGym={isGym} />
             <HandleField control={control} />
             {isGym ? (
-                <GymPlaceFields control={control} setValue={setValue} />
+                <GymLocationFields control={control} setValue={setValue} />
             ) : (
                 <HomeGymField control={control} />
             )}

@@ -3,8 +3,8 @@ import Building from 'iconsax-react-nativejs/dist/esm/Building';
 import { GYM_ACCOUNT_MESSAGE } from '../../functions/domain/dating.js';
 import CardSkeleton from '../components/4.2_Swipe/CardSkeleton.js';
 import DatingIntro from '../components/4.2_Swipe/DatingIntro.js';
-import Deck from '../components/4.2_Swipe/Deck.js';
 import DeckFrame from '../components/4.2_Swipe/DeckFrame.js';
+import SwipeDeck from '../components/4.2_Swipe/SwipeDeck.js';
 import EmptyState from '../components/EmptyState.js';
 import LocationError from '../components/LocationError.js';
 import QueryState from '../components/QueryState.js';
@@ -37,5 +37,5 @@ export default function Swipe() {
             </DeckFrame>
         );
     }
-    return position ? <Deck position={position} /> : skeleton;
+    return position ? <SwipeDeck position={position} /> : skeleton;
 }

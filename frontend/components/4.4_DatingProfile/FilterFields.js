@@ -1,4 +1,4 @@
-/** The filters that decide who is dealt whom: genders, ages, distance and the home gym. */
+/** The filters that decide who sees whom: genders, ages, distance and the home gym. */
 import EyeSlash from 'iconsax-react-nativejs/dist/esm/EyeSlash';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-/** The fields of Edit gym. A changed name or place is first checked against nearby gyms. */
+/** The fields of Edit gym. A changed name or location is first checked against nearby gyms. */
 import { pick } from 'es-toolkit/object';
 import * as z from 'zod';
 import updateGym from '../../../backend/gyms/updateGym.js';
@@ -8,7 +8,7 @@ import requireDistinctGym from '../../helper/requireDistinctGym.js';
 import useEditForm from '../../hooks/useEditForm.js';
 import useSession from '../../hooks/useSession.js';
 import FormField from '../FormField.js';
-import GymPlaceFields from '../profileForm/GymPlaceFields.js';
+import GymLocationFields from '../profileForm/GymLocationFields.js';
 import NameField from '../profileForm/NameField.js';
 import PhotoField from '../profileForm/PhotoField.js';
 import SubmitButton from '../SubmitButton.js';
@@ -47,7 +47,7 @@ export default function GymForm({ gym }) {
                 label="Bio"
                 maxGraphemes={MAX_BIO_GRAPHEMES}
             />
-            <GymPlaceFields control={control} setValue={setValue} />
+            <GymLocationFields control={control} setValue={setValue} />
             <SubmitButton form={form} label="Save" />
         </>
     );

@@ -16,7 +16,7 @@ const COORDINATE_DECIMALS = 5;
 const KEYBOARD_TYPE = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
 const SET_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
-export default function GymPlaceFields({ control, setValue }) {
+export default function GymLocationFields({ control, setValue }) {
     const locating = useMutation({
         mutationFn: () => getCurrentPosition(),
         onSuccess({ lat, lng }) {

@@ -33,7 +33,7 @@ function useStableTopCard(cards) {
     return orderedCards;
 }
 
-export default function useDeck(position) {
+export default function useSwipeDeck(position) {
     const list = usePagedList({ ...getCardsQuery(position), enabled: useIsFocused() });
     const { sendSwipe, swipedIds, failureCount } = useSwipes();
     const cards = useStableTopCard(list.items.filter((card) => !swipedIds.has(card.id)));

@@ -1,6 +1,6 @@
 /** The top card with the next one beneath it, or the deck's loading, error or empty state. */
 import { useRef } from 'react';
-import useDeck from '../../hooks/dating/useDeck.js';
+import useSwipeDeck from '../../hooks/dating/useSwipeDeck.js';
 import useIsOnline from '../../hooks/useIsOnline.js';
 import useTabReselect from '../../hooks/useTabReselect.js';
 import QueryState from '../QueryState.js';
@@ -11,8 +11,8 @@ import SwipeableCard from './SwipeableCard.js';
 
 const MOUNTED_CARD_COUNT = 2;
 
-export default function Deck({ position }) {
-    const deck = useDeck(position);
+export default function SwipeDeck({ position }) {
+    const deck = useSwipeDeck(position);
     const isOnline = useIsOnline();
     const topCardRef = useRef(null);
     const [topCard] = deck.cards;
