@@ -1,11 +1,11 @@
 /** Saves Edit Profile. `photo` is the current photo reference, a prepared photo, or null. */
 import queryClient from '../cache/queryClient.js';
 import callAction from '../firebase/callAction.js';
-import uploadProfilePhoto from './uploadProfilePhoto.js';
+import uploadPhoto from '../media/uploadPhoto.js';
 
 async function buildPhotoChange(photo) {
     if (photo === null) return { photo: null };
-    return photo.uri ? { photo: await uploadProfilePhoto(photo) } : {};
+    return photo.uri ? { photo: await uploadPhoto(photo) } : {};
 }
 
 export default async function updateProfile({ photo, ...fields }) {

@@ -4,7 +4,7 @@ import { CATEGORY_LABELS } from '../../functions/domain/categories.js';
 import AppText from './AppText.js';
 import ChipRow from './ChipRow.js';
 
-const CATEGORY_OPTIONS = Object.entries(CATEGORY_LABELS).map(([value, label]) => ({
+export const CATEGORY_OPTIONS = Object.entries(CATEGORY_LABELS).map(([value, label]) => ({
     value,
     label,
 }));

@@ -2,15 +2,14 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import trimExplorePosts from '../../backend/explore/trimExplorePosts.js';
-import { CATEGORIES, CATEGORY_LABELS } from '../../functions/domain/categories.js';
+import { CATEGORIES } from '../../functions/domain/categories.js';
 import Mosaic from '../components/2_Explore/Mosaic.js';
+import { CATEGORY_OPTIONS } from '../components/CategoryChips.js';
 import ChipRow from '../components/ChipRow.js';
 import OfflineBanner from '../components/OfflineBanner.js';
 import Screen from '../components/Screen.js';
 import SearchButton from '../components/SearchButton.js';
 import { spacing } from '../theme.js';
-
-const CATEGORY_OPTIONS = CATEGORIES.map((value) => ({ value, label: CATEGORY_LABELS[value] }));
 
 export default function Explore() {
     const [category, setCategory] = useState(CATEGORIES[0]);

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import getPhotoUris from '../../helper/dating/getPhotoUris.js';
+import getPhotoUris from '../../helper/getPhotoUris.js';
 import playHaptic from '../../helper/playHaptic.js';
 import { colors, radii, spacing } from '../../theme.js';
 import FilteredPhoto from '../media/FilteredPhoto.js';

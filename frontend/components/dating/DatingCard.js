@@ -1,7 +1,7 @@
 /** A dating card: paged photos under a first name, age, intent, distance band and bio. */
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import getPhotoUris from '../../helper/dating/getPhotoUris.js';
+import getPhotoUris from '../../helper/getPhotoUris.js';
 import { colors, radii, spacing } from '../../theme.js';
 import FilteredPhoto from '../media/FilteredPhoto.js';
 import PageDashes from '../media/PageDashes.js';

@@ -6,10 +6,10 @@ import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import getMediaUrl from '../../../backend/media/getMediaUrl.js';
 import preparePhoto from '../../../backend/media/preparePhoto.js';
 import chooseMedia from '../../helper/chooseMedia.js';
 import describeError from '../../helper/describeError.js';
+import getPhotoUris from '../../helper/getPhotoUris.js';
 import { colors, radii, spacing } from '../../theme.js';
 import AppText from '../AppText.js';
 import FormError from '../FormError.js';
@@ -43,7 +43,7 @@ export default function PhotoField({ control }) {
                 <View style={styles.frame}>
                     {photo ? (
                         <Image
-                            source={photo.thumbnailUri ?? getMediaUrl(photo.thumbnailId)}
+                            source={getPhotoUris(photo).thumbnailUri}
                             accessibilityLabel=""
                             style={StyleSheet.absoluteFill}
                         />

@@ -1,5 +1,5 @@
 /** Returns `{ uri, thumbnailUri }` of a stored photo reference or a newly prepared photo. */
-import getMediaUrl from '../../../backend/media/getMediaUrl.js';
+import getMediaUrl from '../../backend/media/getMediaUrl.js';
 
 export default function getPhotoUris(photo) {
     if (photo.uri) return photo;
