@@ -5,7 +5,6 @@ import path from 'node:path';
 import createStandInServer from '../standIns/server/createStandInServer.js';
 import { adminAuth } from './admin.js';
 import { getPortOffset, getStackPorts, LOOPBACK_HOST } from './environment.js';
-import joinFirestoreFragments from './joinFirestoreFragments.js';
 import listenOnPort from './listenOnPort.js';
 import { requireEmulatorPrograms } from './prerequisites.js';
 import startEmulators from './startEmulators.js';
@@ -35,7 +34,6 @@ export default async function startStack({
     log = () => {},
 }) {
     await mkdir(stateDirectory, { recursive: true });
-    joinFirestoreFragments();
 
     const standIns = await createStandInServer({
         mediaDirectory: path.join(stateDirectory, 'media'),

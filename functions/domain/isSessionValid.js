@@ -1,5 +1,5 @@
 /**
- * Whether an ID token's `claims` may act for `user`. firestore/common.rules states the same check.
+ * Whether an ID token's `claims` may act for `user`. firestore.rules states the same check.
  * It rejects sessions older than the last password change, and credentials that a client linked
  * to the account through the Auth SDK.
  */

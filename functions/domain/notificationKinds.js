@@ -1,4 +1,4 @@
-/** The kinds of push notification. firestore/accounts.rules lists the same keys. */
+/** The kinds of push notification. firestore.rules lists the same keys. */
 export const NOTIFICATION_KIND_LABELS = {
     like: 'Likes',
     comment: 'Comments',
