@@ -4,6 +4,7 @@ import path from 'node:path';
 import { sumBy } from 'es-toolkit';
 import { runCommand } from '../dev/stack/processes.js';
 import { ALL_EMULATORS } from '../dev/stack/startStack.js';
+import checkFunctionsPackage from './checks/checkFunctionsPackage.js';
 import checkIndexes from './checks/checkIndexes.js';
 import checkProductionExport from './checks/checkProductionExport.js';
 import { exportWebBuild, serveWebBuild } from './support/webBuild.js';
@@ -75,14 +76,25 @@ async function runBrowserTests(options) {
     ]);
 }
 
+async function runExportChecks() {
+    return sumCounts([
+        await runCheck(checkFunctionsPackage),
+        await runCheck(checkProductionExport),
+    ]);
+}
+
 export const PARTS = {
     lint: { run: () => runScript('lint') },
     format: { run: () => runScript('format:check') },
     unit: { run: (options) => runJest('unit', options) },
-    export: { run: () => runCheck(checkProductionExport) },
+    export: { run: runExportChecks },
     rules: {
         emulators: ['firestore'],
         run: (options) => runJest('rules', options, NATIVE_MODULES),
+    },
+    faults: {
+        emulators: ['auth', 'firestore'],
+        run: (options) => runJest('faults', options, NATIVE_MODULES),
     },
     functions: {
         emulators: ALL_EMULATORS,

@@ -8,7 +8,12 @@ import queryClient from './queryClient.js';
 
 const REFETCH_TIMEOUT_MS = 5000;
 
+async function restartQueries(queryKey) {
+    // Invalidating alone would keep a first fetch that began before the write.
+    await queryClient.cancelQueries({ queryKey });
+    await queryClient.invalidateQueries({ queryKey });
+}
+
 export default function refetchAfterWrite({ queryKey }) {
-    const refetch = () => queryClient.invalidateQueries({ queryKey });
-    return withTimeout(refetch, REFETCH_TIMEOUT_MS).catch(noop);
+    return withTimeout(() => restartQueries(queryKey), REFETCH_TIMEOUT_MS).catch(noop);
 }
