@@ -87,7 +87,8 @@ export const PARTS = {
     lint: { run: () => runScript('lint') },
     format: { run: () => runScript('format:check') },
     unit: { run: (options) => runJest('unit', options) },
-    export: { run: runExportChecks },
+    // The export prints only failures, and uses the cores that the serial parts after it leave idle.
+    export: { run: runExportChecks, runsInBackground: true },
     rules: {
         emulators: ['firestore'],
         run: (options) => runJest('rules', options, NATIVE_MODULES),

@@ -47,15 +47,18 @@ runProgram(async () => {
     await rm(stateDirectory, { recursive: true, force: true });
     await mkdir(stateDirectory, { recursive: true });
 
-    const results = [];
+    const partRuns = [];
     let isStackRunning = false;
     for (const [name, part] of Object.entries(parts)) {
         if (part.emulators && !isStackRunning) {
             await startStack({ stateDirectory, emulators });
             isStackRunning = true;
         }
-        results.push(await runPart(name, part, { args, stateDirectory }));
+        const partRun = runPart(name, part, { args, stateDirectory });
+        partRuns.push(partRun);
+        if (!part.runsInBackground) await partRun;
     }
+    const results = await Promise.all(partRuns);
 
     console.log();
     for (const result of results) {

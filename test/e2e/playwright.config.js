@@ -1,4 +1,5 @@
 /** Browser tests. test/run.js runs the `parallel` project first, then the `clock` project. */
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions } from '../support/browser.js';
 
@@ -8,7 +9,7 @@ export default defineConfig({
     testMatch: '**/*.spec.js',
     forbidOnly: Boolean(process.env.CI),
     fullyParallel: true,
-    workers: 2,
+    workers: availableParallelism() >= 4 ? 3 : 2,
     retries: 0,
     timeout: 90_000,
     expect: { timeout: 20_000 },
