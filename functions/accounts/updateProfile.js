@@ -2,7 +2,7 @@
 import { profileEditSchema } from '../domain/accountSchemas.js';
 import { buildSearchPrefixes } from '../domain/searchTerms.js';
 import { HOUR_MS } from '../domain/time.js';
-import removeAttachedMedia from '../media/removeAttachedMedia.js';
+import removeReplacedPhotos from '../media/removeReplacedPhotos.js';
 import buildProfilePrefixes from '../profiles/buildProfilePrefixes.js';
 import { db } from '../runtime/firebase.js';
 import attachProfilePhoto from './attachProfilePhoto.js';
@@ -17,7 +17,7 @@ async function updateProfile({ handle, name, bio, photo, homeGymId }, context) {
     const profileRef = db.doc(`profiles/${viewer.id}`);
     if (photo) await attachProfilePhoto(photo, context);
 
-    await db.runTransaction(async (transaction) => {
+    const previousPhoto = await db.runTransaction(async (transaction) => {
         const previous = (await transaction.get(profileRef)).data();
         if (homeGymId && homeGymId !== previous.homeGymId) await requireGym(homeGymId);
         if (handle !== previous.handle) {
@@ -36,12 +36,9 @@ async function updateProfile({ handle, name, bio, photo, homeGymId }, context) {
             homeGymId: isGym ? viewer.id : homeGymId,
             searchPrefixes: buildProfilePrefixes({ ...previous, handle, name }),
         });
+        return previous.photo;
     });
-
-    if (hasPhotoChanged) {
-        const keptIds = photo ? [photo.id, photo.thumbnailId] : [];
-        await removeAttachedMedia({ parentPath: profileRef.path, keptIds }, context);
-    }
+    if (hasPhotoChanged) await removeReplacedPhotos([previousPhoto], [photo], context);
 }
 
 export default {

@@ -7,7 +7,7 @@ import { HOUR_MS } from '../domain/time.js';
 import UserError from '../domain/UserError.js';
 import attachMedia from '../media/attachMedia.js';
 import listPhotoFiles from '../media/listPhotoFiles.js';
-import removeAttachedMedia from '../media/removeAttachedMedia.js';
+import removeReplacedPhotos from '../media/removeReplacedPhotos.js';
 import updateDatingProfile from './updateDatingProfile.js';
 
 async function saveDatingProfile(fields, context) {
@@ -20,8 +20,9 @@ async function saveDatingProfile(fields, context) {
     const photos = uniqBy(fields.photos, (photo) => photo.id);
     const files = photos.flatMap(listPhotoFiles);
     await attachMedia({ files, ownerId: viewer.id, parentPath }, context);
-    await updateDatingProfile(viewer.id, { ...fields, photos }, { canCreate: true });
-    await removeAttachedMedia({ parentPath, keptIds: files.map((file) => file.id) }, context);
+    const changes = { ...fields, photos };
+    const { previousPhotos } = await updateDatingProfile(viewer.id, changes, { canCreate: true });
+    await removeReplacedPhotos(previousPhotos, photos, context);
 }
 
 export default {

@@ -26,7 +26,7 @@ function buildCard({ datingProfile, storedCard, user, position }) {
 }
 
 /**
- * Returns the card's record, or null if there is no profile.
+ * Returns the card's record with the `previousPhotos`, or null if there is no profile.
  * @param changes Profile fields. With none, the card is rebuilt from the stored documents.
  * @param canCreate Whether `changes` is complete, so that a missing profile is created from it.
  */
@@ -48,7 +48,7 @@ export default async function updateDatingProfile(userId, changes = {}, { canCre
         const card = buildCard({ datingProfile, storedCard, user, position });
         transaction.set(profileRef, datingProfile);
         transaction.set(cardRef, card);
-        return { ...card, id: userId };
+        return { ...card, id: userId, previousPhotos: storedProfile?.photos ?? [] };
     });
     if (changes.enabled === false) await syncPosition(userId);
     return savedCard;

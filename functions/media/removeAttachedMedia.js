@@ -1,14 +1,9 @@
 /** Removes the files attached to a document, except `keptIds`. */
 import { db } from '../runtime/firebase.js';
+import removeMedia from './removeMedia.js';
 
-export default async function removeAttachedMedia({ parentPath, keptIds = [] }, { services }) {
+export default async function removeAttachedMedia({ parentPath, keptIds = [] }, context) {
     const { docs } = await db.collection('media').where('parentPath', '==', parentPath).get();
-    const removals = docs
-        .filter(({ id }) => !keptIds.includes(id))
-        .map(async ({ id, ref }) => {
-            // The record is deleted last, so that a retry still finds the file.
-            await services.mediaStore.remove(id);
-            await ref.delete();
-        });
-    await Promise.all(removals);
+    const unusedMedia = docs.filter(({ id }) => !keptIds.includes(id));
+    await Promise.all(unusedMedia.map(({ id }) => removeMedia(id, context)));
 }

@@ -1,6 +1,7 @@
 /** The ways in which the purge treats the documents that a row of memberDocuments.js matches. */
 import { FieldValue } from 'firebase-admin/firestore';
 import closeCheckIn from '../gyms/checkIns/closeCheckIn.js';
+import removeMedia from '../media/removeMedia.js';
 import runForEachDocument from '../runtime/runForEachDocument.js';
 import updateByQuery from '../runtime/updateByQuery.js';
 
@@ -20,10 +21,8 @@ export function removeFromArray(field) {
     return (query, userId) => updateByQuery(query, { [field]: FieldValue.arrayRemove(userId) });
 }
 
-/** The record is deleted last, so that a rerun still finds the file. */
-export async function removeFile({ id, ref }, _userId, { services }) {
-    await services.mediaStore.remove(id);
-    await ref.delete();
+export function removeFile({ id }, _userId, context) {
+    return removeMedia(id, context);
 }
 
 export function closeVisit(activeCheckIn, _gymId, { now }) {

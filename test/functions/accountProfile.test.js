@@ -134,6 +134,16 @@ describe('Edit Profile', () => {
         expect((await listMediaIds(member)).sort()).toEqual([photo.id, photo.thumbnailId].sort());
     });
 
+    test('two simultaneous saves leave exactly the files of the photo that is shown', async () => {
+        const member = await createMember({ hasPhoto: true });
+        const photos = await Promise.all([uploadImage(member), uploadImage(member)]);
+
+        await Promise.all(photos.map((photo) => updateProfile(member, { photo })));
+
+        const { photo } = await readProfile(member);
+        expect((await listMediaIds(member)).sort()).toEqual([photo.id, photo.thumbnailId].sort());
+    });
+
     test('keeps the photo when none is given', async () => {
         const member = await createMember({ hasPhoto: true });
 
