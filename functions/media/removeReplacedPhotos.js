@@ -2,7 +2,8 @@
 import { difference } from 'es-toolkit/array';
 import removeMedia from './removeMedia.js';
 
-const listFileIds = (photos) => photos.flatMap((photo) => (photo ? [photo.id, photo.thumbnailId] : []));
+const listFileIds = (photos) =>
+    photos.flatMap((photo) => (photo ? [photo.id, photo.thumbnailId] : []));
 
 export default async function removeReplacedPhotos(previousPhotos, photos, context) {
     const replacedIds = difference(listFileIds(previousPhotos), listFileIds(photos));

@@ -1,5 +1,6 @@
 /** The composer while a voice note is recorded, then previewed. Recording starts on mount. */
 import { useMutation } from '@tanstack/react-query';
+import { useKeepAwake } from 'expo-keep-awake';
 import StopCircle from 'iconsax-react-nativejs/dist/esm/StopCircle';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import { StyleSheet, View } from 'react-native';
@@ -22,6 +23,8 @@ const MIN_DURATION_SEC = 0.5;
 const SILENT_LEVELS = Array(WAVEFORM_BAR_COUNT).fill(0);
 
 export default function VoiceRecorder({ onSend, onClose }) {
+    // Auto-lock would end a long recording.
+    useKeepAwake('voiceNote', { suppressDeactivateWarnings: true });
     const { levels, durationSec, recording, stop } = useVoiceRecorder({
         onError() {
             showToast("Recording didn't work. Check that no other app is using the microphone.");
