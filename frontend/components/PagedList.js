@@ -1,6 +1,7 @@
 /** A usePagedList result on a screen: pull to refresh, and loading, offline, error and empty states. */
 import { FlashList } from '@shopify/flash-list';
 import useBottomInset from '../hooks/useBottomInset.js';
+import useFocusedCallback from '../hooks/useFocusedCallback.js';
 import { spacing } from '../theme.js';
 import PagedListFooter from './PagedListFooter.js';
 import QueryState from './QueryState.js';
@@ -16,6 +17,7 @@ export default function PagedList({
     ...listProps
 }) {
     const paddingBottom = useBottomInset();
+    const loadMore = useFocusedCallback(list.loadMore);
     return (
         <FlashList
             data={list.items}
@@ -32,7 +34,7 @@ export default function PagedList({
             showsVerticalScrollIndicator={false}
             refreshing={list.isRefreshing}
             onRefresh={list.refresh}
-            onEndReached={list.loadMore}
+            onEndReached={loadMore}
             onEndReachedThreshold={1}
             {...listProps}
         />

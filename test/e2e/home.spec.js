@@ -1,9 +1,11 @@
+import { range } from 'es-toolkit';
 import { adminDb, waitForDocument } from '../support/admin.js';
 import { expect, test } from '../support/fixtures.js';
 import { createMember, followMember } from '../support/members.js';
 import { publishPost } from '../support/posts.js';
 
 const CAPTION = 'Last set moved better than the first.';
+const PAGE_SIZE = 12;
 
 async function createFollowedPost() {
     const [author, follower] = await Promise.all([createMember(), createMember()]);
@@ -82,4 +84,19 @@ test('a restart without a server opens the cached feed', async ({ openApp }) => 
     await page.reload();
 
     await expect(page.getByText(CAPTION)).toBeVisible();
+});
+
+test('Home loads no further page while another screen covers it', async ({ openApp }) => {
+    const member = await createMember();
+    await Promise.all(range(PAGE_SIZE).map(() => publishPost(member, { caption: CAPTION })));
+    const page = await openApp(member, '/settings');
+    const cursors = [];
+    page.on('request', (request) => {
+        if (request.url().endsWith('/api-feed')) cursors.push(request.postDataJSON()?.data.input.cursor);
+    });
+
+    await expect(page.getByText(CAPTION)).toHaveCount(PAGE_SIZE);
+    await waitUntilStored(page, CAPTION);
+
+    expect(cursors.filter(Boolean)).toEqual([]);
 });

@@ -9,6 +9,7 @@ import { isMessageUnread } from '../../../functions/domain/chat.js';
 import buildMessageRows from '../../helper/chat/buildMessageRows.js';
 import { describeReceipt } from '../../helper/chat/conversationText.js';
 import useJumpToMessage from '../../hooks/chat/useJumpToMessage.js';
+import useFocusedCallback from '../../hooks/useFocusedCallback.js';
 import useLiveList from '../../hooks/useLiveList.js';
 import { colors, shadows, spacing } from '../../theme.js';
 import IconButton from '../IconButton.js';
@@ -36,6 +37,7 @@ const SEPARATOR_TYPES = ['time', 'unread', 'notice'];
 export default function MessageList({ conversation, list, messages, onReply, onOpenOptions }) {
     const listRef = useRef(null);
     const readers = useLiveList(getReadersQuery(conversation.id));
+    const loadOlder = useFocusedCallback(list.loadMore);
     const [isScrolledUp, setIsScrolledUp] = useState(false);
     const [conversationAtOpen] = useState(conversation);
 
@@ -92,7 +94,7 @@ export default function MessageList({ conversation, list, messages, onReply, onO
                 keyboardDismissMode="interactive"
                 keyboardShouldPersistTaps="handled"
                 onStartReachedThreshold={0.5}
-                onStartReached={list.loadMore}
+                onStartReached={loadOlder}
                 onScroll={handleScroll}
             />
             {isScrolledUp && (
