@@ -2,6 +2,6 @@
 import { SAVED_LANE } from '../../backend/saved/savedWrites.js';
 import useOutboxEntries from './useOutboxEntries.js';
 
-export default function useSavedWrites() {
-    return useOutboxEntries(({ lane, state }) => lane === SAVED_LANE && state !== 'failed');
+export default function useSavedWrites(predicate = () => true) {
+    return useOutboxEntries((write) => write.lane === SAVED_LANE && write.state !== 'failed' && predicate(write));
 }

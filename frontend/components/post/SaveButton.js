@@ -9,7 +9,8 @@ import SaveSheet from '../5.2_Saved/SaveSheet.js';
 import IconButton from '../IconButton.js';
 
 export default function SaveButton({ post }) {
-    const { savedFolderId } = useSavedWrites().reduce(applyWriteToPost, post);
+    const writes = useSavedWrites(({ type, id }) => id === post.id || type === 'deleteFolder');
+    const { savedFolderId } = writes.reduce(applyWriteToPost, post);
     // The state holds its own post, because a list refresh can recycle this card for another.
     const [sheetProps, setSheetProps] = useState(null);
 

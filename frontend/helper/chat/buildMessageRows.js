@@ -14,8 +14,9 @@ export function formatMessageTime(timestamp, now) {
 }
 
 function hasTimeGap(earlier, later) {
-    const isSameDay = dayjs(earlier.createdAt).isSame(later.createdAt, 'day');
-    return !isSameDay || later.createdAt - earlier.createdAt > MAX_GAP_MS;
+    // This runs for every loaded message on each snapshot, where dayjs's isSame is too slow.
+    const crossesMidnight = new Date(earlier.createdAt).getDate() !== new Date(later.createdAt).getDate();
+    return crossesMidnight || later.createdAt - earlier.createdAt > MAX_GAP_MS;
 }
 
 /** A run is a series of bubbles from one sender with nothing between them. */
