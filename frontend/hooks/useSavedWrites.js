@@ -3,5 +3,7 @@ import { SAVED_LANE } from '../../backend/saved/savedWrites.js';
 import useOutboxEntries from './useOutboxEntries.js';
 
 export default function useSavedWrites(predicate = () => true) {
-    return useOutboxEntries((write) => write.lane === SAVED_LANE && write.state !== 'failed' && predicate(write));
+    return useOutboxEntries(
+        (write) => write.lane === SAVED_LANE && write.state !== 'failed' && predicate(write),
+    );
 }

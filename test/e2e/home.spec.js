@@ -92,7 +92,8 @@ test('Home loads no further page while another screen covers it', async ({ openA
     const page = await openApp(member, '/settings');
     const cursors = [];
     page.on('request', (request) => {
-        if (request.url().endsWith('/api-feed')) cursors.push(request.postDataJSON()?.data.input.cursor);
+        if (request.url().endsWith('/api-feed'))
+            cursors.push(request.postDataJSON()?.data.input.cursor);
     });
 
     await expect(page.getByText(CAPTION)).toHaveCount(PAGE_SIZE);

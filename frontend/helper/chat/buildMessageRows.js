@@ -15,7 +15,8 @@ export function formatMessageTime(timestamp, now) {
 
 function hasTimeGap(earlier, later) {
     // This runs for every loaded message on each snapshot, where dayjs's isSame is too slow.
-    const crossesMidnight = new Date(earlier.createdAt).getDate() !== new Date(later.createdAt).getDate();
+    const crossesMidnight =
+        new Date(earlier.createdAt).getDate() !== new Date(later.createdAt).getDate();
     return crossesMidnight || later.createdAt - earlier.createdAt > MAX_GAP_MS;
 }
 
