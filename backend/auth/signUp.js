@@ -3,6 +3,7 @@ import { createUserWithEmailAndPassword } from 'firebase/auth';
 import { isEmail } from '../../functions/domain/authSchemas.js';
 import callAction from '../firebase/callAction.js';
 import { getFirebase } from '../services/registry.js';
+import { deferSessionChange } from '../session/startSession.js';
 import rethrowAuthError from './rethrowAuthError.js';
 import sendCode from './sendCode.js';
 import signOut from './signOut.js';
@@ -23,12 +24,15 @@ async function createEmailAccount({ address, password, ...registration }) {
         if (error.code === 'already-exists') return false;
         throw error;
     }
-    await waitForUser();
     return true;
 }
 
 export default async function signUp(details) {
-    const isCreated = isEmail(details.address) && (await createEmailAccount(details));
-    if (!isCreated) await sendCode({ address: details.address, purpose: 'signUp' });
+    // The User document's listener starts after the document exists. The Firestore emulator loses
+    // a document that is created while its listener is starting.
+    const isCreated =
+        isEmail(details.address) && (await deferSessionChange(() => createEmailAccount(details)));
+    if (isCreated) await waitForUser();
+    else await sendCode({ address: details.address, purpose: 'signUp' });
     return { isCodeRequired: !isCreated };
 }

@@ -15,6 +15,8 @@ import watchAccount from './watchAccount.js';
 const SESSION_KEY = 'session';
 
 let closeSession = noop;
+// Transitions are chained, so that one account is closed before the next is opened.
+let lastTransition = Promise.resolve();
 
 function saveAccount(account) {
     sessionStore.setState({ ...account, isRestored: true });
@@ -55,9 +57,15 @@ async function switchSession(authUser) {
     else sessionStore.setState({ isRestored: true });
 }
 
+/** Runs `task`, and applies a sign-in or sign-out that it causes only after it has settled. */
+export function deferSessionChange(task) {
+    const result = lastTransition.then(task);
+    lastTransition = result.catch(noop);
+    return result;
+}
+
 export default function startSession() {
-    // Chained, so that one account is closed before the next is opened.
-    let lastTransition = restoreSession();
+    lastTransition = restoreSession();
     onAuthStateChanged(getFirebase().auth, (authUser) => {
         lastTransition = lastTransition.then(() => switchSession(authUser));
     });

@@ -70,6 +70,19 @@ test('an email sign-up reaches Home with a photo and a home gym', async ({ openA
     expect((await readDocument(`users/${uid}`)).birthDate).toBe('2000-05-10');
 });
 
+test('sign-up starts its listeners after the User document exists', async ({ openApp }) => {
+    const page = await openApp(null, '/join');
+    const firstEvent = Promise.race([
+        page.waitForResponse('**/api-accounts').then(() => 'registered'),
+        page.waitForRequest(/Listen\/channel/).then(() => 'listening'),
+    ]);
+
+    await submitSignUp(page, { address: createEmail(), password });
+
+    await expect(getField(page, 'Handle')).toBeVisible();
+    expect(await firstEvent).toBe('registered');
+});
+
 test('Home asks a new member to confirm their email', async ({ openApp }) => {
     const account = await registerAccount();
     const page = await openApp(account);
