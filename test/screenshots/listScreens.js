@@ -43,7 +43,7 @@ export default function listScreens(town) {
             '2-trainer': [`/member/${trainer.id}`],
             '2-followers': [`/member/${member.id}/connections/followers`],
             '3-streak': ['/progress'],
-            '3-tracker': ['/progress/tracker', 'Connect health'],
+            '3-tracker': ['/progress/tracker', 'Connect health', 'Allow'],
             '3-add-entry': ['/progress/tracker', 'Add entry'],
             '3-daily-wrap': ['/progress/wrap'],
             '4-gym': ['/meet'],

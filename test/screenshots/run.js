@@ -3,6 +3,7 @@ import '../../dev/stack/setEmulatorVariables.js';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import seedTown from '../../dev/seed/seedTown.js';
+import { warmFunctions } from '../../dev/stack/functionsEmulator.js';
 import { runProgram } from '../../dev/stack/lifecycle.js';
 import startStack, {
     checkStackRequirements,
@@ -18,6 +19,7 @@ runProgram(async () => {
     await rm(stateDirectory, { recursive: true, force: true });
     await startStack({ stateDirectory });
     await Promise.all([seedTown(), exportWebBuild(webDirectory)]);
+    await warmFunctions();
     await serveWebBuild(webDirectory);
     return (await captureScreens(process.argv.slice(2))) === 0 ? 0 : 1;
 });
