@@ -90,7 +90,9 @@ test('a duplicate delivery of the trigger leaves no orphaned file', async () => 
 
     await createDocument(author, ref.path, pendingPost);
     const after = { ...pendingPost, id: ref.id, createdAt: now };
-    await publishPost({ id: ref.id, ref, before: null, after }, { services: serverServices, now });
+    const changedAt = (await ref.get()).createTime;
+    const change = { id: ref.id, ref, before: null, after, changedAt };
+    await publishPost(change, { services: serverServices, now });
 
     await expectOnlyFilesOf(await readDocument(ref.path), author);
 });
