@@ -25,7 +25,8 @@ export async function addText(page, text) {
     await getButton(page, 'Add text').click();
     await page.getByRole('textbox', { name: 'Text' }).fill(text);
     await getButton(page, 'Done').click();
-    await page.getByRole('dialog').waitFor({ state: 'detached' });
+    // getByRole ignores a closing sheet, whose backdrop still covers the Editor.
+    await page.locator('[role=dialog]').waitFor({ state: 'detached' });
 }
 
 /** From the Editor, goes to the details and publishes. */
