@@ -7,6 +7,7 @@ import { ALL_EMULATORS } from '../dev/stack/startStack.js';
 import checkFunctionsPackage from './checks/checkFunctionsPackage.js';
 import checkIndexes from './checks/checkIndexes.js';
 import checkProductionExport from './checks/checkProductionExport.js';
+import clearDatabase from './support/clearDatabase.js';
 import { exportWebBuild, serveWebBuild } from './support/webBuild.js';
 
 const NATIVE_MODULES = {
@@ -52,6 +53,8 @@ async function runJest(name, { args, stateDirectory }, env) {
 }
 
 async function runPlaywright(project, { args, stateDirectory }) {
+    // The emulator has no indexes, so earlier tests' documents slow every listener.
+    await clearDatabase();
     const reportPath = path.join(stateDirectory, `e2e-${project}.json`);
     const options = [
         '--config=test/e2e/playwright.config.js',

@@ -3,6 +3,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { getContextOptions } from './browser.js';
 import { closeClients } from './clients.js';
 import { resetClock, setClockLocked } from './clock.js';
+import trackListenTargets from './trackListenTargets.js';
 
 export { expect };
 
@@ -13,6 +14,7 @@ export const test = baseTest.extend({
      */
     async openApp({ browser }, provideFixture) {
         const contexts = [];
+        const targetRemovers = [];
         const pageErrors = [];
 
         await provideFixture(async (member, path = '/', contextOptions = {}) => {
@@ -21,6 +23,7 @@ export const test = baseTest.extend({
                 ...contextOptions,
             });
             contexts.push(context);
+            targetRemovers.push(trackListenTargets(context));
             context.on('weberror', (webError) => pageErrors.push(webError.error()));
             const page = await context.newPage();
             await page.goto(path);
@@ -28,6 +31,7 @@ export const test = baseTest.extend({
         });
 
         await Promise.all(contexts.map((context) => context.close()));
+        await Promise.all(targetRemovers.map((removeTargets) => removeTargets()));
         expect(pageErrors, 'uncaught errors in the page').toEqual([]);
     },
 
