@@ -8,7 +8,7 @@ import updateDraft from '../../backend/drafts/updateDraft.js';
 import { MAX_PHOTOS_PER_POST } from '../../functions/domain/postSchemas.js';
 import DraftRow from '../components/1.4_Create/DraftRow.js';
 import PostTypeSheet from '../components/1.4_Create/PostTypeSheet.js';
-import { POST_TYPES } from '../components/1.4_Create/postTypes.js';
+import { POST_TYPES } from '../components/1.4_Create/postTypeOptions.js';
 import SourceTiles from '../components/1.4_Create/SourceTiles.js';
 import Banner from '../components/Banner.js';
 import FormError from '../components/FormError.js';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import updateDraft from '../../backend/drafts/updateDraft.js';
 import validateDraft from '../../backend/drafts/validateDraft.js';
 import { MAX_CAPTION_GRAPHEMES } from '../../functions/domain/postSchemas.js';
-import { POST_TYPES } from '../components/1.4_Create/postTypes.js';
+import { POST_TYPES } from '../components/1.4_Create/postTypeOptions.js';
 import DraftPreview from '../components/1.5.1_PostDetails/DraftPreview.js';
 import TagFields from '../components/1.5.1_PostDetails/TagFields.js';
 import withDraft from '../components/1.5_Editor/withDraft.js';

@@ -1,7 +1,7 @@
 /** Editor: crop, trim, filter, text and music. The route's `itemId` and `toolId` are the selection. */
 import { capitalize } from 'es-toolkit/string';
 import { StyleSheet, View } from 'react-native';
-import { POST_TYPES } from '../components/1.4_Create/postTypes.js';
+import { POST_TYPES } from '../components/1.4_Create/postTypeOptions.js';
 import EditorCanvas from '../components/1.5_Editor/EditorCanvas.js';
 import PhotoStrip from '../components/1.5_Editor/PhotoStrip.js';
 import { TOOLS_BY_KIND } from '../components/1.5_Editor/tools.js';

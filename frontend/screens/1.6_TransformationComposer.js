@@ -6,7 +6,7 @@ import {
     formatTimeBetween,
     MIN_TRANSFORMATION_DATE,
 } from '../../functions/domain/transformations.js';
-import { POST_TYPES } from '../components/1.4_Create/postTypes.js';
+import { POST_TYPES } from '../components/1.4_Create/postTypeOptions.js';
 import withDraft from '../components/1.5_Editor/withDraft.js';
 import TransformationMedia from '../components/1.6_TransformationComposer/TransformationMedia.js';
 import Button from '../components/Button.js';

@@ -10,7 +10,7 @@ import AppText from '../AppText.js';
 import IconButton from '../IconButton.js';
 import MediaTile from '../media/MediaTile.js';
 import Touchable from '../Touchable.js';
-import { POST_TYPES } from './postTypes.js';
+import { POST_TYPES } from './postTypeOptions.js';
 
 export default function DraftRow({ draft, onPress }) {
     const title = POST_TYPES[draft.type]?.label ?? 'Draft';

@@ -4,7 +4,7 @@ import { acceptsItems } from '../../../backend/drafts/draftTypes.js';
 import { spacing } from '../../theme.js';
 import LinkRow from '../LinkRow.js';
 import Sheet from '../Sheet.js';
-import { POST_TYPES } from './postTypes.js';
+import { POST_TYPES } from './postTypeOptions.js';
 
 export default function PostTypeSheet({ draft, onSelect, onClose }) {
     return (

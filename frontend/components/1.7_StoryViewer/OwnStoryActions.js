@@ -2,7 +2,7 @@
 import Eye from 'iconsax-react-nativejs/dist/esm/Eye';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import { StyleSheet, View } from 'react-native';
-import deletePost from '../../../backend/posts/deletePost.js';
+import deleteOwnPost from '../../../backend/posts/deleteOwnPost.js';
 import formatCount from '../../helper/formatCount.js';
 import runConfirmedAction from '../../helper/runConfirmedAction.js';
 import { colors, radii, spacing } from '../../theme.js';
@@ -22,7 +22,7 @@ export default function OwnStoryActions({ story, onOpenViewers, onPauseChange, o
         onPauseChange(true);
         const isDeleted = await runConfirmedAction({
             ...DELETE_PROMPT,
-            action: () => deletePost(story.id),
+            action: () => deleteOwnPost(story.id),
         });
         onPauseChange(false);
         if (isDeleted) onDeleted();

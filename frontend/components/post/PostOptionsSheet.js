@@ -5,7 +5,7 @@ import Link21 from 'iconsax-react-nativejs/dist/esm/Link21';
 import TagCross from 'iconsax-react-nativejs/dist/esm/TagCross';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
 import UserMinus from 'iconsax-react-nativejs/dist/esm/UserMinus';
-import deletePost from '../../../backend/posts/deletePost.js';
+import deleteOwnPost from '../../../backend/posts/deleteOwnPost.js';
 import removeOwnTag from '../../../backend/posts/removeOwnTag.js';
 import getProfileQuery from '../../../backend/profiles/getProfileQuery.js';
 import { getPostPath } from '../../../functions/domain/paths.js';
@@ -23,7 +23,7 @@ function confirmDeletePost(postId) {
         title: 'Delete this post?',
         message: "Its photos, videos, likes and comments go with it. Your streak won't change.",
         confirmLabel: 'Delete',
-        action: () => deletePost(postId),
+        action: () => deleteOwnPost(postId),
         successMessage: 'Post deleted.',
     });
 }

@@ -2,7 +2,7 @@
 import updateCachedItem from '../cache/updateCachedItem.js';
 import deleteRecord from '../firebase/deleteRecord.js';
 
-export default async function deletePost(postId) {
+export default async function deleteOwnPost(postId) {
     await deleteRecord(`posts/${postId}`);
     updateCachedItem(postId, () => null);
 }
