@@ -86,11 +86,11 @@ async function runExportChecks() {
     ]);
 }
 
+/** A background part prints little, and uses the cores that the parts after it leave idle. */
 export const PARTS = {
-    lint: { run: () => runScript('lint') },
-    format: { run: () => runScript('format:check') },
+    lint: { run: () => runScript('lint'), runsInBackground: true },
+    format: { run: () => runScript('format:check'), runsInBackground: true },
     unit: { run: (options) => runJest('unit', options) },
-    // The export prints only failures, and uses the cores that the serial parts after it leave idle.
     export: { run: runExportChecks, runsInBackground: true },
     rules: {
         emulators: ['firestore'],

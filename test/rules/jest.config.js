@@ -2,7 +2,6 @@
 export default {
     transform: {},
     setupFilesAfterEnv: ['../support/setUpRulesTests.js'],
-    // Every test starts by clearing the database that all the files share.
-    maxWorkers: 1,
+    maxWorkers: 2,
     testTimeout: 30_000,
 };

@@ -10,7 +10,8 @@ import { FORMAT_VERSION } from '../../functions/domain/records.js';
 export { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
 export const rulesEnvironment = await initializeTestEnvironment({
-    projectId: `${PROJECT_ID}-rules`,
+    // Each worker has its own project, because every test starts by clearing it.
+    projectId: `${PROJECT_ID}-rules-${process.env.JEST_WORKER_ID}`,
     firestore: {
         host: LOOPBACK_HOST,
         port: getStackPorts().firestore,

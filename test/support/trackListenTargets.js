@@ -2,6 +2,7 @@
  * Tracks a browser context's Firestore listeners, and returns a function that removes them. The
  * emulator keeps a closed page's listeners and reruns their queries inside every later commit.
  */
+import applyTargetChanges from './applyTargetChanges.js';
 
 function recordMessages(channels, request) {
     const url = new URL(request.url());
@@ -10,12 +11,7 @@ function recordMessages(channels, request) {
     if (!sessionId || !body.has('ofs')) return;
 
     const targetIds = channels.get(sessionId)?.targetIds ?? new Set();
-    for (const [name, value] of body) {
-        if (!name.endsWith('__data__')) continue;
-        const { addTarget, removeTarget } = JSON.parse(value);
-        if (addTarget) targetIds.add(addTarget.targetId);
-        else targetIds.delete(removeTarget);
-    }
+    applyTargetChanges(targetIds, request);
     const nextOffset = Number(body.get('ofs')) + Number(body.get('count'));
     channels.set(sessionId, { url, nextOffset, targetIds });
 }

@@ -1,13 +1,7 @@
 /** Deletes every document and Auth account of the fault tests' project. */
-import { getUrl } from '../../../dev/stack/environment.js';
-
-async function sendDelete(emulatorName, path) {
-    const url = `${getUrl(emulatorName)}/emulator/v1/projects/${process.env.GCLOUD_PROJECT}/${path}`;
-    const response = await fetch(url, { method: 'DELETE' });
-    if (!response.ok) throw new Error(`DELETE ${url} returned status ${response.status}.`);
-}
+import clearEmulator from '../../support/clearEmulator.js';
 
 export default async function clearProject() {
-    await sendDelete('firestore', 'databases/(default)/documents');
-    await sendDelete('auth', 'accounts');
+    await clearEmulator('firestore', process.env.GCLOUD_PROJECT);
+    await clearEmulator('auth', process.env.GCLOUD_PROJECT);
 }
