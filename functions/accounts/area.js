@@ -6,6 +6,7 @@ import checkHandle from './checkHandle.js';
 import createProfile from './createProfile.js';
 import deleteAbandonedSignUps from './deleteAbandonedSignUps.js';
 import deleteUnregisteredAuthUsers from './deleteUnregisteredAuthUsers.js';
+import lookUpAccount from './lookUpAccount.js';
 import registerUser from './registerUser.js';
 import updateProfile from './updateProfile.js';
 
@@ -16,6 +17,7 @@ export default {
         checkHandle,
         createProfile,
         updateProfile,
+        lookUpAccount,
         addPushToken,
         removePushToken,
     },

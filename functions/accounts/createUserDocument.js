@@ -1,12 +1,15 @@
-/** Creates the private User document of an account whose age was checked. */
+/** Creates the private User document of an account whose age was checked, and its relations. */
+import { randomUUID } from 'node:crypto';
 import { FORMAT_VERSION } from '../domain/records.js';
 import { db } from '../runtime/firebase.js';
+import { createTokenKey } from '../runtime/tokens.js';
 
 export default async function createUserDocument(
     { userId, address, isAddressConfirmed, birthDate },
     { now },
 ) {
-    await db.doc(`users/${userId}`).create({
+    const batch = db.batch();
+    batch.create(db.doc(`users/${userId}`), {
         v: FORMAT_VERSION,
         address,
         isAddressConfirmed,
@@ -14,6 +17,9 @@ export default async function createUserDocument(
         status: 'onboarding',
         type: 'member',
         discoverable: false,
+        lookupToken: randomUUID(),
         createdAt: new Date(now),
     });
+    batch.set(db.doc(`relations/${userId}`), { v: FORMAT_VERSION, cursorKey: createTokenKey() });
+    await batch.commit();
 }

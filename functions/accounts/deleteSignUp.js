@@ -1,6 +1,7 @@
 /** Deletes an account that has not finished Profile Setup. Returns false for any other account. */
 import deleteAuthUser from '../auth/deleteAuthUser.js';
 import removeAttachedMedia from '../media/removeAttachedMedia.js';
+import removeOwnedFiles from '../media/removeOwnedFiles.js';
 import { db } from '../runtime/firebase.js';
 
 export default async function deleteSignUp(userId, context) {
@@ -10,14 +11,13 @@ export default async function deleteSignUp(userId, context) {
         if (user.exists && user.get('status') !== 'onboarding') return false;
         transaction.delete(userRef);
         transaction.delete(db.doc(`passwords/${userId}`));
+        transaction.delete(db.doc(`relations/${userId}`));
         return true;
     });
     if (!isUnfinished) return false;
 
-    const { mediaStore } = context.services;
     await removeAttachedMedia({ parentPath: `profiles/${userId}` }, context);
-    const uploadIds = await mediaStore.listByOwner(userId);
-    await Promise.all(uploadIds.map((id) => mediaStore.remove(id)));
+    await removeOwnedFiles(userId, context);
     // The Auth record is deleted last, so that the sweep finds a half-deleted account.
     await deleteAuthUser(userId);
     return true;

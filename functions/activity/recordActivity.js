@@ -1,5 +1,6 @@
 /** Adds a row to a member's Activity and sends its push. Repeating a call changes nothing. */
 import { createHash } from 'node:crypto';
+import { loadBlockedIds } from '../blocks/blockedIdShards.js';
 import { ACTIVITY_KINDS, describeActivity } from '../domain/activityKinds.js';
 import { getMemberPath } from '../domain/paths.js';
 import { FORMAT_VERSION, joinIds, toRecord } from '../domain/records.js';
@@ -28,7 +29,7 @@ function saveActivity({ isSourceActive = () => true, isSilent = false, ...fields
             db.doc(`relations/${fields.userId}`),
         );
         const [stored, source, relations] = snapshots.map(toRecord);
-        const isBlocked = relations?.blockedIds?.includes(fields.actorId);
+        const isBlocked = (await loadBlockedIds(relations)).has(fields.actorId);
 
         if (!source || !isSourceActive(source) || isBlocked) {
             if (stored?.isListed) {

@@ -19,8 +19,8 @@ export default async function createBlock({ blockerId, blockedId, displayName = 
     await db.runTransaction(async (transaction) => {
         if ((await transaction.get(ref)).exists) return;
 
+        await setPairBlocked(transaction, block, true);
         transaction.create(ref, block);
-        setPairBlocked(transaction, block, true);
         for (const userIds of listDirections(block)) {
             transaction.delete(db.doc(`follows/${joinIds(...userIds)}`));
         }

@@ -6,7 +6,7 @@ import setPairBlocked from './setPairBlocked.js';
 export default async function deleteBlock({ blockerId, blockedId }) {
     await db.runTransaction(async (transaction) => {
         const opposite = await transaction.get(db.doc(`blocks/${joinIds(blockedId, blockerId)}`));
+        if (!opposite.exists) await setPairBlocked(transaction, { blockerId, blockedId }, false);
         transaction.delete(db.doc(`blocks/${joinIds(blockerId, blockedId)}`));
-        if (!opposite.exists) setPairBlocked(transaction, { blockerId, blockedId }, false);
     });
 }

@@ -1,18 +1,16 @@
-/** In a transaction: adds each of two members to the other's `blockedIds`, or removes them. */
-import { FieldValue } from 'firebase-admin/firestore';
-import { FORMAT_VERSION } from '../domain/records.js';
+/**
+ * In a transaction: adds each of two members to the other's `blockedIds`, or removes them.
+ * Call it after the transaction's other reads and before its other writes.
+ */
 import { db } from '../runtime/firebase.js';
-import listDirections from './listDirections.js';
+import { addBlockedId, removeBlockedId } from './blockedIdShards.js';
 
-export default function setPairBlocked(transaction, block, isBlocked) {
-    for (const [userId, otherId] of listDirections(block)) {
-        const blockedIds = isBlocked
-            ? FieldValue.arrayUnion(otherId)
-            : FieldValue.arrayRemove(otherId);
-        transaction.set(
-            db.doc(`relations/${userId}`),
-            { v: FORMAT_VERSION, blockedIds },
-            { merge: true },
-        );
-    }
+export default async function setPairBlocked(transaction, { blockerId, blockedId }, isBlocked) {
+    const [blockerRelations, blockedRelations] = await transaction.getAll(
+        db.doc(`relations/${blockerId}`),
+        db.doc(`relations/${blockedId}`),
+    );
+    const updateBlockedIds = isBlocked ? addBlockedId : removeBlockedId;
+    updateBlockedIds(transaction, blockerRelations, blockedId);
+    updateBlockedIds(transaction, blockedRelations, blockerId);
 }

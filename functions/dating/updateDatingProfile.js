@@ -5,7 +5,7 @@ import { FORMAT_VERSION } from '../domain/records.js';
 import UserError from '../domain/UserError.js';
 import syncPosition from '../location/syncPosition.js';
 import { db } from '../runtime/firebase.js';
-import { createTokenKey } from './cards/tokens.js';
+import { createTokenKey } from '../runtime/tokens.js';
 
 const COLLECTION_NAMES = ['datingProfiles', 'datingCards', 'users', 'positions'];
 const NEW_PROFILE = { v: FORMAT_VERSION, enabled: false, matchesSeenUntil: 0 };

@@ -7,7 +7,5 @@ const PAGE_SIZE = 20;
 export default async function loadFollowPage(query, { memberField, cursor }, viewer) {
     const page = await loadPage(query, { orderBy: 'createdAt', cursor, pageSize: PAGE_SIZE });
     const memberIds = page.records.map((follow) => follow[memberField]);
-    const items = await loadMemberViews(memberIds, viewer);
-    const isVisible = (follow) => items.some(({ id }) => id === follow[memberField]);
-    return { items, nextCursor: page.getVisibleCursor(isVisible) };
+    return { items: await loadMemberViews(memberIds, viewer), nextCursor: page.nextCursor };
 }

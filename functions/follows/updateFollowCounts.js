@@ -11,12 +11,14 @@ export default async function updateFollowCounts({ before, after, changedAt }) {
             ref: db.doc(`profiles/${targetId}`),
             field: 'followerCount',
             query: activeFollows.where('targetId', '==', targetId),
+            banFlag: 'isFollowerBanned',
             changedAt,
         }),
         updateCounter({
             ref: db.doc(`profiles/${followerId}`),
             field: 'followingCount',
             query: activeFollows.where('followerId', '==', followerId),
+            banFlag: 'isTargetBanned',
             changedAt,
         }),
     ]);

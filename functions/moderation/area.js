@@ -3,6 +3,7 @@ import acknowledgeRemoval from './acknowledgeRemoval.js';
 import decideCase from './decideCase.js';
 import deleteExpiredRecords from './deleteExpiredRecords.js';
 import getReview from './getReview.js';
+import handleBanChange from './handleBanChange.js';
 import listCases from './listCases.js';
 import listDecisions from './listDecisions.js';
 import submitReport from './submitReport.js';
@@ -18,6 +19,7 @@ export default {
         submitReport,
         undoDecision,
     },
+    triggers: { profiles: handleBanChange },
     sweeps: [deleteExpiredRecords],
     // Copying a reported video goes through the in-memory file system.
     callableOptions: { memory: '512MiB' },

@@ -3,9 +3,7 @@ import { MODERATION_RETENTION_MS } from '../domain/moderation.js';
 import removeAttachedMedia from '../media/removeAttachedMedia.js';
 import deleteByQuery from '../runtime/deleteByQuery.js';
 import { db } from '../runtime/firebase.js';
-import runForEach from '../runtime/runForEach.js';
-
-const BATCH_SIZE = 200;
+import sweepQuery from '../runtime/sweepQuery.js';
 
 async function deleteReportedFile(snapshot, { services }) {
     await services.mediaStore.remove(snapshot.get('copyId'));
@@ -22,11 +20,6 @@ async function deleteDecision(snapshot, context) {
     await snapshot.ref.delete();
 }
 
-async function deleteBatch(query, deleteDocument, context) {
-    const { docs } = await query.limit(BATCH_SIZE).get();
-    await runForEach(docs, (snapshot) => deleteDocument(snapshot, context));
-}
-
 export default async function deleteExpiredRecords(context) {
     const cutoff = new Date(context.now - MODERATION_RETENTION_MS);
     const files = db.collection('reportedFiles').where('lastReportedAt', '<=', cutoff);
@@ -38,7 +31,7 @@ export default async function deleteExpiredRecords(context) {
         deleteByQuery(
             db.collection('moderationCases').where('lastReportedAt', '<=', cutoff.getTime()),
         ),
-        deleteBatch(files, deleteReportedFile, context),
-        deleteBatch(decisions, deleteDecision, context),
+        sweepQuery(files, (file) => deleteReportedFile(file, context)),
+        sweepQuery(decisions, (decision) => deleteDecision(decision, context)),
     ]);
 }

@@ -6,6 +6,12 @@ export default function createPostCounter(field) {
     return async function updatePostCounter({ ref, before, after, changedAt }) {
         const { postId } = after ?? before;
         const query = ref.parent.where('postId', '==', postId);
-        await updateCounter({ ref: db.doc(`posts/${postId}`), field, query, changedAt });
+        await updateCounter({
+            ref: db.doc(`posts/${postId}`),
+            field,
+            query,
+            banFlag: 'isUserBanned',
+            changedAt,
+        });
     };
 }

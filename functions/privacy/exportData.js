@@ -36,11 +36,8 @@ async function buildEntries(records, { toEntry, getMemberId }, context) {
     });
 }
 
-/** A section with secret ids is read whole, so that no cursor points into it. */
 async function readSection(row, { userId, afterId, limit }) {
     const query = queryMemberDocuments(row, userId);
-    if (row.export.hasSecretIds) return { docs: (await query.get()).docs, isComplete: true };
-
     const resumed = afterId ? query.orderBy(FieldPath.documentId()).startAfter(afterId) : query;
     const { docs } = await resumed.limit(limit + 1).get();
     return { docs: docs.slice(0, limit), isComplete: docs.length <= limit };

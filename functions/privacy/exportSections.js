@@ -2,9 +2,8 @@
  * The sections of a member's export. A document that concerns another member lists the fields that
  * may be exported, so that a field added later is private by default.
  *
- * toEntry       `(record, context)` returns what is exported, or null to leave the record out.
- * getMemberId   Returns the id of another member, whose handle is added to the entry.
- * hasSecretIds  Whether the documents' ids must stay out of the reply, its cursor included.
+ * toEntry      `(record, context)` returns what is exported, or null to leave the record out.
+ * getMemberId  Returns the id of another member, whose handle is added to the entry.
  */
 import { mapValues, omit, pick } from 'es-toolkit';
 import { getCellCenter } from '../domain/grid.js';
@@ -21,7 +20,7 @@ const pickWithHandle = (memberField, ...fields) => ({
 });
 
 const SECTIONS = {
-    account: omitFields(),
+    account: omitFields('lookupToken'),
     profile: omitFields(),
     gym: omitFields(),
     devices: pickFields('updatedAt'),
@@ -49,7 +48,6 @@ const SECTIONS = {
     blocks: {
         ...pickFields('displayName', 'createdAt'),
         getMemberId: ({ displayName, blockedId }) => (displayName ? null : blockedId),
-        hasSecretIds: true,
     },
     activity: {
         toEntry: (activity) =>
@@ -80,7 +78,7 @@ const SECTIONS = {
     viewOnceOpens: { toEntry: ({ id }) => ({ messageId: id }) },
 
     datingProfile: omitFields(),
-    swipes: { ...pickFields('action', 'createdAt'), hasSecretIds: true },
+    swipes: pickFields('action', 'createdAt'),
     matches: pickFields('state', 'conversationId', 'createdAt'),
 
     location: { toEntry: ({ cell }) => ({ gridCellCenter: getCellCenter(cell) }) },
@@ -97,7 +95,6 @@ const SECTIONS = {
             decision.isDisclosed
                 ? pick(decision, ['action', 'reason', 'isUndone', 'createdAt'])
                 : null,
-        hasSecretIds: true,
     },
 };
 

@@ -76,6 +76,7 @@ export const MEMBER_DOCUMENTS = [
     createRow('blocks', 'blockedId'),
     createArrayRow('relations', 'blockedIds'),
     createArrayRow('relations', 'pullAuthorIds'),
+    createRow('relations', 'userId'),
     createRow('relations', ID),
     createRow('activities', 'userId', { export: sections.activity }),
     createRow('activities', 'actorId'),

@@ -4,13 +4,13 @@
  */
 import { HOUR_MS, MINUTE_MS } from '../domain/time.js';
 import { db } from '../runtime/firebase.js';
-import runForEach from '../runtime/runForEach.js';
+import sweepQuery from '../runtime/sweepQuery.js';
 import purgeMember from './purgeMember.js';
 
 export const FINAL_PASS_DELAY_MS = HOUR_MS;
 /** Longer than the sweeper's timeout. A job that was interrupted is due again after it. */
 export const PURGE_LEASE_MS = 5 * MINUTE_MS;
-const BATCH_SIZE = 20;
+const PAGE_SIZE = 20;
 
 async function runJob(job, context) {
     await job.ref.update({ dueAt: new Date(context.now + PURGE_LEASE_MS) });
@@ -25,11 +25,7 @@ async function runJob(job, context) {
     }
 }
 
-export default async function purgeDeletedAccounts(context) {
-    const { docs } = await db
-        .collection('deletionJobs')
-        .where('dueAt', '<=', new Date(context.now))
-        .limit(BATCH_SIZE)
-        .get();
-    await runForEach(docs, (job) => runJob(job, context));
+export default function purgeDeletedAccounts(context) {
+    const due = db.collection('deletionJobs').where('dueAt', '<=', new Date(context.now));
+    return sweepQuery(due, (job) => runJob(job, context), { pageSize: PAGE_SIZE });
 }

@@ -3,6 +3,7 @@
  * 'public', 'signedIn' (an Auth account), 'registered' (age checked), 'memberOrBanned',
  * 'member' or 'moderator'.
  */
+import { loadBlockedIds } from '../blocks/blockedIdShards.js';
 import isSessionValid from '../domain/isSessionValid.js';
 import { toRecord } from '../domain/records.js';
 import UserError from '../domain/UserError.js';
@@ -28,7 +29,8 @@ export async function loadViewer(userId) {
     return {
         ...user,
         id: userId,
-        blockedIds: new Set(relations?.blockedIds),
+        blockedIds: await loadBlockedIds(relations),
+        cursorKey: relations?.cursorKey,
         pullAuthorIds: relations?.pullAuthorIds ?? [],
     };
 }

@@ -8,6 +8,7 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import parseInput from '../domain/parseInput.js';
 import UserError from '../domain/UserError.js';
 import authorizeViewer from './authorizeViewer.js';
+import { decryptInputCursor, encryptReplyCursor } from './cursorEncryption.js';
 import enforceRateLimit from './enforceRateLimit.js';
 
 const MAX_CALLS_PER_MINUTE = 600;
@@ -52,9 +53,11 @@ async function runAction(request, actions, services) {
         authorizeViewer(request.auth?.token, access),
         services.clock.now(),
     ]);
-    const input = parseInput(schema, replaceLoneSurrogates(request.data.input ?? {}));
+    const rawInput = replaceLoneSurrogates(request.data.input ?? {});
+    const input = parseInput(schema, decryptInputCursor(rawInput, viewer));
     if (rateLimit) await enforceRateLimit(rateLimitKey, rateLimit, now);
-    return handler(input, { services, now, viewer, token: request.auth?.token, ipAddress });
+    const context = { services, now, viewer, token: request.auth?.token, ipAddress };
+    return encryptReplyCursor(await handler(input, context), viewer);
 }
 
 export default function createCallable({ actions, callableOptions = {} }, services) {

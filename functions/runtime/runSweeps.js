@@ -1,4 +1,4 @@
-/** Runs every area's clean-ups once. Each sweep handles a bounded batch. */
+/** Runs every area's clean-ups once, in parallel. */
 import runHandlers from './runHandlers.js';
 
 export default async function runSweeps(areas, services) {

@@ -4,17 +4,27 @@
  */
 import { isConflict } from './writeConflicts.js';
 
-/** @param changedAt The commit Timestamp of the change to count, if it is known. */
-export default async function updateCounter({ ref, field, query, changedAt }) {
+/** `readTime` is that of the first count, so a change between the two is counted again. */
+async function countUnbanned(query, banFlag) {
+    const all = await query.count().get();
+    const banned = await query.where(banFlag, '==', true).count().get();
+    return { count: all.data().count - banned.data().count, readTime: all.readTime };
+}
+
+/**
+ * @param banFlag The field that is true on a banned member's documents, which are not counted.
+ * @param changedAt The commit Timestamp of the change to count, if it is known.
+ */
+export default async function updateCounter({ ref, field, query, banFlag, changedAt }) {
     let snapshot = await ref.get();
     const requiredTime = changedAt ?? snapshot.readTime;
     const isCounted = () => snapshot.get(`countedAt.${field}`) >= requiredTime;
 
     while (snapshot.exists && !isCounted()) {
-        const result = await query.count().get();
+        const { count, readTime } = await countUnbanned(query, banFlag);
         try {
             await ref.update(
-                { [field]: result.data().count, [`countedAt.${field}`]: result.readTime },
+                { [field]: count, [`countedAt.${field}`]: readTime },
                 { lastUpdateTime: snapshot.updateTime },
             );
             return;

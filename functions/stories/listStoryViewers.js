@@ -31,7 +31,7 @@ async function listStoryViewers({ storyId, cursor }, { viewer, now }) {
             ...toMemberSummary(profiles.get(view.userId)),
             viewedAt: view.createdAt,
         }));
-    return { items, nextCursor: page.getVisibleCursor((view) => profiles.has(view.userId)) };
+    return { items, nextCursor: page.nextCursor };
 }
 
 export default { schema, handler: listStoryViewers };

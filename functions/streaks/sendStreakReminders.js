@@ -1,17 +1,14 @@
 /** Sweep: checks the streaks whose `remindAt` has passed, longest overdue first. */
 import { db } from '../runtime/firebase.js';
-import runForEach from '../runtime/runForEach.js';
+import sweepQuery from '../runtime/sweepQuery.js';
 import checkStreak from './checkStreak.js';
 
-const BATCH_SIZE = 2000;
+/** Every streak of a time zone is due at the same minute. */
+const CONCURRENCY = 100;
 
-export default async function sendStreakReminders(context) {
-    const { docs } = await db
-        .collection('streaks')
-        .where('remindAt', '<=', new Date(context.now))
-        .orderBy('remindAt')
-        .select()
-        .limit(BATCH_SIZE)
-        .get();
-    await runForEach(docs, ({ id }) => checkStreak(id, context));
+export default function sendStreakReminders(context) {
+    const due = db.collection('streaks').where('remindAt', '<=', new Date(context.now));
+    return sweepQuery(due.select('remindAt'), ({ id }) => checkStreak(id, context), {
+        concurrency: CONCURRENCY,
+    });
 }

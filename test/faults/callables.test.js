@@ -1,6 +1,9 @@
+import { isPlainObject } from 'es-toolkit';
 import fc from 'fast-check';
 import createRandom from '../../dev/seed/createRandom.js';
 import areas from '../../functions/areas.js';
+import loadRecord from '../../functions/runtime/loadRecord.js';
+import { encryptToken } from '../../functions/runtime/tokens.js';
 import createCheckpoint from './harness/createCheckpoint.js';
 import createCommunity, { DIRECT_CHAT_ID, GROUP_ID } from './harness/createCommunity.js';
 import { createCorruptedInput, createWellTypedInput } from './harness/inputArbitraries.js';
@@ -54,6 +57,15 @@ beforeAll(async () => {
     checkpoint = await createCheckpoint();
 });
 
+/** Encrypts a generated cursor object, so that it reaches the action's schema and handler. */
+async function callAction(userId, areaName, actionName, input) {
+    if (!isPlainObject(input?.cursor))
+        return server.callAction(userId, areaName, actionName, input);
+    const { cursorKey } = await loadRecord('relations', userId);
+    const cursor = encryptToken(input.cursor, cursorKey);
+    return server.callAction(userId, areaName, actionName, { ...input, cursor });
+}
+
 async function expectResultOrRefusal(reply) {
     await reply.catch((error) => {
         if (!error.details?.userError) throw error;
@@ -67,7 +79,7 @@ describe.each(ACTIONS)('%s.%s', (areaName, actionName, { schema, access }) => {
 
     function checkInputs(inputArbitrary) {
         const property = fc.asyncProperty(callerId, inputArbitrary, (userId, input) =>
-            expectResultOrRefusal(server.callAction(userId, areaName, actionName, input)),
+            expectResultOrRefusal(callAction(userId, areaName, actionName, input)),
         );
         const options = { seed, numRuns: RUN_COUNT, unbiased: true, endOnFailure: true };
         // The action may block, ban or delete the members that the next one needs.

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { range } from 'es-toolkit';
+import { SHARD_SIZE } from '../../functions/blocks/blockedIdShards.js';
 import { adminDb, readDocument, waitForDeletion, waitForDocument } from '../support/admin.js';
 import { createMember, followMember, makeFriends, requestFollow } from '../support/members.js';
 import { addComment, publishPost } from '../support/posts.js';
@@ -99,6 +100,29 @@ test("blocking back does not reveal the blocker's profile", async () => {
     expect((await listBlocked(ben)).items).toEqual([
         { id: expect.any(String), name: 'Liftfolk member', handle: null, photo: null },
     ]);
+});
+
+describe('a member whose first shard of blocked ids is full', () => {
+    beforeEach(async () => {
+        await adminDb.doc(`relations/${ben.id}`).update({
+            blockedIds: range(SHARD_SIZE).map((index) => `blocker${index}`),
+            blockInsertCount: SHARD_SIZE,
+        });
+        await blockMember(ana, ben);
+    });
+
+    test('cannot see the next member who blocks them', async () => {
+        expect(await canFind(ben, ana)).toBe(false);
+    });
+
+    test('has a relations document that stops growing', async () => {
+        expect((await readDocument(`relations/${ben.id}`)).blockedIds).toHaveLength(SHARD_SIZE);
+    });
+
+    test('sees that member again once unblocked', async () => {
+        await unblockAll(ana);
+        expect(await canFind(ben, ana)).toBe(true);
+    });
 });
 
 describe('25 blocks with one timestamp', () => {

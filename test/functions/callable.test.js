@@ -1,5 +1,6 @@
 import { adminDb } from '../support/admin.js';
 import { createClient } from '../support/clients.js';
+import { encryptCursor } from '../support/cursors.js';
 import { hasMedia, uploadImage } from '../support/media.js';
 import { createAccount, createMember } from '../support/members.js';
 import { publishPost } from '../support/posts.js';
@@ -25,6 +26,21 @@ describe('every action', () => {
         await expect(member.call('posts', 'getPosts', { postIds: ['a/b'] })).rejects.toMatchObject({
             code: 'functions/invalid-argument',
         });
+    });
+});
+
+describe('a list action', () => {
+    const position = { value: 1, id: 'post' };
+    const listHome = (member, cursor) => member.call('feed', 'listHomePosts', { cursor });
+
+    test('refuses a cursor that the caller wrote', async () => {
+        await expect(listHome(await createMember(), position)).rejects.toThrow('out of date');
+    });
+
+    test("refuses another member's cursor", async () => {
+        const [ana, ben] = await Promise.all([createMember(), createMember()]);
+        const cursor = await encryptCursor(ana, position);
+        await expect(listHome(ben, cursor)).rejects.toThrow('out of date');
     });
 });
 

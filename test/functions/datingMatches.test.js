@@ -1,7 +1,7 @@
 import { chunk, range } from 'es-toolkit';
 import createDocuments from '../../dev/seed/createDocuments.js';
 import runAction from '../../dev/seed/runAction.js';
-import { encryptToken } from '../../functions/dating/cards/tokens.js';
+import { encryptToken } from '../../functions/runtime/tokens.js';
 import { adminDb, readDocument, waitForDocument } from '../support/admin.js';
 import { listMessages, openDirectChat, sendText } from '../support/chat.js';
 import {

@@ -6,6 +6,7 @@ import { DAY_MS } from '../../functions/domain/time.js';
 import rankPost from '../../functions/explore/rankPost.js';
 import { adminDb, readDocument, waitForDeletion, waitForDocument } from '../support/admin.js';
 import { advanceClock } from '../support/clock.js';
+import { encryptCursor } from '../support/cursors.js';
 import { listExplorePosts, publishRankedPost } from '../support/explore.js';
 import { createMember, followMember } from '../support/members.js';
 import { likePost, publishPost } from '../support/posts.js';
@@ -65,7 +66,10 @@ describe('paging', () => {
     });
 
     test('a post that loses a like does not repeat on a later page', async () => {
-        const cursor = { value: await likeAndWaitForScore(), id: post.id };
+        const cursor = await encryptCursor(viewer, {
+            value: await likeAndWaitForScore(),
+            id: post.id,
+        });
         await deleteDoc(doc(viewer.db, `likes/${joinIds(post.id, viewer.id)}`));
         await waitForDocument(`posts/${post.id}`, ({ likeCount }) => likeCount === 0);
         await deliverPublishEvent(post);

@@ -4,7 +4,7 @@ import createDocuments from '../../dev/seed/createDocuments.js';
 import { readDocument, waitForDocument } from '../support/admin.js';
 import { createMember, followMember, requestFollow } from '../support/members.js';
 import { publishPost } from '../support/posts.js';
-import { blockMember, listIds } from '../support/social.js';
+import { listIds } from '../support/social.js';
 
 let owner;
 let requester;
@@ -81,10 +81,9 @@ test("a row carries the caller's own follow status", async () => {
     expect(items).toMatchObject([{ id: owner.id, followStatus: 'requested' }]);
 });
 
-test("the cursor of a page that ends with a hidden follower does not hold that member's id", async () => {
-    const [target, blocker] = await Promise.all([createMember(), createMember()]);
-    await blockMember(blocker, requester);
-    const followerIds = [blocker.id, ...range(18).map((index) => `gone-${index}`), owner.id];
+test('the cursor after a page of hidden followers names none of them, and resumes the list', async () => {
+    const target = await createMember();
+    const followerIds = [owner.id, ...range(20).map((index) => `hidden-${index}`)];
     await createDocuments(
         followerIds.map((followerId, index) => ({
             path: `follows/${followerId}_${target.id}`,
@@ -94,9 +93,13 @@ test("the cursor of a page that ends with a hidden follower does not hold that m
             createdAt: index,
         })),
     );
-    const { nextCursor } = await requester.call('follows', 'listConnections', {
-        userId: target.id,
-        kind: 'followers',
-    });
-    expect(nextCursor.id).toBe(`${owner.id}_${target.id}`);
+    const input = { userId: target.id, kind: 'followers' };
+
+    const { nextCursor: cursor } = await requester.call('follows', 'listConnections', input);
+
+    expect(cursor).toMatch(/^[\da-f]+$/);
+    expect(Buffer.from(cursor, 'hex').includes('hidden')).toBe(false);
+    expect(await listIds(requester, 'follows', 'listConnections', { ...input, cursor })).toEqual([
+        owner.id,
+    ]);
 });

@@ -10,10 +10,11 @@ import {
 } from '../support/chat.js';
 import { createDealtPair, listCards } from '../support/dating.js';
 import { hasMedia } from '../support/media.js';
-import { createMember } from '../support/members.js';
+import { createMember, makeFriends } from '../support/members.js';
 import { banMember, decideCase, reportTarget, undoDecision } from '../support/moderation.js';
-import { addComment, publishPost } from '../support/posts.js';
+import { addComment, likePost, publishPost } from '../support/posts.js';
 import { listIds } from '../support/social.js';
+import waitUntil from '../support/waitUntil.js';
 
 let moderator;
 let reporter;
@@ -222,5 +223,47 @@ describe('a ban', () => {
         await expect(
             banMember(moderator, await createMember({ type: 'moderator' })),
         ).rejects.toThrow("A moderator can't be banned");
+    });
+});
+
+describe("a friend's follower, following, like and comment counts", () => {
+    let friend;
+    let post;
+    let decisionId;
+
+    async function readCounts() {
+        const { followerCount, followingCount } = await readDocument(`profiles/${friend.id}`);
+        const { likeCount, commentCount } = await readDocument(`posts/${post.id}`);
+        return [followerCount, followingCount, likeCount, commentCount];
+    }
+
+    /** Resolves with the counts once none of them is `previousCount`. */
+    function waitForRecount(previousCount) {
+        return waitUntil(
+            async () => {
+                const counts = await readCounts();
+                return !counts.includes(previousCount) && counts;
+            },
+            { description: `no count is ${previousCount}` },
+        );
+    }
+
+    beforeEach(async () => {
+        const member = await createMember();
+        friend = await createMember();
+        [post] = await Promise.all([publishPost(friend), makeFriends(member, friend)]);
+        await Promise.all([likePost(member, post), addComment(member, post, 'Buy followers')]);
+        await waitForRecount(0);
+        decisionId = await banMember(moderator, member);
+    });
+
+    test('leave out a banned member', async () => {
+        expect(await waitForRecount(1)).toEqual([0, 0, 0, 0]);
+    });
+
+    test('include the member again once the ban is undone', async () => {
+        await waitForRecount(1);
+        await undoDecision(moderator, decisionId);
+        expect(await waitForRecount(0)).toEqual([1, 1, 1, 1]);
     });
 });

@@ -18,6 +18,7 @@ import {
     sendText,
     waitForUnreadCount,
 } from '../support/chat.js';
+import { createClient } from '../support/clients.js';
 import { advanceClock } from '../support/clock.js';
 import createFullAccount from '../support/createFullAccount.js';
 import { downloadMedia, listMediaIds } from '../support/media.js';
@@ -248,6 +249,27 @@ describe('deletion, before any purge,', () => {
 
     test('frees the address for a new account', async () => {
         await expect(createMember({ email: chat.ben.email })).resolves.toHaveProperty('id');
+    });
+});
+
+describe("a signed-out phone that holds an account's lookup token", () => {
+    let member;
+    let lookupToken;
+
+    const lookUpAccount = () => createClient().call('accounts', 'lookUpAccount', { lookupToken });
+
+    beforeEach(async () => {
+        member = await createMember();
+        ({ lookupToken } = await readDocument(`users/${member.id}`));
+    });
+
+    test('learns that the account exists', async () => {
+        expect(await lookUpAccount()).toEqual({ isDeleted: false });
+    });
+
+    test('learns of its deletion before the purge', async () => {
+        await deleteAccount(member);
+        expect(await lookUpAccount()).toEqual({ isDeleted: true });
     });
 });
 

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
 import createDocuments from '../../dev/seed/createDocuments.js';
-import { createTokenKey } from '../../functions/dating/cards/tokens.js';
+import { createTokenKey } from '../../functions/runtime/tokens.js';
 import { getPairId } from '../../functions/domain/chat.js';
 import { GENDERS } from '../../functions/domain/dating.js';
 import { getCell, getParentCell } from '../../functions/domain/grid.js';

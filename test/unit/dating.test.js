@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import * as z from 'zod';
 import getSwipeAction from '../../frontend/helper/dating/getSwipeAction.js';
-import { createTokenKey, decryptToken, encryptToken } from '../../functions/dating/cards/tokens.js';
+import { createTokenKey, decryptToken, encryptToken } from '../../functions/runtime/tokens.js';
 import {
     areDatersCompatible,
     areHiddenByGym,

@@ -3,11 +3,9 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { toRecord } from '../../domain/records.js';
 import { DAY_MS } from '../../domain/time.js';
 import { db } from '../../runtime/firebase.js';
-import runForEach from '../../runtime/runForEach.js';
+import sweepQuery from '../../runtime/sweepQuery.js';
 import { ignoreConflict } from '../../runtime/writeConflicts.js';
 import removeAttachmentIfUnused from './removeAttachmentIfUnused.js';
-
-const BATCH_SIZE = 300;
 
 async function checkAttachment(snapshot, context) {
     const attachment = toRecord(snapshot);
@@ -20,11 +18,7 @@ async function checkAttachment(snapshot, context) {
         .catch(ignoreConflict);
 }
 
-export default async function sweepAttachments(context) {
-    const { docs } = await db
-        .collection('messageAttachments')
-        .where('checkAt', '<=', new Date(context.now))
-        .limit(BATCH_SIZE)
-        .get();
-    await runForEach(docs, (snapshot) => checkAttachment(snapshot, context));
+export default function sweepAttachments(context) {
+    const due = db.collection('messageAttachments').where('checkAt', '<=', new Date(context.now));
+    return sweepQuery(due, (snapshot) => checkAttachment(snapshot, context));
 }

@@ -1,12 +1,15 @@
 /** Returns the pair ids of the blocks between each of `addedIds` and any of `participantIds`. */
-import { intersection, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
+import { loadBlockedIds } from '../../blocks/blockedIdShards.js';
 import { getPairId } from '../../domain/chat.js';
 import loadRecords from '../../runtime/loadRecords.js';
 
 export default async function loadBlockedPairIds(addedIds, participantIds) {
-    const relations = await loadRecords('relations', addedIds);
-    const pairIds = [...relations.values()].flatMap(({ id, blockedIds = [] }) =>
-        intersection(blockedIds, participantIds).map((blockedId) => getPairId(id, blockedId)),
-    );
+    const pairIds = [];
+    for (const [addedId, relations] of await loadRecords('relations', addedIds)) {
+        const blockedIds = await loadBlockedIds(relations);
+        const blockedParticipantIds = participantIds.filter((id) => blockedIds.has(id));
+        pairIds.push(...blockedParticipantIds.map((id) => getPairId(addedId, id)));
+    }
     return uniq(pairIds);
 }

@@ -4,7 +4,7 @@ import { toRecord } from '../../domain/records.js';
 import UserError from '../../domain/UserError.js';
 import { isProfileVisible } from '../../domain/visibility.js';
 import { db } from '../../runtime/firebase.js';
-import { decryptToken, encryptToken } from './tokens.js';
+import { decryptToken, encryptToken } from '../../runtime/tokens.js';
 
 export function toDater(card, profile) {
     if (!card || !profile) return null;

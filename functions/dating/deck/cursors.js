@@ -8,7 +8,7 @@
  */
 import { DAY_MS } from '../../domain/time.js';
 import { db } from '../../runtime/firebase.js';
-import { decryptToken } from '../cards/tokens.js';
+import { decryptToken } from '../../runtime/tokens.js';
 
 const CHECKPOINT_LIFETIME_MS = 3 * DAY_MS;
 

@@ -9,7 +9,7 @@ import { HOUR_MS } from '../../domain/time.js';
 import syncPosition from '../../location/syncPosition.js';
 import enforceRateLimit from '../../runtime/enforceRateLimit.js';
 import { requireEnabledDater, toCardView } from '../cards/daters.js';
-import { encryptToken } from '../cards/tokens.js';
+import { encryptToken } from '../../runtime/tokens.js';
 import updateDatingProfile from '../updateDatingProfile.js';
 import { advanceCursor, getStartCursor, saveCheckpoint } from './cursors.js';
 import scanCards from './scanCards.js';

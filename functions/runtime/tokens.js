@@ -1,7 +1,7 @@
 /**
- * Encrypts card tokens and deck cursors with a server-only key that is unique to each dater.
+ * Encrypts page cursors and dating card ids with a server-only key that is unique to each member.
  * AES key wrap (RFC 5649) is authenticated and deterministic: a token cannot be forged or used by
- * another member, and a card keeps the same token for one viewer.
+ * another member, and a value keeps the same token for one member.
  */
 import { Buffer } from 'node:buffer';
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
