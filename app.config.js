@@ -77,11 +77,13 @@ export default {
             {
                 NSHealthShareUsageDescription:
                     'Liftfolk shows your steps, calories, sleep, heart rate, workouts, weight and water in your private Tracker. They never leave this phone.',
-                NSHealthUpdateUsageDescription: false,
+                // Never shown, but the App Store refuses a build that links HealthKit without it.
+                NSHealthUpdateUsageDescription:
+                    'Liftfolk only reads from Apple Health. It never adds or changes anything there.',
                 background: false,
             },
         ],
-        'react-native-health-connect',
+        './plugins/withHealthPrivacyLink.js',
         ['expo-build-properties', { android: { minSdkVersion: HEALTH_CONNECT_MIN_SDK } }],
         './plugins/withoutAndroidBackup.js',
     ],

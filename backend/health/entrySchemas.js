@@ -44,7 +44,7 @@ function parseSleepFields(fields) {
 
 function parseAmountField({ metric, amount: text, exactValue }, unit) {
     const allowsFraction = unit.decimals > 0;
-    const amount = parseAmount(text.replace(new RegExp(`${unit.symbol}\\s*$`, 'i'), ''), {
+    const amount = parseAmount(text.replace(new RegExp(`${unit.symbol}s?\\s*$`, 'i'), ''), {
         allowsFraction,
     });
     if (amount === null) {

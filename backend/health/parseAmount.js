@@ -1,19 +1,20 @@
 /** Parses a typed non-negative amount in any common notation. Returns null if it is ambiguous. */
-const WHOLE_NUMBER = /^(\d+|[1-9]\d{0,2}([\s,.'’]\d{3})+)$/;
+// The last alternative is Indian grouping, as in 1,20,000.
+const WHOLE_NUMBER = /^(\d+|[1-9]\d{0,2}([\s,.'’]\d{3})+|[1-9],\d{2},\d{3})$/;
 // Three digits after the separator could be either a fraction or a thousands group.
 const DECIMAL_NUMBER = /^(\d+[.,]?|\d*[.,]\d{1,2})$/;
-const ARABIC_DIGITS = /[\u0660-\u0669\u06F0-\u06F9]/g;
+// Number pads type the digits of the phone's region: Arabic, Persian, Devanagari, Bengali or Burmese.
+const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040];
 const ARABIC_SEPARATORS = /[\u066B\u066C]/g;
 
+function toAsciiDigit(character) {
+    const offsets = ZERO_CODE_POINTS.map((zero) => character.codePointAt(0) - zero);
+    return offsets.find((offset) => offset >= 0 && offset <= 9) ?? character;
+}
+
 function normalizeDigits(text) {
-    return (
-        text
-            .normalize('NFKC')
-            // Both Arabic digit blocks start at a multiple of 16.
-            .replace(ARABIC_DIGITS, (digit) => digit.codePointAt(0) % 16)
-            .replace(ARABIC_SEPARATORS, ',')
-            .trim()
-    );
+    const characters = [...text.normalize('NFKC').replace(ARABIC_SEPARATORS, ',').trim()];
+    return characters.map(toAsciiDigit).join('');
 }
 
 export default function parseAmount(text, { allowsFraction = false } = {}) {

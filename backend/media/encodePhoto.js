@@ -1,7 +1,7 @@
-/** Encodes a photo as WebP within a byte limit, lowering its quality first and then its size. */
-import { SaveFormat } from 'expo-image-manipulator';
+/** Encodes a photo within a byte limit, lowering its quality first and then its size. */
 import { FULL_CROP, limitPixelCount, toPixelRect } from '../../functions/domain/crop.js';
 import renderImage from './renderImage.js';
+import savePhoto from './savePhoto.js';
 
 const QUALITIES = [0.8, 0.6];
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
@@ -11,8 +11,7 @@ const SHRINK_MARGIN = 0.85;
 async function saveAtBestQuality(image, maxBytes) {
     let file;
     for (const compress of QUALITIES) {
-        const options = { format: SaveFormat.WEBP, compress, base64: true };
-        const { uri, width, height, base64 } = await image.saveAsync(options);
+        const { uri, width, height, base64 } = await savePhoto(image, { compress, base64: true });
         file = { uri, width, height, byteLength: base64.length * BYTES_PER_BASE64_CHARACTER };
         if (file.byteLength <= maxBytes) break;
     }

@@ -4,11 +4,16 @@ import { Platform } from 'react-native';
 import UserError from '../../functions/domain/UserError.js';
 import { UNREADABLE_PHOTO_MESSAGE } from './validatePickedPhoto.js';
 
-// A browser saves to memory, and fails only when it has no WebP encoder.
-const SAVE_FAILURE_MESSAGE = Platform.select({
-    web: "This browser can't save photos as WebP. Use the phone app, Chrome or Firefox.",
-    default: "That photo couldn't be saved on this device. Free some space and try again.",
-});
+const SAVE_FAILURE_MESSAGE =
+    "That photo couldn't be saved on this device. Free some space and try again.";
+
+/** Android resizes in one bilinear pass, which aliases below half size, so it halves in steps. */
+function addResizeSteps(context, size, sourceWidth) {
+    if (Platform.OS === 'android' && sourceWidth > 2 * size.width) {
+        addResizeSteps(context, { width: 2 * size.width, height: 2 * size.height }, sourceWidth);
+    }
+    context.resize(size);
+}
 
 /** Files saved from the bitmap have no EXIF data, and so no location. */
 export default async function renderImage(source, { rect, size }, saveImage) {
@@ -16,7 +21,8 @@ export default async function renderImage(source, { rect, size }, saveImage) {
     let image;
     try {
         if (rect) context.crop(rect);
-        image = await context.resize(size).renderAsync();
+        addResizeSteps(context, size, (rect ?? size).width);
+        image = await context.renderAsync();
         return await saveImage(image);
     } catch (cause) {
         const message = image ? SAVE_FAILURE_MESSAGE : UNREADABLE_PHOTO_MESSAGE;

@@ -4,7 +4,7 @@ import { getService } from '../services/registry.js';
 
 const STALL_TIMEOUT_MS = 30_000;
 
-export default async function uploadFile(uri, kind, { onProgress, signal } = {}) {
+export default async function uploadFile(uri, kind, { idempotencyKey, onProgress, signal }) {
     const controller = new AbortController();
     const abortUpload = () => controller.abort();
     const restartStallTimer = debounce(abortUpload, STALL_TIMEOUT_MS);
@@ -17,7 +17,7 @@ export default async function uploadFile(uri, kind, { onProgress, signal } = {})
     signal?.addEventListener('abort', abortUpload);
     restartStallTimer();
     try {
-        const options = { onProgress: reportProgress, signal: controller.signal };
+        const options = { idempotencyKey, onProgress: reportProgress, signal: controller.signal };
         return (await getService('mediaStore').upload(uri, kind, options)).id;
     } finally {
         restartStallTimer.cancel();

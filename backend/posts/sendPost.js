@@ -1,4 +1,5 @@
 /** Creates a queued post as pending, then waits for the server to publish or reject it. */
+import uuid from 'react-native-uuid';
 import UserError from '../../functions/domain/UserError.js';
 import queryClient from '../cache/queryClient.js';
 import callAction from '../firebase/callAction.js';
@@ -19,10 +20,11 @@ function waitUntilProcessed(path, signal) {
     });
 }
 
-/** Deleting the post deletes its uploads, so Retry must upload the files again. */
+/** Deleting the post deletes its uploads, so Retry must upload new copies, under new keys. */
 async function withdrawRejectedPost(path, { files, mediaIds, saveChanges }) {
     await callAction('media', 'discardUploads', { mediaIds });
-    await saveChanges({ files: files.map((file) => ({ ...file, mediaId: null })) });
+    const resetFile = (file) => ({ ...file, idempotencyKey: uuid.v4(), mediaId: null });
+    await saveChanges({ files: files.map(resetFile) });
     await deleteRecord(path);
 }
 

@@ -1,9 +1,11 @@
 /**
  * The app's MediaStore interface. An entry point supplies the adapter.
  *
- * upload(localUri, kind, { onProgress, signal }) -> Promise<{ id, url }>
+ * upload(localUri, kind, { idempotencyKey, onProgress, signal }) -> Promise<{ id, url }>
  *     Binds the file to the signed-in member. `kind` is 'image', 'video' or 'audio';
  *     `onProgress` receives a fraction from 0 to 1. Ids are unguessable.
+ *     While the file exists, this member's uploads with the same `idempotencyKey` resolve with it
+ *     and store no second copy.
  * remove(id) -> Promise<void>
  *     Rejects unless the signed-in member uploaded the file.
  * getUrl(id) -> string | null

@@ -5,6 +5,14 @@ import uuid from 'react-native-uuid';
 
 const getOwnerKey = (id) => `localMediaStore/${id}/ownerId`;
 
+/** Returns the id that was first reserved for `idempotencyKey`, which is `newId` on the first call. */
+async function reserveId(newId, ownerId, idempotencyKey = newId) {
+    const storageKey = `localMediaStore/${ownerId}/${idempotencyKey}/id`;
+    const id = (await AsyncStorage.getItem(storageKey)) ?? newId;
+    await AsyncStorage.setItem(storageKey, id);
+    return id;
+}
+
 export default function createLocalMediaStore({ auth }) {
     const directory = new Directory(Paths.document, 'media');
 
@@ -12,15 +20,16 @@ export default function createLocalMediaStore({ auth }) {
     const getFile = (id) => new File(directory, id.replace('_', '.'));
     const getUrl = (id) => getFile(id).uri;
 
-    async function upload(localUri, kind, { onProgress, signal } = {}) {
+    async function upload(localUri, kind, { idempotencyKey, onProgress, signal } = {}) {
         if (signal?.aborted) {
             throw new Error(`Upload of ${kind} ${localUri} was aborted.`);
         }
         const ownerId = auth.currentUser.uid;
         const source = new File(localUri);
-        const id = uuid.v4() + source.extension.replace('.', '_');
+        const newId = uuid.v4() + source.extension.replace('.', '_');
+        const id = await reserveId(newId, ownerId, idempotencyKey);
         directory.create({ idempotent: true });
-        await source.copy(getFile(id));
+        if (!getFile(id).exists) await source.copy(getFile(id));
         await AsyncStorage.setItem(getOwnerKey(id), ownerId);
         onProgress?.(1);
         return { id, url: getUrl(id) };

@@ -8,9 +8,12 @@ export default function createLoopbackMediaStore({ standInsUrl, auth, uploadFile
         return { Authorization: `Bearer ${await auth.currentUser.getIdToken()}` };
     }
 
-    async function upload(localUri, kind, { onProgress, signal } = {}) {
+    async function upload(localUri, kind, { idempotencyKey, onProgress, signal } = {}) {
         const { status, body } = await uploadFile(`${standInsUrl}/media?kind=${kind}`, localUri, {
-            headers: await getAuthHeaders(),
+            headers: {
+                ...(await getAuthHeaders()),
+                ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
+            },
             onProgress,
             signal,
         });

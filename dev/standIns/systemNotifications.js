@@ -7,7 +7,8 @@ const HAS_NOTIFICATION_TRAY = Platform.OS !== 'web';
 
 if (HAS_NOTIFICATION_TRAY) {
     Notifications.setNotificationHandler({
-        handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true }),
+        // The open app shows its own banner.
+        handleNotification: async () => ({ shouldShowBanner: false, shouldShowList: true }),
     });
     Notifications.addNotificationResponseReceivedListener(({ notification }) =>
         Linking.openURL(Linking.createURL(notification.request.content.data.path)),

@@ -28,7 +28,7 @@ const deleteAccountRoute = {
 
 export default {
     signedOut: [...signedOutRoutes, ...policyRoutes],
-    onboarding: [{ name: 'ProfileSetup', path: 'setup', component: ProfileSetup }],
+    onboarding: [{ name: 'ProfileSetup', path: 'setup', component: ProfileSetup }, ...policyRoutes],
     banned: [
         { name: 'Banned', path: 'banned', component: Banned },
         deleteAccountRoute,

@@ -41,7 +41,7 @@ async function commitPost(ref, post, context) {
             state: 'published',
             isStory,
             publishedAt: new Date(context.now),
-            ...(isStory && { expiresAt: new Date(context.now + STORY_LIFETIME_MS) }),
+            ...(isStory && { expiresAt: new Date(post.createdAt + STORY_LIFETIME_MS) }),
             likeCount: 0,
             commentCount: 0,
             // Viewers must not learn the author's time zone.

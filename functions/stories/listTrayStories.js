@@ -1,6 +1,7 @@
 /** Returns a page of the caller's own and followed stories, newest first. */
 import * as z from 'zod';
 import { cursorSchema } from '../domain/commonSchemas.js';
+import { STORY_LIFETIME_MS } from '../domain/stories.js';
 import loadTimelinePage from '../feed/loadTimelinePage.js';
 import buildStoryItems from './buildStoryItems.js';
 
@@ -12,7 +13,10 @@ async function listTrayStories({ cursor }, context) {
     const options = { isStory: true, cursor, pageSize: PAGE_SIZE };
     const { posts, nextCursor } = await loadTimelinePage(context.viewer, options);
     // Later pages are older, so they have expired too, whether or not the sweep has run.
-    const hasReachedExpired = posts.some((story) => story.expiresAt <= context.now);
+    // Pages follow `publishedAt`, not `expiresAt`, which is early for a story that published slowly.
+    const hasReachedExpired = posts.some(
+        (story) => story.publishedAt + STORY_LIFETIME_MS <= context.now,
+    );
     return {
         items: await buildStoryItems(posts, context),
         nextCursor: hasReachedExpired ? null : nextCursor,

@@ -3,6 +3,7 @@
  * createStore() -> a store signed in as a new member, createFile(text) -> a local URI, and
  * readUrl(url) -> the stored text, or null when there is no such file.
  */
+import { randomUUID } from 'node:crypto';
 import { idSchema } from '../../functions/domain/commonSchemas.js';
 
 export default function testAppMediaStore({ createStore, createFile, readUrl }) {
@@ -36,6 +37,33 @@ export default function testAppMediaStore({ createStore, createFile, readUrl }) 
         const first = await store.upload(localUri, 'image');
         const second = await store.upload(localUri, 'image');
         expect(first.id).not.toBe(second.id);
+    });
+
+    test('an upload that repeats an idempotency key resolves with the first file', async () => {
+        const options = { idempotencyKey: randomUUID() };
+        const first = await uploadImage(options);
+        expect(await uploadImage(options)).toEqual(first);
+    });
+
+    test('a repeated idempotency key does not replace the content', async () => {
+        const options = { idempotencyKey: randomUUID() };
+        const { url } = await uploadImage(options);
+        await store.upload(createFile('other content'), 'image', options);
+        expect(await readUrl(url)).toBe('content');
+    });
+
+    test('two members who use one idempotency key get two files', async () => {
+        const options = { idempotencyKey: randomUUID() };
+        const first = await uploadImage(options);
+        const otherStore = await createStore();
+        const second = await otherStore.upload(createFile('content'), 'image', options);
+        expect(second.id).not.toBe(first.id);
+    });
+
+    test('the idempotency key of a removed file stores the file again', async () => {
+        const options = { idempotencyKey: randomUUID() };
+        await store.remove((await uploadImage(options)).id);
+        expect(await readUrl((await uploadImage(options)).url)).toBe('content');
     });
 
     test('progress ends at 1', async () => {

@@ -194,6 +194,26 @@ test("a transparent PNG is white on its page of a post's photos", async ({ openA
     await expect.poll(() => readCardColors(card)).toEqual(['white', 'white']);
 });
 
+test('a browser without a WebP encoder uploads a transparent PNG as a white JPEG', async ({
+    openApp,
+}) => {
+    const author = await createMember();
+    const page = await openApp(author);
+    // Like Safari, the canvas answers a request for WebP with a PNG.
+    await page.evaluate(() => {
+        const { toBlob } = window.HTMLCanvasElement.prototype;
+        window.HTMLCanvasElement.prototype.toBlob = function (callback, type, quality) {
+            toBlob.call(this, callback, type === 'image/webp' ? 'image/png' : type, quality);
+        };
+    });
+    await startDraft(page, await generateTransparentPhoto());
+    await finishDraft(page);
+
+    const bytes = await downloadMedia((await waitForPublishedPost(author)).media[0].id);
+    expect((await sharp(bytes).metadata()).format).toBe('jpeg');
+    expect(await readQuadrantColors(bytes)).toEqual(Array(4).fill('white'));
+});
+
 test('an unreadable file gets a message naming the cause, and the draft stays', async ({
     openApp,
 }) => {

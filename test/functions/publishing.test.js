@@ -64,9 +64,9 @@ describe('content', () => {
         expect((await submitPost(author, { type: 'reel' })).state).toBe('rejected');
     });
 
-    test('a story expires 24 hours after it is published', async () => {
-        const { expiresAt, publishedAt } = await publishPost(author, { type: 'story' });
-        expect(expiresAt.toMillis() - publishedAt.toMillis()).toBe(DAY_MS);
+    test('a story expires 24 hours after it is created', async () => {
+        const { expiresAt, createdAt } = await publishPost(author, { type: 'story' });
+        expect(expiresAt.toMillis() - createdAt.toMillis()).toBe(DAY_MS);
     });
 });
 

@@ -96,6 +96,16 @@ test('the tray pages through stories with one timestamp, each once', async () =>
     expect([...getIds(firstPage), ...getIds(secondPage)].sort()).toEqual(expectedIds.sort());
 });
 
+test('a story that expires before older ones does not end the tray', async () => {
+    await copyStory(14);
+    const [firstId] = getIds(await listTray(follower));
+    await adminDb.doc(`posts/${firstId}`).update({ expiresAt: story.createdAt });
+
+    const { nextCursor } = await listTray(follower);
+
+    expect((await listTray(follower, nextCursor)).items).toHaveLength(3);
+});
+
 test("a private account's stories are hidden from a non-follower", async () => {
     await adminDb.doc(`profiles/${author.id}`).update({ isPrivate: true });
 

@@ -38,6 +38,8 @@ function readNight(stages) {
     });
 }
 
+afterEach(() => jest.useRealTimers());
+
 test.each([1, 2])('is unavailable with SDK status %i', async (status) => {
     expect(await createSource([], { getSdkStatus: async () => status }).requestAccess()).toBe(
         'unavailable',
@@ -59,6 +61,15 @@ test('aggregates only the granted types, from local midnight to local midnight',
         operator: 'between',
     });
     expect(aggregateRecord.mock.calls).toEqual([[{ recordType: 'Steps', timeRangeFilter }]]);
+});
+
+test("today's calories out leave out the hours still to come", async () => {
+    jest.useFakeTimers({ now: new Date(`${TUESDAY}T09:30`) });
+    const result = { ENERGY_TOTAL: { inKilocalories: 700 }, dataOrigins };
+    const aggregateRecord = jest.fn(async () => result);
+    await readReadings('TotalCaloriesBurned', { aggregateRecord });
+    const [[{ timeRangeFilter }]] = aggregateRecord.mock.calls;
+    expect(timeRangeFilter.endTime).toBe(toInstant(`${TUESDAY}T09:30`));
 });
 
 test('4,000 phone steps and 4,200 watch steps for one walk are the store total, 4,200', async () => {

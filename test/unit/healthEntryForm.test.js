@@ -18,7 +18,7 @@ function submitForm(metric, fields, units = DEFAULT_UNITS) {
 }
 
 describe('typed amounts', () => {
-    test.each(['82,4', '82.4', ' 82.40 ', '82,4 KG', '٨٢٫٤', '８２．４'])(
+    test.each(['82,4', '82.4', ' 82.40 ', '82,4 KG', '82.4 kgs', '८२.४', '٨٢٫٤', '８２．４'])(
         '"%s" is 82.4 kg',
         (amount) => {
             expect(submitForm('weightKg', { amount }).value).toBe(82.4);
@@ -45,7 +45,18 @@ describe('typed amounts', () => {
     });
 
     test('a whole number parses in the notation of any listed locale', () => {
-        const locales = fc.constantFrom('en-US', 'de-DE', 'fr-FR', 'de-CH', 'ar-EG', 'fa-IR');
+        const locales = fc.constantFrom(
+            'en-US',
+            'de-DE',
+            'fr-FR',
+            'de-CH',
+            'ar-EG',
+            'fa-IR',
+            'en-IN',
+            'mr-IN',
+            'bn-BD',
+            'my-MM',
+        );
         fc.assert(
             fc.property(fc.nat(200_000), locales, (number, locale) => {
                 expect(parseAmount(number.toLocaleString(locale))).toBe(number);

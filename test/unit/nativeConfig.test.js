@@ -55,11 +55,25 @@ test('Android asks only for permissions that the app uses', () => {
     ]);
 });
 
+test.each([
+    'androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE',
+    'android.intent.action.VIEW_PERMISSION_USAGE',
+])('only the activity that opens the Privacy screen receives %s', (actionName) => {
+    const [application] = manifest.application;
+    const hasAction = ({ action }) => action.some(({ $ }) => $['android:name'] === actionName);
+    const receivers = [...application.activity, ...application['activity-alias']]
+        .filter((element) => element['intent-filter']?.some(hasAction))
+        .map(({ $ }) => $['android:targetActivity'] ?? $['android:name']);
+    expect(receivers).toEqual(['.HealthPrivacyActivity']);
+});
+
 test('iOS asks only for permissions that the app uses', () => {
     const keys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
     expect(keys.sort()).toEqual([
         'NSCameraUsageDescription',
         'NSHealthShareUsageDescription',
+        // The App Store requires this text even of an app that only reads.
+        'NSHealthUpdateUsageDescription',
         'NSLocationWhenInUseUsageDescription',
         'NSMicrophoneUsageDescription',
         'NSPhotoLibraryUsageDescription',

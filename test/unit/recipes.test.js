@@ -7,12 +7,16 @@ import {
 } from '../../frontend/components/1.5_Editor/overlayEdits.js';
 import FilteredPhoto from '../../frontend/components/media/FilteredPhoto.js';
 import { getFilter, listFilterIds } from '../../frontend/components/media/filters.js';
+import MediaSource from '../../frontend/components/media/MediaSource.js';
 import { overlayColors } from '../../frontend/theme.js';
 import {
     EMPTY_RECIPE,
     recipeSchema,
     TEXT_COLOR_IDS,
 } from '../../functions/domain/recipeSchemas.js';
+
+// jest-expo has no native video player.
+jest.mock('expo-video', () => ({}));
 
 test.each([
     ['image', 13],
@@ -32,6 +36,11 @@ test('a phone receives the color matrix as 20 numbers', () => {
     render(<FilteredPhoto uri="file:///photo.webp" matrix={getFilter('iron').matrix} />);
     const { values } = screen.UNSAFE_getByType('RNSVGFeColorMatrix').props;
     expect(values).toEqual(Array(20).fill(expect.any(Number)));
+});
+
+test('a video draws nothing when no MediaStore gives it a URL', () => {
+    render(<MediaSource isActive item={{ kind: 'video', id: 'video', thumbnailId: 'poster' }} />);
+    expect(screen.toJSON()).toBeNull();
 });
 
 test('the theme has every text color that a recipe can name', () => {

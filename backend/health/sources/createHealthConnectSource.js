@@ -34,9 +34,11 @@ const SDK_AVAILABLE = 3;
 const ASLEEP_STAGES = [2, 4, 5, 6];
 const UNKNOWN_STAGE = 0;
 
+/** Today ends now, because an aggregate adds resting calories for every hour in its range. */
 function createTimeRangeFilter(dateRange) {
     const { start, end } = getLocalBounds(dateRange);
-    return { operator: 'between', startTime: start.toISOString(), endTime: end.toISOString() };
+    const endTime = new Date(Math.min(end.getTime(), Date.now())).toISOString();
+    return { operator: 'between', startTime: start.toISOString(), endTime };
 }
 
 /** An aggregate removes the duplicates between phone and watch; raw records do not. */

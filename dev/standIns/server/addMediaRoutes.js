@@ -35,7 +35,12 @@ export default function addMediaRoutes({ appRouter, internalRouter }, { media, v
             return response.status(400).send('The request body is empty.');
         }
         const contentType = request.get('Content-Type') || DEFAULT_CONTENT_TYPE;
-        const id = await media.add(request.body, { ownerId, kind, contentType });
+        const id = await media.add(request.body, {
+            ownerId,
+            kind,
+            contentType,
+            idempotencyKey: request.get('Idempotency-Key'),
+        });
         response.status(201).json({ id });
     }
 

@@ -1,9 +1,10 @@
 /** Stores media on disk: each file under its id, with its metadata in `<id>.json`. */
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 const METADATA_EXTENSION = '.json';
+const ID_LENGTH = 32;
 
 export default async function openMediaDirectory(directory) {
     const getFilePath = (id) => path.join(directory, id);
@@ -22,8 +23,10 @@ export default async function openMediaDirectory(directory) {
         getMetadata: (id) => metadataById.get(id) ?? null,
         listByOwner: (ownerId) =>
             [...metadataById.keys()].filter((id) => metadataById.get(id).ownerId === ownerId),
-        async add(bytes, { ownerId, kind, contentType }) {
-            const id = randomUUID();
+        async add(bytes, { ownerId, kind, contentType, idempotencyKey = randomUUID() }) {
+            const id = hash('sha256', `${ownerId}:${idempotencyKey}`).slice(0, ID_LENGTH);
+            if (metadataById.has(id)) return id;
+
             const metadata = { ownerId, kind, contentType, byteLength: bytes.length };
             await writeFile(getFilePath(id), bytes);
             await writeFile(getMetadataPath(id), JSON.stringify(metadata));

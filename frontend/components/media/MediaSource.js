@@ -36,7 +36,7 @@ export default function MediaSource({
     const isMuted = useIsMuted();
     const uris = getUris(item);
 
-    if (item.kind === 'video' && (isActive || isPreloaded)) {
+    if (item.kind === 'video' && uris.source && (isActive || isPreloaded)) {
         return (
             <VideoPlayer
                 uri={uris.source}

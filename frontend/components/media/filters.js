@@ -4,19 +4,7 @@
  */
 import { FILTER_IDS } from '../../../functions/domain/recipeSchemas.js';
 import { filterTints } from '../../theme.js';
-
-const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
-
-/** Builds the 4 × 5 matrix that applies saturation, then RGB gains, then contrast. */
-function createColorMatrix({ saturation, contrast, gains = [1, 1, 1] }) {
-    const colorRows = gains.flatMap((gain, row) => {
-        const weights = LUMINANCE_WEIGHTS.map(
-            (weight, column) => weight * (1 - saturation) + (row === column ? saturation : 0),
-        );
-        return [...weights.map((weight) => weight * gain * contrast), 0, (1 - contrast) / 2];
-    });
-    return [...colorRows, 0, 0, 0, 1, 0].map((value) => value.toFixed(4)).join(' ');
-}
+import createColorMatrix from './createColorMatrix.js';
 
 const { warm, cool, fade, dusk, gold, shade } = filterTints;
 
