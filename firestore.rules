@@ -122,6 +122,27 @@ service cloud.firestore {
                 && (!isThrottled() || request.resource.data.isPrivate);
         }
 
+        // ---- The outbox ----
+
+        // A queued write is committed with its receipt, so a repeated or overtaken one is denied.
+        // A throttled member can still delete, so the throttle does not apply.
+        match /writeReceipts/{receiptId} {
+            function isValidReceipt(receipt) {
+                return isOwner(receipt.userId)
+                    && isId(receiptId)
+                    && receipt.keys().toSet() == ['v', 'userId', 'sequence', 'expiresAt'].toSet()
+                    && receipt.v == 1
+                    && receipt.sequence is int
+                    && receipt.expiresAt < request.time + duration.value(365, 'd');
+            }
+
+            allow get: if isOwner(resource.data.userId);
+            allow create: if isValidReceipt(request.resource.data);
+            allow update: if isCaller(resource.data.userId)
+                && isValidReceipt(request.resource.data)
+                && request.resource.data.sequence > resource.data.sequence;
+        }
+
         // ---- Posts ----
 
         match /posts/{postId} {

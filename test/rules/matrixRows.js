@@ -135,6 +135,11 @@ const ROWS = {
             addCreatedAt({ userId, postId: 'photo', folderId: `folder-${userId}` }),
         changes: addCreatedAt({}),
     },
+    writeReceipts: {
+        allowed: { get: OWNER, create: OWNER, update: OWNER },
+        getFields: (userId) => ({ userId, sequence: 1, expiresAt: new Date() }),
+        changes: { sequence: 2 },
+    },
     inboxEntries: {
         allowed: { get: OWNER, list: OWNER, update: OWNER },
         changes: { isMuted: true },

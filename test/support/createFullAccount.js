@@ -1,5 +1,5 @@
 /** Creates a member who has used every feature, and the members and gym they used it with. */
-import { readDocument, waitForDocument } from './admin.js';
+import { adminDb, readDocument, waitForDocument } from './admin.js';
 import {
     createGroup,
     openDirectChat,
@@ -136,6 +136,7 @@ export default async function createFullAccount() {
     await addGymLinks(friend, gym);
     await gym.call('gyms', 'removeTrainer', { userId: member.id });
     await member.call('accounts', 'addPushToken', { token: createUniqueName('push-token') });
+    await adminDb.collection('writeReceipts').add({ userId: member.id, sequence: 1 });
     const [posts, chats] = await Promise.all([
         addPosts(accounts),
         addChats(accounts),
