@@ -363,7 +363,7 @@ service cloud.firestore {
         // ---- Gyms ----
 
         // Only the server writes these. A gym account edits its own gym through the gyms area.
-        // positions, collaborations, checkInTotals and removedAffiliations are server-only.
+        // positions, gymRosters, collaborations, checkInTotals and removedAffiliations are server-only.
         match /gyms/{gymId} {
             allow get: if canSeeProfile(gymId);
         }
@@ -378,13 +378,10 @@ service cloud.firestore {
 
         // ---- Dating ----
 
-        // The owner saves the other fields through a callable, which checks who uploaded each photo.
+        // The owner saves a dating profile through a callable, which checks who uploaded each photo.
         // datingCards and swipes have no rule: only the server reads or writes them.
         match /datingProfiles/{userId} {
             allow get: if isOwner(userId);
-            allow update: if isOwner(userId)
-                && changesOnly(['matchesSeenUntil'])
-                && request.resource.data.matchesSeenUntil is int;
         }
 
         match /matches/{matchId} {

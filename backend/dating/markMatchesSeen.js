@@ -1,6 +1,6 @@
-/** Records that the member was shown every match made up to `matchesSeenUntil`, in ms. */
-import updateRecord from '../firebase/updateRecord.js';
+/** Records that the member was shown every match made up to `seenUntil`, in ms. */
+import callAction from '../firebase/callAction.js';
 
-export default function markMatchesSeen(userId, matchesSeenUntil) {
-    return updateRecord(`datingProfiles/${userId}`, { matchesSeenUntil });
+export default function markMatchesSeen(seenUntil) {
+    return callAction('dating', 'markMatchesSeen', { seenUntil });
 }

@@ -1,5 +1,6 @@
 /** The queries of check-ins: the member's own, training now, and a gym's totals. */
 import { where } from 'firebase/firestore';
+import { MINUTE_MS, SECOND_MS } from '../../functions/domain/time.js';
 import callAction from '../firebase/callAction.js';
 import fetchPage from '../firebase/fetchPage.js';
 import watchRecord from '../firebase/watchRecord.js';
@@ -22,10 +23,21 @@ export function getCheckInHistoryQuery(userId, pageSize = HISTORY_PAGE_SIZE) {
     };
 }
 
+/** A poll refetches every loaded page, so the whole list is polled less often than its preview. */
 export function getTrainingNowQuery(gymId) {
     return {
         queryKey: ['checkIns', 'trainingNow', gymId],
-        fetchPage: () => callAction('gyms', 'listTrainingNow', { gymId }),
+        fetchPage: (cursor) => callAction('gyms', 'listTrainingNow', { gymId, cursor }),
+        refetchInterval: MINUTE_MS,
+    };
+}
+
+/** The first page of training now, for the Gym Page. */
+export function getTrainingNowPreviewQuery(gymId) {
+    return {
+        ...getTrainingNowQuery(gymId),
+        queryKey: ['checkIns', 'trainingNowPreview', gymId],
+        refetchInterval: 10 * SECOND_MS,
     };
 }
 

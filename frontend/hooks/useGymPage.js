@@ -1,6 +1,7 @@
 /** Loads a Gym Page's gym, profile, training now and selected section in parallel. */
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { getTrainingNowPreviewQuery } from '../../backend/gyms/checkInQueries.js';
 import { getGymQuery } from '../../backend/gyms/gymQueries.js';
 import getProfileQuery from '../../backend/profiles/getProfileQuery.js';
 import { GYM_SECTIONS } from '../components/4.0_GymPage/gymSections.js';
@@ -12,7 +13,7 @@ export default function useGymPage(gymId) {
     const [sectionName, setSectionName] = useState('posts');
     const gymQuery = useQuery(getGymQuery(gymId));
     const profileQuery = useLiveQuery(getProfileQuery(gymId));
-    const trainingNow = useTrainingNow(gymId);
+    const trainingNow = useTrainingNow(getTrainingNowPreviewQuery(gymId));
     const list = usePagedList(GYM_SECTIONS[sectionName].getQuery(gymId));
 
     const error = gymQuery.error ?? profileQuery.error;

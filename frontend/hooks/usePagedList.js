@@ -48,6 +48,7 @@ export default function usePagedList({ fetchPage, ...queryOptions }) {
 
     return {
         items,
+        totalCount: data?.pages[0].totalCount,
         error,
         isPaused,
         isPending: isPending || (items.length === 0 && hasNextPage && !error),

@@ -11,7 +11,7 @@ import getHandleRef from './getHandleRef.js';
 import requireGym from './requireGym.js';
 
 async function updateProfile({ handle, name, bio, photo, homeGymId }, context) {
-    const { viewer } = context;
+    const { viewer, now } = context;
     const isGym = viewer.type === 'gym';
     const hasPhotoChanged = photo !== undefined;
     const profileRef = db.doc(`profiles/${viewer.id}`);
@@ -27,6 +27,10 @@ async function updateProfile({ handle, name, bio, photo, homeGymId }, context) {
         if (isGym && name !== previous.name) {
             const searchPrefixes = buildSearchPrefixes(name);
             transaction.update(db.doc(`gyms/${viewer.id}`), { name, searchPrefixes });
+        }
+        // Dating reads this time: see isWithheldAfterGymChange.
+        if (!isGym && homeGymId !== previous.homeGymId) {
+            transaction.update(db.doc(`users/${viewer.id}`), { homeGymChangedAt: new Date(now) });
         }
         transaction.update(profileRef, {
             handle,

@@ -5,6 +5,7 @@ import listCards from './deck/listCards.js';
 import swipeCard from './deck/swipeCard.js';
 import endBlockedMatch from './matches/endBlockedMatch.js';
 import listMatches from './matches/listMatches.js';
+import markMatchesSeen from './matches/markMatchesSeen.js';
 import unmatchMember from './matches/unmatchMember.js';
 import saveDatingProfile from './saveDatingProfile.js';
 import setDatingEnabled from './setDatingEnabled.js';
@@ -14,6 +15,7 @@ export default {
         blockCard,
         listCards,
         listMatches,
+        markMatchesSeen,
         saveDatingProfile,
         setDatingEnabled,
         swipeCard,

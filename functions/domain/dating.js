@@ -6,6 +6,7 @@ import { DAY_MS, toLocalDate } from './time.js';
 export const GENDERS = ['woman', 'man', 'nonBinary'];
 export const INTENTS = ['partner', 'romance', 'both'];
 export const PASS_DURATION_MS = 30 * DAY_MS;
+export const GYM_CHANGE_DELAY_MS = 30 * DAY_MS;
 export const GYM_ACCOUNT_MESSAGE = "Gym accounts can't use dating.";
 
 export function getFirstName(name) {
@@ -45,9 +46,20 @@ export function areDatersCompatible(first, second, now) {
     );
 }
 
-export function areHiddenByGym(first, second) {
-    const hasSameGym = Boolean(first.homeGymId) && first.homeGymId === second.homeGymId;
-    return hasSameGym && (first.isHiddenFromGym || second.isHiddenFromGym);
+/**
+ * Returns whether `dater` hides their card from `other`. It applies one way: if the setting also
+ * removed cards from its member's own deck, switching it would reveal who trains at their gym.
+ */
+export function isHiddenByGym(dater, other) {
+    return dater.isHiddenFromGym && Boolean(dater.homeGymId) && dater.homeGymId === other.homeGymId;
+}
+
+/**
+ * After a change of home gym, a viewer is dealt no card that hides from any gym. Otherwise they
+ * could try one gym after another until a card disappears.
+ */
+export function isWithheldAfterGymChange(dater, { homeGymChangedAt = -Infinity }, now) {
+    return dater.isHiddenFromGym && now - homeGymChangedAt < GYM_CHANGE_DELAY_MS;
 }
 
 /** Returns whether a swipe still keeps its card out of the deck. */

@@ -13,3 +13,8 @@ export function getBand(distanceKm) {
 export function getBandLabel(band) {
     return DISTANCE_BANDS.find(({ id }) => id === band).label;
 }
+
+/** Returns a sort key that puts nearer bands first. */
+export function getBandIndex({ band }) {
+    return DISTANCE_BANDS.findIndex(({ id }) => id === band);
+}

@@ -3,7 +3,7 @@ import { groupBy, partition } from 'es-toolkit/array';
 import { DISTANCE_BANDS, getBand } from './distanceBands.js';
 import { getCellDistanceKm, listChildCells, listParentCellsAround } from './grid.js';
 
-const MAX_IN_VALUES = 30;
+export const MAX_IN_VALUES = 30;
 const OUTER_BAND = DISTANCE_BANDS.at(-1).id;
 
 /** Distributes `values` round-robin, so that the order within a band is not a distance order. */

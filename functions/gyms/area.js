@@ -7,6 +7,7 @@ import editCheckIn from './checkIns/editCheckIn.js';
 import getCheckInTotals from './checkIns/getCheckInTotals.js';
 import listTrainingNow from './checkIns/listTrainingNow.js';
 import requestSpot from './checkIns/requestSpot.js';
+import syncRosterWithUser from './checkIns/syncRosterWithUser.js';
 import acceptCollaboration from './collaborations/acceptCollaboration.js';
 import endCollaboration from './collaborations/endCollaboration.js';
 import getCollaboration from './collaborations/getCollaboration.js';
@@ -52,6 +53,6 @@ export default {
         removeTrainer,
         saveTrainerProfile,
     },
-    triggers: { profiles: syncNamesOnPosts, blocks: unlinkBlockedGym },
+    triggers: { profiles: syncNamesOnPosts, blocks: unlinkBlockedGym, users: syncRosterWithUser },
     sweeps: [closeExpiredCheckIns],
 };

@@ -88,7 +88,8 @@ export const MEMBER_DOCUMENTS = [
     createRow('matches', 'userIds', { isArray: true, export: sections.matches }),
 
     createRow('positions', ID, { export: sections.location }),
-    createRow('activeCheckIns', ID),
+    // Closing a check-in also removes its member from the gym's roster.
+    createRow('activeCheckIns', ID, { purge: forEachMatch(closeVisit) }),
     createRow('checkIns', 'userId', { export: sections.checkIns }),
     createRow('collaborations', 'creatorId', { export: sections.gymCollaborations }),
     createRow('removedAffiliations', 'trainerId', { export: sections.removedByGyms }),
@@ -98,6 +99,7 @@ export const MEMBER_DOCUMENTS = [
     createRow('profiles', 'homeGymId', { purge: setFields({ homeGymId: null }) }),
     createArrayRow('profiles', 'affiliationGymIds'),
     createRow('activeCheckIns', 'gymId', { purge: forEachMatch(closeVisit) }),
+    createRow('gymRosters', ID),
     createRow('checkIns', 'gymId', { purge: setFields({ gymId: null, gymName: 'Deleted gym' }) }),
     createRow('checkInTotals', 'gymId', { export: sections.checkInTotals }),
     createRow('collaborations', 'gymId', { export: sections.creatorCollaborations }),

@@ -199,11 +199,11 @@ test('a card returns when its swipe fails', async ({ openApp }) => {
 test('the deck deals every card of several batches before the empty state', async ({ openApp }) => {
     const cardCount = 16;
     const dater = await createDater({ maxKm: 10 });
-    // Two bands fill the first batch with 5 cards each.
+    // The first batch ends after the 10 cards in the nearest band.
     const positions = [dater.position, { ...dater.position, lat: dater.position.lat + 0.027 }];
     await copyDater(
         dater,
-        range(cardCount).map((index) => ({ position: positions[index % 2] })),
+        range(cardCount).map((index) => ({ position: positions[index < 10 ? 0 : 1] })),
     );
     const page = await openSwipe(openApp, dater, { reducedMotion: 'reduce' });
 

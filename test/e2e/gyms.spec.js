@@ -9,6 +9,7 @@ import {
     checkIn,
     createDiscoverableMember,
     createGym,
+    generateTrainingMembers,
     getGeolocationOptions,
 } from '../support/gyms.js';
 import { createMember, createUniqueName, registerAccount } from '../support/members.js';
@@ -56,6 +57,16 @@ test(
         await expect(getTrainingNow(viewerPage)).toContainText('No one is showing');
     },
 );
+
+test('See all opens everyone who is training now, past the first page', async ({ openApp }) => {
+    const [gym, viewer] = await Promise.all([createGym(), createMember()]);
+    await generateTrainingMembers(gym, 12);
+    const page = await openApp(viewer, `/gym/${gym.id}`);
+
+    await clickButton(page, 'See all 12');
+
+    await expect(getLink(page, /Lifter \d+/)).toHaveCount(12);
+});
 
 test('the check-in sheet explains denied, inaccurate and distant locations', async ({
     openApp,

@@ -1,8 +1,19 @@
+import { randomUUID } from 'node:crypto';
+import { range } from 'es-toolkit';
 import movePosition from '../../dev/seed/movePosition.js';
+import runAction from '../../dev/seed/runAction.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toLocalDate } from '../../functions/domain/time.js';
-import { adminDb, readDocument } from '../support/admin.js';
+import countDocumentReads from '../bench/harness/countDocumentReads.js';
+import { adminDb, readDocument, waitForDocument } from '../support/admin.js';
 import { advanceClock } from '../support/clock.js';
-import { checkIn, createDiscoverableMember, createGym, setDiscoverable } from '../support/gyms.js';
+import {
+    addToRoster,
+    checkIn,
+    createDiscoverableMember,
+    createGym,
+    generateTrainingMembers,
+    setDiscoverable,
+} from '../support/gyms.js';
 import { createMember, followMember, makeFriends } from '../support/members.js';
 import runSweeps from '../support/runSweeps.js';
 import { blockMember, listIds } from '../support/social.js';
@@ -25,6 +36,13 @@ const listTrainingIds = () => listIds(viewer, 'gyms', 'listTrainingNow', { gymId
 async function getLifterRow() {
     const { items } = await viewer.call('gyms', 'listTrainingNow', { gymId: gym.id });
     return items.find(({ id }) => id === lifter.id);
+}
+
+function waitForListing({ id }, isListed) {
+    return waitForDocument(
+        `gymRosters/${gym.id}`,
+        ({ entries }) => entries[id].isListed === isListed,
+    );
 }
 
 async function readHistory() {
@@ -79,6 +97,19 @@ describe('training now', () => {
         expect(await listTrainingIds()).toEqual([]);
     });
 
+    test('omits a member who checked in at another gym', async () => {
+        await checkIn(lifter, await createGym());
+
+        expect(await listTrainingIds()).toEqual([]);
+    });
+
+    test('lists a new check-in that replaces an expired one at the same gym', async () => {
+        await advanceClock(3 * HOUR_MS);
+        await checkIn(lifter, gym);
+
+        expect(await listTrainingIds()).toEqual([lifter.id]);
+    });
+
     test('lists a check-in at 1 h 59 min and not at 2 h, without the sweeper', async () => {
         await advanceClock(2 * HOUR_MS - MINUTE_MS);
         expect(await listTrainingIds()).toEqual([lifter.id]);
@@ -109,6 +140,67 @@ describe('training now', () => {
 
         await followMember(lifter, viewer);
         expect(await listTrainingIds()).toEqual([lifter.id]);
+    });
+});
+
+test('training now lists a member who turns discovery on after checking in', async () => {
+    await checkIn(viewer, gym);
+    await setDiscoverable(viewer, true);
+    await waitForListing(viewer, true);
+
+    expect(await listTrainingIds()).toEqual([viewer.id]);
+});
+
+describe('training now, with ten newer check-ins', () => {
+    let otherIds;
+
+    const fetchPage = (cursor) =>
+        runAction(viewer, 'gyms', 'listTrainingNow', { gymId: gym.id, cursor });
+
+    beforeEach(async () => {
+        await checkIn(lifter, gym);
+        otherIds = await generateTrainingMembers(gym, 10);
+    });
+
+    test('lists each member once over two pages', async () => {
+        const firstPage = await fetchPage();
+        const secondPage = await fetchPage(firstPage.nextCursor);
+
+        expect(firstPage.items.map(({ id }) => id).sort()).toEqual(otherIds.sort());
+        expect(firstPage.totalCount).toBe(11);
+        expect(secondPage).toMatchObject({ items: [{ id: lifter.id }], nextCursor: null });
+    });
+
+    test('lists a spot request first', async () => {
+        await lifter.call('gyms', 'requestSpot');
+
+        expect((await fetchPage()).items[0].id).toBe(lifter.id);
+    });
+
+    test.each([
+        ['blocked the viewer', () => blockMember(lifter, viewer)],
+        [
+            'shows only to friends',
+            () => lifter.call('gyms', 'editCheckIn', { isFriendsOnly: true }),
+        ],
+        [
+            'turned discovery off',
+            () => setDiscoverable(lifter, false).then(() => waitForListing(lifter, false)),
+        ],
+    ])('neither the total nor the cursor reveals a member who %s', async (_, hideLifter) => {
+        await hideLifter();
+
+        expect(await fetchPage()).toMatchObject({ totalCount: 10, nextCursor: null });
+    });
+
+    test('costs at most 1.2 times the reads with ten times the check-ins', async () => {
+        const createIds = () => range(50).map(() => ({ id: randomUUID() }));
+        const at = new Date(Date.now() - HOUR_MS);
+        const usualReadCount = await countDocumentReads(fetchPage);
+        await addToRoster(gym, createIds(), { at });
+        await addToRoster(gym, createIds(), { at, isFriendsOnly: true });
+
+        expect(await countDocumentReads(fetchPage)).toBeLessThanOrEqual(1.2 * usualReadCount);
     });
 });
 

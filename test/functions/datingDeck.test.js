@@ -3,6 +3,7 @@ import movePosition from '../../dev/seed/movePosition.js';
 import runAction from '../../dev/seed/runAction.js';
 import { DAY_MS } from '../../functions/domain/time.js';
 import countDocumentReads from '../bench/harness/countDocumentReads.js';
+import recordFirestoreRequests from '../bench/harness/recordFirestoreRequests.js';
 import { adminDb, readDocument, waitForDocument } from '../support/admin.js';
 import { advanceClock } from '../support/clock.js';
 import {
@@ -12,12 +13,13 @@ import {
     createDealtPair,
     fetchBatch,
     getBirthDate,
+    getMatchPath,
     listCards,
     saveDatingProfile,
     storeLikes,
     swipeCard,
 } from '../support/dating.js';
-import { createUniquePosition } from '../support/gyms.js';
+import { createGym, createUniquePosition } from '../support/gyms.js';
 import { hasMedia, uploadImage } from '../support/media.js';
 import { createMember } from '../support/members.js';
 import { blockMember } from '../support/social.js';
@@ -204,22 +206,69 @@ describe('filters apply both ways', () => {
 });
 
 describe('"Hide me from my gym"', () => {
-    test('hides the card from members who share the home gym', async () => {
-        const { id: homeGymId } = await createMember({ type: 'gym' });
-        const pair = await createDaterPair({ homeGymId, isHiddenFromGym: true }, { homeGymId });
+    let homeGymId;
+    let otherGymId;
 
-        expect(await countCards(pair)).toEqual([0, 0]);
+    const setHomeGym = ({ call, handle, name }, gymId) =>
+        call('accounts', 'updateProfile', { handle, name, bio: '', homeGymId: gymId });
+
+    beforeAll(async () => {
+        const gyms = await Promise.all([createGym(), createGym()]);
+        [homeGymId, otherGymId] = gyms.map((gym) => gym.id);
     });
 
-    test('applies as soon as another member joins the gym', async () => {
-        const { id: homeGymId } = await createMember({ type: 'gym' });
-        const { ben } = await createDaterPair({ homeGymId, isHiddenFromGym: true });
-        expect(await listCards(ben)).toHaveLength(1);
-
-        const { handle, name } = ben;
-        await ben.call('accounts', 'updateProfile', { handle, name, bio: '', homeGymId });
+    test('hides the card from members who share the home gym', async () => {
+        const { ben } = await createDaterPair({ homeGymId, isHiddenFromGym: true }, { homeGymId });
 
         expect(await listCards(ben)).toEqual([]);
+    });
+
+    test("does not change its member's own deck, which would reveal who shares the gym", async () => {
+        const { ana } = await createDaterPair({ homeGymId, isHiddenFromGym: true }, { homeGymId });
+
+        expect(await listCards(ana)).toMatchObject([{ name: 'Ben' }]);
+    });
+
+    test('prevents a match with a member of the gym who liked the card earlier', async () => {
+        const { ana, ben } = await createDaterPair({ homeGymId }, { homeGymId });
+        const [[benCard], [anaCard]] = await Promise.all([listCards(ana), listCards(ben)]);
+        await swipeCard(ben, anaCard);
+        await saveDatingProfile(ana, { isHiddenFromGym: true });
+
+        await swipeCard(ana, benCard);
+
+        expect(await readDocument(getMatchPath(ana, ben))).toBeUndefined();
+    });
+
+    test.each([
+        ['joins the gym', () => [otherGymId, homeGymId], 0],
+        ['leaves the gym', () => [homeGymId, null], 1],
+        ['joins another gym', () => [null, otherGymId], 1],
+    ])('withholds the card for 30 days from a member who %s', async (_, getGymIds, finalCount) => {
+        const [previousGymId, nextGymId] = getGymIds();
+        const { ben } = await createDaterPair(
+            { homeGymId, isHiddenFromGym: true },
+            { homeGymId: previousGymId },
+        );
+
+        await setHomeGym(ben, nextGymId);
+
+        expect(await listCards(ben)).toEqual([]);
+        await advanceClock(29 * DAY_MS);
+        expect(await listCards(ben)).toEqual([]);
+        await advanceClock(DAY_MS);
+        expect(await listCards(ben)).toHaveLength(finalCount);
+    });
+
+    test('still deals the card to a member of another gym who saves their profile', async () => {
+        const { ben } = await createDaterPair(
+            { homeGymId, isHiddenFromGym: true },
+            { homeGymId: otherGymId },
+        );
+
+        await setHomeGym(ben, otherGymId);
+
+        expect(await listCards(ben)).toHaveLength(1);
     });
 });
 
@@ -245,6 +294,17 @@ describe('a swipe is refused', () => {
         await expect(swipeCard(cho, { id: ben.id })).rejects.toThrow(UNAVAILABLE_MESSAGE);
         await expect(swipeCard(cho, benCard)).rejects.toThrow(UNAVAILABLE_MESSAGE);
     });
+});
+
+test('a batch in a dense area takes one query', async () => {
+    const dater = await createDater({ maxKm: 50 });
+    await copyDater(dater, Array(12).fill({}));
+
+    const requests = await recordFirestoreRequests(() =>
+        runAction(dater, 'dating', 'listCards', { position: dater.position }),
+    );
+
+    expect(requests.filter(({ body }) => body.structuredQuery)).toMatchObject([{ readCount: 13 }]);
 });
 
 describe('among 130 cards of which 120 are swiped', () => {

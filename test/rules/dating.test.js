@@ -50,10 +50,6 @@ describe('a dating profile', () => {
         await assertSucceeds(getDoc(getRef('cho', 'datingProfiles/cho')));
     });
 
-    test('lets its owner mark matches as seen', async () => {
-        await assertSucceeds(updateDoc(getRef('ana', PROFILE_PATH), { matchesSeenUntil: 5 }));
-    });
-
     test.each([
         ['a match', 'ben'],
         ['another member', 'cho'],
@@ -85,9 +81,9 @@ describe('a dating profile', () => {
     });
 
     test.each([
-        ['an extra key', { matchesSeenUntil: 5, isPremium: true }],
+        ['an extra key', { isPremium: true }],
         ['a field that the server checks', { photos: [{ id: 'file1' }] }],
-        ['a wrong type', { matchesSeenUntil: 'now' }],
+        ['a field that the server rate-limits', { matchesSeenUntil: 5 }],
     ])('refuses %s from its owner', async (title, changes) => {
         await assertFails(updateDoc(getRef('ana', PROFILE_PATH), changes));
     });

@@ -25,6 +25,7 @@ const SERVER_ONLY_COLLECTIONS = [
     'deletionJobs',
     'exploreEntries',
     'fanOutJobs',
+    'gymRosters',
     'handles',
     'media',
     'messageAttachments',
@@ -68,7 +69,7 @@ const ROWS = {
     challenges: { allowed: { get: OWNER, list: OWNER } },
     activeCheckIns: { allowed: { get: OWNER } },
     checkIns: { allowed: { get: OWNER, list: OWNER } },
-    datingProfiles: { allowed: { get: OWNER, update: OWNER }, changes: { matchesSeenUntil: 1 } },
+    datingProfiles: { allowed: { get: OWNER } },
     matches: {
         allowed: { get: OWNER, list: OWNER },
         getId: (userId) => `host_${userId}`,

@@ -1,8 +1,10 @@
 /** Creates gyms and positions, and checks in, links and collaborates as the app does. */
 import { randomUUID } from 'node:crypto';
-import { random } from 'es-toolkit';
+import { random, range } from 'es-toolkit';
 import { doc, updateDoc } from 'firebase/firestore';
+import createDocuments from '../../dev/seed/createDocuments.js';
 import { getParentCell } from '../../functions/domain/grid.js';
+import { adminDb } from './admin.js';
 import { createMember } from './members.js';
 
 /** Tests share a database, so each one uses its own random point on the globe. */
@@ -54,6 +56,34 @@ export function buildPositionDocument(userId, cell) {
 
 export function checkIn(member, gym, fields) {
     return member.call('gyms', 'checkIn', { gymId: gym.id, position: gym.position, ...fields });
+}
+
+/** Lists generated members, who have no Auth account, under training now at `gym`. */
+export function addToRoster(gym, members, fields) {
+    const entry = {
+        at: new Date(),
+        category: 'legs',
+        isFriendsOnly: false,
+        spotExpiresAt: null,
+        isListed: true,
+        ...fields,
+    };
+    const entries = Object.fromEntries(members.map(({ id }) => [id, entry]));
+    return adminDb.doc(`gymRosters/${gym.id}`).set({ entries }, { merge: true });
+}
+
+/** Generates `count` discoverable members who are training at `gym`. Resolves with their ids. */
+export async function generateTrainingMembers(gym, count, fields) {
+    const members = range(count).map((index) => ({ id: randomUUID(), name: `Lifter ${index}` }));
+    const account = { type: 'member', status: 'active' };
+    await createDocuments(
+        members.flatMap(({ id, name }) => [
+            { ...account, path: `users/${id}`, discoverable: true },
+            { ...account, path: `profiles/${id}`, handle: id, name, photo: null, isPrivate: true },
+        ]),
+    );
+    await addToRoster(gym, members, fields);
+    return members.map(({ id }) => id);
 }
 
 export function saveTrainerProfile(member, { gyms = [], specialties = [] } = {}) {

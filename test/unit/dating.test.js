@@ -4,11 +4,11 @@ import getSwipeAction from '../../frontend/helper/dating/getSwipeAction.js';
 import { createTokenKey, decryptToken, encryptToken } from '../../functions/runtime/tokens.js';
 import {
     areDatersCompatible,
-    areHiddenByGym,
     GENDERS,
     getDatingAge,
     getFirstName,
     INTENTS,
+    isHiddenByGym,
 } from '../../functions/domain/dating.js';
 import { createDatingProfileSchema } from '../../functions/domain/datingSchemas.js';
 
@@ -58,12 +58,12 @@ describe('filters', () => {
 
     test('members without a home gym do not share one', () => {
         const dater = { homeGymId: null, isHiddenFromGym: true };
-        expect(areHiddenByGym(dater, dater)).toBe(false);
+        expect(isHiddenByGym(dater, dater)).toBe(false);
     });
 
     test('members of one gym meet if neither hides', () => {
         const dater = { homeGymId: 'gym1', isHiddenFromGym: false };
-        expect(areHiddenByGym(dater, dater)).toBe(false);
+        expect(isHiddenByGym(dater, dater)).toBe(false);
     });
 });
 

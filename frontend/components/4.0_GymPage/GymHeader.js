@@ -40,7 +40,7 @@ export default function GymHeader({ page: { gym, trainingNow, sectionName, setSe
                     onAction={() => checkOut().catch(showError)}
                 />
             )}
-            <TrainingNowCard list={trainingNow} isCheckedIn={isCheckedInHere} />
+            <TrainingNowCard gymId={gym.id} list={trainingNow} isCheckedIn={isCheckedInHere} />
             <ChipRow
                 label="Section"
                 options={SECTION_OPTIONS}

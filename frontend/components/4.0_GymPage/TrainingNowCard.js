@@ -1,5 +1,5 @@
-/** Who is training at a gym now: the first few members, and a button that shows the rest. */
-import { useState } from 'react';
+/** Who is training at a gym now: the first few members, and a button that opens the rest. */
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import describeError from '../../helper/describeError.js';
 import { colors, radii, sizes, spacing } from '../../theme.js';
@@ -9,7 +9,7 @@ import Card from '../Card.js';
 import RowSkeletons from '../RowSkeletons.js';
 import TrainingNowRow from './TrainingNowRow.js';
 
-const COLLAPSED_ROW_COUNT = 3;
+const PREVIEW_ROW_COUNT = 3;
 
 function describeEmptyList({ isPaused, error }, isCheckedIn) {
     if (isPaused) return "Connect to see who's training.";
@@ -18,10 +18,9 @@ function describeEmptyList({ isPaused, error }, isCheckedIn) {
 }
 
 /** @param list The result of useTrainingNow. */
-export default function TrainingNowCard({ list, isCheckedIn }) {
-    const [isExpanded, setIsExpanded] = useState(false);
+export default function TrainingNowCard({ gymId, list, isCheckedIn }) {
+    const navigation = useNavigation();
     const { items } = list;
-    const shownMembers = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
     const isLoading = list.isPending && !list.isPaused;
 
     return (
@@ -39,16 +38,18 @@ export default function TrainingNowCard({ list, isCheckedIn }) {
                         onPress={() => list.refetch()}
                     />
                 )}
-                {items.length > COLLAPSED_ROW_COUNT && (
+                {items.length > PREVIEW_ROW_COUNT && (
                     <Button
-                        label={isExpanded ? 'Show less' : `See all ${items.length}`}
+                        label={`See all ${list.totalCount}`}
                         variant="plain"
                         size="small"
-                        onPress={() => setIsExpanded(!isExpanded)}
+                        onPress={() =>
+                            navigation.dispatch(StackActions.push('TrainingNow', { gymId }))
+                        }
                     />
                 )}
             </View>
-            {shownMembers.map((member) => (
+            {items.slice(0, PREVIEW_ROW_COUNT).map((member) => (
                 <TrainingNowRow key={member.id} member={member} />
             ))}
             {isLoading && <RowSkeletons count={1} />}

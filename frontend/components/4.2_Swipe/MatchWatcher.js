@@ -25,7 +25,7 @@ export default function MatchWatcher({ datingProfile }) {
     function dismissPrompt() {
         setDismissedUntil(newestMatch.createdAt);
         // If this write fails, the prompt is shown again on the next launch.
-        markMatchesSeen(datingProfile.id, newestMatch.createdAt).catch(noop);
+        markMatchesSeen(newestMatch.createdAt).catch(noop);
     }
 
     return (

@@ -38,7 +38,7 @@ export default function FilterFields({ control }) {
                 label="Hide me from my gym"
                 description={
                     profile.homeGymId
-                        ? "Members who share your home gym never see your card, and you don't see theirs."
+                        ? 'Members who share your home gym never see your card, so you never match with them.'
                         : 'This hides you from no one until you choose a home gym in Edit profile.'
                 }
                 value={value}

@@ -1,6 +1,7 @@
 /** Says plainly what dating shows to other members, and when. */
 import Eye from 'iconsax-react-nativejs/dist/esm/Eye';
 import EyeSlash from 'iconsax-react-nativejs/dist/esm/EyeSlash';
+import Forbidden2 from 'iconsax-react-nativejs/dist/esm/Forbidden2';
 import Lovely from 'iconsax-react-nativejs/dist/esm/Lovely';
 import { StyleSheet, View } from 'react-native';
 import { colors, fonts, spacing } from '../../theme.js';
@@ -18,6 +19,11 @@ const STATEMENTS = [
         Icon: EyeSlash,
         lead: 'Your card never shows',
         text: 'your gym, exact location or health data. Your profile never says that you date.',
+    },
+    {
+        Icon: Forbidden2,
+        lead: 'Someone who blocks your card',
+        text: 'stops seeing your profile too, and may notice if they know you.',
     },
 ];
 

@@ -1,6 +1,7 @@
 /** Routes of gyms, check-ins, trainers and collaborations. */
 import GymPosts from '../../screens/4.0.2_GymPosts.js';
 import CheckInHistory from '../../screens/4.0.3_CheckInHistory.js';
+import TrainingNow from '../../screens/4.0.4_TrainingNow.js';
 import GymPage from '../../screens/4.0_GymPage.js';
 import TrainerEditor from '../../screens/5.4_TrainerEditor.js';
 import EditGym from '../../screens/5.5.1_EditGym.js';
@@ -12,6 +13,7 @@ import GymAdmin from '../../screens/5.5_GymAdmin.js';
 export default [
     { name: 'Gym', path: 'gym/:gymId', component: GymPage },
     { name: 'GymPosts', path: 'gym/:gymId/posts', component: GymPosts },
+    { name: 'TrainingNow', path: 'gym/:gymId/training-now', component: TrainingNow },
     { name: 'CheckInHistory', path: 'check-ins', component: CheckInHistory },
     { name: 'TrainerEditor', path: 'trainer-profile', component: TrainerEditor },
     { name: 'Collaborations', path: 'collaborations', component: Collaborations },

@@ -17,6 +17,7 @@ async function blockCard({ token }, context) {
 
 export default {
     schema: z.object({ token: idSchema }),
-    rateLimit: { limit: 200, windowMs: DAY_MS },
+    // A block also hides the profile, so a low limit keeps cards from being identified in bulk.
+    rateLimit: { limit: 20, windowMs: DAY_MS },
     handler: blockCard,
 };

@@ -1,5 +1,10 @@
 /** A dater is a card joined with the current name, home gym and status from the public profile. */
-import { areDatersCompatible, areHiddenByGym, toCardContent } from '../../domain/dating.js';
+import {
+    areDatersCompatible,
+    isHiddenByGym,
+    isWithheldAfterGymChange,
+    toCardContent,
+} from '../../domain/dating.js';
 import { toRecord } from '../../domain/records.js';
 import UserError from '../../domain/UserError.js';
 import { isProfileVisible } from '../../domain/visibility.js';
@@ -41,7 +46,8 @@ export function isDealable(dater, viewerDater, { viewer, now }) {
     return (
         isProfileVisible(dater, viewer) &&
         isCandidate(dater, viewerDater, now) &&
-        !areHiddenByGym(viewerDater, dater)
+        !isHiddenByGym(dater, viewerDater) &&
+        !isWithheldAfterGymChange(dater, viewer, now)
     );
 }
 

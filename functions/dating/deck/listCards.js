@@ -1,25 +1,22 @@
 /** Returns a batch of cards. A batch can be empty while `nextCursor` is not null. */
 import { sortBy } from 'es-toolkit/array';
 import * as z from 'zod';
-import { DISTANCE_BANDS, getBand } from '../../domain/distanceBands.js';
+import { getBand, getBandIndex } from '../../domain/distanceBands.js';
 import { getCell, getCellDistanceKm } from '../../domain/grid.js';
-import listCellFilters from '../../domain/listCellFilters.js';
 import { positionSchema } from '../../domain/locationSchemas.js';
 import { HOUR_MS } from '../../domain/time.js';
 import syncPosition from '../../location/syncPosition.js';
 import enforceRateLimit from '../../runtime/enforceRateLimit.js';
 import { requireEnabledDater, toCardView } from '../cards/daters.js';
-import { encryptToken } from '../../runtime/tokens.js';
 import updateDatingProfile from '../updateDatingProfile.js';
-import { advanceCursor, getStartCursor, saveCheckpoint } from './cursors.js';
+import { advanceCursor, deckCursorSchema, getStartCursor, saveCheckpoint } from './cursors.js';
 import scanCards from './scanCards.js';
 
-const MAX_CURSOR_LENGTH = 10_000;
 const MOVE_RATE_LIMIT = { limit: 60, windowMs: HOUR_MS };
 
 const schema = z.object({
     position: positionSchema,
-    cursor: z.string().max(MAX_CURSOR_LENGTH).nullish(),
+    cursor: deckCursorSchema.nullish(),
 });
 
 /** Returns the caller as a dater, after moving their own card to `cell`. */
@@ -38,24 +35,19 @@ function buildCardViews(daters, viewerDater, now) {
         ...toCardView(dater, viewerDater, now),
         band: getBand(getCellDistanceKm(viewerDater.cell, dater.cell)),
     }));
-    return DISTANCE_BANDS.flatMap(({ id }) => cards.filter((card) => card.band === id));
+    return sortBy(cards, [getBandIndex]);
 }
 
-async function listCards({ position, cursor: cursorToken }, context) {
+async function listCards({ position, cursor: requestCursor }, context) {
     const { now } = context;
     const viewerDater = await locateViewer(getCell(position), context);
-    const cellFilters = listCellFilters(viewerDater.cell, viewerDater.maxKm);
-    const search = { viewerDater, cellFilters };
 
-    const cursor = getStartCursor(cursorToken, search, now);
-    const { daters, remainingRanges } = await scanCards(cursor.ranges, search, context);
-    const nextCursor = advanceCursor(cursor, remainingRanges, cellFilters);
+    const cursor = getStartCursor(requestCursor, viewerDater, now);
+    const { daters, nextCursor: nextScanCursor } = await scanCards(cursor, viewerDater, context);
+    const nextCursor = advanceCursor(cursor, nextScanCursor);
     if (daters.length === 0 || !nextCursor) await saveCheckpoint(viewerDater, nextCursor, now);
 
-    return {
-        items: buildCardViews(daters, viewerDater, now),
-        nextCursor: nextCursor && encryptToken(nextCursor, viewerDater.tokenKey),
-    };
+    return { items: buildCardViews(daters, viewerDater, now), nextCursor };
 }
 
 export default { schema, handler: listCards };

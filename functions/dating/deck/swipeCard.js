@@ -1,6 +1,7 @@
 /** Records a like or a pass. The reply is empty, so it reveals nothing of the other's swipe. */
 import * as z from 'zod';
 import { idSchema } from '../../domain/commonSchemas.js';
+import { isHiddenByGym } from '../../domain/dating.js';
 import { FORMAT_VERSION, joinIds } from '../../domain/records.js';
 import { HOUR_MS } from '../../domain/time.js';
 import UserError from '../../domain/UserError.js';
@@ -29,7 +30,9 @@ async function swipeCard({ token, action }, context) {
     // The like commits first, so of two simultaneous likes at least one sees the other.
     const swipe = { fromId: viewerDater.id, toId: dater.id, action };
     await saveSwipe(swipe, context.now);
-    if (action === 'like') await createMatchIfMutual(swipe, context);
+    // The other may have liked the caller's card before it was hidden from their gym.
+    const canMatch = action === 'like' && !isHiddenByGym(viewerDater, dater);
+    if (canMatch) await createMatchIfMutual(swipe, context);
 }
 
 export default { schema, rateLimit: { limit: 1000, windowMs: HOUR_MS }, handler: swipeCard };

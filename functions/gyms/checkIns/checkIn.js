@@ -1,5 +1,4 @@
 /** Checks the caller in at a gym, ending any other check-in. The position is checked, not stored. */
-import { randomUUID } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import * as z from 'zod';
 import { checkInDetailsSchema, isCheckInOpen, requireAtGym } from '../../domain/checkIns.js';
@@ -10,25 +9,14 @@ import { HOUR_MS } from '../../domain/time.js';
 import UserError from '../../domain/UserError.js';
 import { db } from '../../runtime/firebase.js';
 import requireVisibleGym from '../requireVisibleGym.js';
-import { getActiveCheckInRef, getHistoryRef } from './checkInRefs.js';
-import endHistoryEntry from './endHistoryEntry.js';
+import { getActiveCheckInRef } from './checkInRefs.js';
+import { createCheckIn, endCheckIn, setCheckInDetails } from './checkInWrites.js';
 import loadGymDate from './loadGymDate.js';
 
 const schema = checkInDetailsSchema.extend({
     gymId: idSchema,
     position: positionSchema.extend({ accuracyM: z.number().nullish() }),
 });
-
-function createCheckIn(transaction, fields) {
-    const checkInId = randomUUID();
-    const shared = { v: FORMAT_VERSION, ...fields };
-    transaction.create(getHistoryRef({ checkInId }), { ...shared, endedAt: null });
-    transaction.set(getActiveCheckInRef(fields.userId), {
-        ...shared,
-        checkInId,
-        spotExpiresAt: null,
-    });
-}
 
 function incrementTotal(transaction, gymId, date) {
     transaction.set(
@@ -46,17 +34,17 @@ async function checkIn({ gymId, position, ...details }, { viewer, now }) {
     ]);
     requireAtGym(position, gym);
 
-    const activeRef = getActiveCheckInRef(viewer.id);
+    const refs = [getActiveCheckInRef(viewer.id), db.doc(`users/${viewer.id}`)];
     await db.runTransaction(async (transaction) => {
-        const previous = toRecord(await transaction.get(activeRef));
+        const [previous, user] = (await transaction.getAll(...refs)).map(toRecord);
         // A repeated request keeps the open check-in, so the gym's total counts it once.
         if (isCheckInOpen(previous, now) && previous.gymId === gymId) {
-            transaction.update(activeRef, details).update(getHistoryRef(previous), details);
+            setCheckInDetails(transaction, previous, details);
             return;
         }
-        if (previous) endHistoryEntry(transaction, previous, now);
+        if (previous) endCheckIn(transaction, previous, now);
         const at = new Date(now);
-        createCheckIn(transaction, { userId: viewer.id, gymId, gymName: gym.name, at, ...details });
+        createCheckIn(transaction, user, { gymId, gymName: gym.name, at, ...details });
         incrementTotal(transaction, gymId, date);
     });
 }

@@ -2,14 +2,12 @@
 import { toRecord } from '../../domain/records.js';
 import { db } from '../../runtime/firebase.js';
 import { getActiveCheckInRef } from './checkInRefs.js';
-import endHistoryEntry from './endHistoryEntry.js';
+import { endCheckIn } from './checkInWrites.js';
 
 export default async function closeCheckIn(userId, now, shouldClose = () => true) {
     const ref = getActiveCheckInRef(userId);
     await db.runTransaction(async (transaction) => {
         const checkIn = toRecord(await transaction.get(ref));
-        if (!checkIn || !shouldClose(checkIn)) return;
-        endHistoryEntry(transaction, checkIn, now);
-        transaction.delete(ref);
+        if (checkIn && shouldClose(checkIn)) endCheckIn(transaction, checkIn, now);
     });
 }

@@ -1,42 +1,84 @@
-/** Lists the discoverable members checked in at a gym whom the caller may see. */
+/**
+ * Returns a page of the discoverable members checked in at a gym, spot requests first and then
+ * newest first. `totalCount` counts only those whom the caller may see.
+ */
+import { chunk, orderBy } from 'es-toolkit/array';
 import * as z from 'zod';
 import { isSpotRequested } from '../../domain/checkIns.js';
 import { idSchema } from '../../domain/commonSchemas.js';
+import { MAX_IN_VALUES } from '../../domain/listCellFilters.js';
 import toMemberSummary from '../../domain/toMemberSummary.js';
 import loadFriendIds from '../../follows/loadFriendIds.js';
 import loadVisibleProfiles from '../../profiles/loadVisibleProfiles.js';
+import { db } from '../../runtime/firebase.js';
 import loadRecords from '../../runtime/loadRecords.js';
+import loadUnion from '../../search/loadUnion.js';
 import requireVisibleGym from '../requireVisibleGym.js';
-import loadOpenCheckIns from './loadOpenCheckIns.js';
+import { isUserListed, loadRosterEntries } from './roster.js';
 
-const getUserId = (checkIn) => checkIn.userId;
+const PAGE_SIZE = 10;
 
-async function listTrainingNow({ gymId }, { viewer, now }) {
-    const [checkIns] = await Promise.all([
-        loadOpenCheckIns(gymId, now),
-        requireVisibleGym(gymId, viewer),
-    ]);
-    const userIds = checkIns.map(getUserId);
-    const friendsOnlyIds = checkIns.filter((checkIn) => checkIn.isFriendsOnly).map(getUserId);
-    const [profiles, users, friendIds] = await Promise.all([
-        loadVisibleProfiles(userIds, viewer),
-        loadRecords('users', userIds),
-        loadFriendIds(viewer.id, friendsOnlyIds),
-    ]);
-    const isInAudience = ({ userId, isFriendsOnly }) =>
-        !isFriendsOnly || userId === viewer.id || friendIds.has(userId);
+const schema = z.object({
+    gymId: idSchema,
+    cursor: z.object({ offset: z.int().min(0) }).nullish(),
+});
 
-    const items = checkIns
-        .filter(({ userId }) => profiles.has(userId) && users.get(userId)?.discoverable)
-        .filter(isInAudience)
-        .map((checkIn) => ({
-            ...toMemberSummary(profiles.get(checkIn.userId)),
-            at: checkIn.at,
-            category: checkIn.category,
-            spotExpiresAt: isSpotRequested(checkIn, now) ? checkIn.spotExpiresAt : null,
-        }));
-    // There is one page only: a cursor could hold the id of a member who is not listed.
-    return { items, nextCursor: null };
+const listIds = (entries) => entries.map((entry) => entry.id);
+
+/** A query is billed by its results, so members whom the viewer does not follow cost no reads. */
+async function loadFollowedIds(userIds, viewer) {
+    const ownFollows = db.collection('follows').where('followerId', '==', viewer.id);
+    const follows = await loadUnion(
+        chunk(userIds, MAX_IN_VALUES).map((ids) => ownFollows.where('targetId', 'in', ids)),
+    );
+    return follows.map((follow) => follow.targetId);
 }
 
-export default { schema: z.object({ gymId: idSchema }), handler: listTrainingNow };
+async function loadVisibleEntries(gymId, { viewer, now }) {
+    const entries = (await loadRosterEntries(gymId, now)).filter(
+        ({ id, isListed }) => isListed && !viewer.blockedIds.has(id),
+    );
+    const friendsOnlyIds = listIds(entries.filter((entry) => entry.isFriendsOnly));
+    const friendIds = await loadFriendIds(viewer.id, await loadFollowedIds(friendsOnlyIds, viewer));
+    return entries.filter(
+        ({ id, isFriendsOnly }) => !isFriendsOnly || id === viewer.id || friendIds.has(id),
+    );
+}
+
+/** A trigger updates `isListed`, so each row is also checked against its User document. */
+async function buildRows(entries, { viewer, now }) {
+    const [profiles, users] = await Promise.all([
+        loadVisibleProfiles(listIds(entries), viewer),
+        loadRecords('users', listIds(entries)),
+    ]);
+    return entries
+        .filter(({ id }) => profiles.has(id) && isUserListed(users.get(id)))
+        .map((entry) => ({
+            ...toMemberSummary(profiles.get(entry.id)),
+            at: entry.at,
+            category: entry.category,
+            spotExpiresAt: isSpotRequested(entry, now) ? entry.spotExpiresAt : null,
+        }));
+}
+
+async function listTrainingNow({ gymId, cursor }, context) {
+    const [entries] = await Promise.all([
+        loadVisibleEntries(gymId, context),
+        requireVisibleGym(gymId, context.viewer),
+    ]);
+    const needsSpot = (entry) => isSpotRequested(entry, context.now);
+    const orderedEntries = orderBy(entries, [needsSpot, 'at', 'id'], ['desc']);
+    const offset = cursor?.offset ?? 0;
+    const nextOffset = offset + PAGE_SIZE;
+    const pageEntries = orderedEntries.slice(offset, nextOffset);
+
+    const items = await buildRows(pageEntries, context);
+    const omittedCount = pageEntries.length - items.length;
+    return {
+        items,
+        totalCount: entries.length - omittedCount,
+        nextCursor: nextOffset < entries.length ? { offset: nextOffset } : null,
+    };
+}
+
+export default { schema, handler: listTrainingNow };

@@ -7,12 +7,13 @@ import UserError from '../../domain/UserError.js';
 import loadFriendIds from '../../follows/loadFriendIds.js';
 import sendPush from '../../notifications/sendPush.js';
 import loadRecord from '../../runtime/loadRecord.js';
-import loadOpenCheckIns from './loadOpenCheckIns.js';
+import { setSpotExpiry } from './checkInWrites.js';
+import { loadRosterEntries } from './roster.js';
 import updateOpenCheckIn from './updateOpenCheckIn.js';
 
 async function listRecipientIds({ gymId, isFriendsOnly }, { viewer, now }) {
-    const userIds = (await loadOpenCheckIns(gymId, now))
-        .map(({ userId }) => userId)
+    const userIds = (await loadRosterEntries(gymId, now))
+        .map(({ id }) => id)
         .filter((userId) => userId !== viewer.id && !viewer.blockedIds.has(userId));
     return isFriendsOnly ? [...(await loadFriendIds(viewer.id, userIds))] : userIds;
 }
@@ -36,9 +37,9 @@ async function requestSpot(input, context) {
     if (!viewer.discoverable) {
         throw new UserError('Turn on discovery so that others can see you need a spot.');
     }
-    const updatedCheckIn = await updateOpenCheckIn(context, (transaction, ref, checkIn) => {
+    const updatedCheckIn = await updateOpenCheckIn(context, (transaction, checkIn) => {
         if (isSpotRequested(checkIn, now)) return null;
-        transaction.update(ref, { spotExpiresAt: new Date(now + SPOT_REQUEST_DURATION_MS) });
+        setSpotExpiry(transaction, checkIn, new Date(now + SPOT_REQUEST_DURATION_MS));
         return checkIn;
     });
     if (updatedCheckIn) await sendSpotPushes(updatedCheckIn, context);

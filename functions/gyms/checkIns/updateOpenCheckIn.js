@@ -1,4 +1,4 @@
-/** Runs `update(transaction, ref, checkIn)` on the caller's open check-in. Throws if there is none. */
+/** Runs `update(transaction, checkIn)` on the caller's open check-in. Throws if there is none. */
 import { isCheckInOpen } from '../../domain/checkIns.js';
 import { toRecord } from '../../domain/records.js';
 import UserError from '../../domain/UserError.js';
@@ -12,6 +12,6 @@ export default function updateOpenCheckIn({ viewer, now }, update) {
         if (!isCheckInOpen(checkIn, now)) {
             throw new UserError("You're not checked in any more. Check in again first.");
         }
-        return update(transaction, ref, checkIn);
+        return update(transaction, checkIn);
     });
 }

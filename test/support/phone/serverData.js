@@ -170,7 +170,7 @@ export const ACTION_REPLIES = {
     listSavedPosts: POST_PAGE,
     listStoryViewers: toPage({ ...FRIEND, viewedAt: EARLIER }),
     listTrainers: MEMBER_PAGE,
-    listTrainingNow: toPage({ ...FRIEND, ...CHECK_IN }),
+    listTrainingNow: { ...toPage({ ...FRIEND, ...CHECK_IN }), totalCount: 1 },
     listTrayStories: toPage(...STORIES),
     openViewOnce: { dataUri: 'data:image/webp;base64,AAAA', sender: FRIEND },
     savePosition: {},

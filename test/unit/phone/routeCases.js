@@ -64,6 +64,7 @@ const MEMBER_CASES = [
     { path: 'meet/nearby', expected: 'Ana Stone' },
     { path: 'gym/forge', presses: ['Collaborators'], expected: /invited you/ },
     { path: 'gym/forge', presses: ['Leg day'], routeName: 'GymPosts', expected: 'Post by ana' },
+    { path: 'gym/forge/training-now', expected: 'Ana Stone' },
     { path: 'check-ins', expected: 'Forge Stone' },
     { path: 'trainer-profile', expected: '1 Mill Lane' },
     { path: 'collaborations', expected: 'Waiting for you' },
