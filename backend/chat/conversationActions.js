@@ -1,7 +1,5 @@
 /** Changes to a conversation. Each needs a connection. */
-import { joinIds } from '../../functions/domain/records.js';
 import callAction from '../firebase/callAction.js';
-import updateRecord from '../firebase/updateRecord.js';
 import { cacheConversation } from './conversationQueries.js';
 
 export async function openDirectChat(userId) {
@@ -20,6 +18,6 @@ export function setVanishMode(conversationId, vanish) {
     return callAction('chat', 'setVanishMode', { conversationId, vanish });
 }
 
-export function setConversationMuted({ id, userId }, isMuted) {
-    return updateRecord(`inboxEntries/${joinIds(id, userId)}`, { isMuted });
+export function setConversationMuted({ id: conversationId }, isMuted) {
+    return callAction('chat', 'setMuted', { conversationId, isMuted });
 }

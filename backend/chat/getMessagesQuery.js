@@ -1,22 +1,21 @@
-/** The live list of a conversation's messages, newest first. */
-import { limit, orderBy, where } from 'firebase/firestore';
-import watchRecords from '../firebase/watchRecords.js';
+/** The live list of a conversation's newest messages, newest first. */
+import { toMessage } from './messageOrder.js';
+import watchMessages from './watchMessages.js';
 
 const PAGE_SIZE = 30;
 
-export default function getMessagesQuery({ id, historyStartsAt }) {
-    const constraints = [
-        where('conversationId', '==', id),
-        where('createdAt', '>=', new Date(historyStartsAt)),
-        orderBy('createdAt', 'desc'),
-    ];
+/**
+ * @param lastMessage The message after which older pages start, if any are loaded. The list then
+ * ends there instead of at a limit, where each new message would open a gap.
+ */
+export default function getMessagesQuery(conversation, lastMessage) {
     return {
-        queryKey: ['messages', id, historyStartsAt],
+        queryKey: ['messages', conversation.id, conversation.historyStartsAt],
+        listenerKey: lastMessage?.id,
         pageSize: PAGE_SIZE,
-        // The server compares whole milliseconds.
-        toItem: (message) => ({ ...message, createdAt: Math.floor(message.createdAt) }),
+        toItem: toMessage,
         isCacheable: (message) => !message.vanish,
         subscribe: (maxCount, observer) =>
-            watchRecords('messages', [...constraints, limit(maxCount)], observer),
+            watchMessages(conversation, { lastMessage, maxCount }, observer),
     };
 }

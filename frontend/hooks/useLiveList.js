@@ -1,7 +1,8 @@
 /**
  * Runs a backend query of `{ queryKey, pageSize, subscribe(maxCount, observer), toItem?,
  * isCacheable? }`: cached items first, then live ones. `loadMore` doubles the listener's limit,
- * so every loaded item stays live and the total reads stay linear in the items shown.
+ * so every loaded item stays live and the total reads stay linear in the items shown. A change of
+ * the query's optional `listenerKey` restarts the listener and keeps the items.
  */
 import { hashKey, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { identity } from 'es-toolkit';
@@ -12,6 +13,7 @@ const NO_ITEMS = [];
 
 export default function useLiveList({
     queryKey,
+    listenerKey,
     pageSize,
     subscribe,
     toItem = identity,
@@ -58,7 +60,7 @@ export default function useLiveList({
             },
         }),
     );
-    useEffect(() => startListener(), [queryHash, maxCount, attemptCount]);
+    useEffect(() => startListener(), [queryHash, listenerKey, maxCount, attemptCount]);
 
     const items = liveItems ?? cachedItems;
     const hasMore = items?.length >= loadedMaxCount;

@@ -1,18 +1,12 @@
 /** Creates a trigger handler that tells a post's author about a like or a comment. */
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { getCommentsPath, getPostPath } from '../domain/paths.js';
+import toExcerpt from '../domain/toExcerpt.js';
 import deleteByQuery from '../runtime/deleteByQuery.js';
 import { db } from '../runtime/firebase.js';
 import loadRecord from '../runtime/loadRecord.js';
 import recordActivity from './recordActivity.js';
 
 const MAX_EXCERPT_GRAPHEMES = 100;
-
-function toExcerpt(text) {
-    const graphemes = [...splitGraphemes(text.replace(/\s+/g, ' '))];
-    const excerpt = graphemes.slice(0, MAX_EXCERPT_GRAPHEMES).join('');
-    return graphemes.length > MAX_EXCERPT_GRAPHEMES ? `${excerpt}…` : excerpt;
-}
 
 export default function createPostActivityRecorder(kind) {
     return async function recordPostActivity({ ref, before, after }, context) {
@@ -30,7 +24,7 @@ export default function createPostActivityRecorder(kind) {
             sourcePath: ref.path,
             path: kind === 'comment' ? getCommentsPath(postId) : getPostPath(postId),
             postId,
-            text: text ? toExcerpt(text) : null,
+            text: text ? toExcerpt(text, MAX_EXCERPT_GRAPHEMES) : null,
         };
         await recordActivity(activity, context);
     };

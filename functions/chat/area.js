@@ -14,6 +14,7 @@ import createGroup from './groups/createGroup.js';
 import leaveGroup from './groups/leaveGroup.js';
 import listContacts from './groups/listContacts.js';
 import renameGroup from './groups/renameGroup.js';
+import setMuted from './inbox/setMuted.js';
 import handleMessageChange from './messages/handleMessageChange.js';
 import setReaction from './messages/setReaction.js';
 import unsendMessage from './messages/unsendMessage.js';
@@ -34,6 +35,7 @@ export default {
         openDirectChat,
         openViewOnce,
         renameGroup,
+        setMuted,
         setReaction,
         setVanishMode,
         unsendMessage,

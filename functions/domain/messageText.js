@@ -1,6 +1,6 @@
 /** One-line descriptions of messages, for the Inbox, quotes, notices and pushes. */
 import { pick } from 'es-toolkit';
-import { splitGraphemes } from 'unicode-segmenter/grapheme';
+import toExcerpt from './toExcerpt.js';
 
 const MAX_PREVIEW_GRAPHEMES = 120;
 const PREVIEW_FIELDS = ['senderId', 'kind', 'viewOnce', 'deletedAt', 'event', 'subjectIds'];
@@ -52,8 +52,7 @@ export function getSenderName(userId, inboxEntry) {
 export function toMessagePreview(message) {
     const preview = pick(message, PREVIEW_FIELDS);
     if (message.vanish) return { ...preview, kind: 'vanishing' };
-    const graphemes = [...splitGraphemes(message.body.replace(/\s+/g, ' '))];
-    return { ...preview, body: graphemes.slice(0, MAX_PREVIEW_GRAPHEMES).join('') };
+    return { ...preview, body: toExcerpt(message.body, MAX_PREVIEW_GRAPHEMES) };
 }
 
 export function describeMessage(message, inboxEntry) {

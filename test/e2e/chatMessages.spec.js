@@ -1,9 +1,12 @@
 import { range } from 'es-toolkit';
 import createDocuments from '../../dev/seed/createDocuments.js';
 import { MINUTE_MS } from '../../functions/domain/time.js';
+import { adminDb, waitForDocument } from '../support/admin.js';
 import {
     buildMessageHistory,
     createFriendsChat,
+    createFriendsGroup,
+    getInboxEntryPath,
     listMessages,
     sendMessage,
     sendText,
@@ -11,6 +14,7 @@ import {
 import {
     chooseMessageOption,
     confirmDialog,
+    getComposer,
     getMessageList,
     listBubbleLabels,
     openChatPages,
@@ -18,6 +22,7 @@ import {
 } from '../support/chatPages.js';
 import { getButton } from '../support/editor.js';
 import { expect, test } from '../support/fixtures.js';
+import { blockMember } from '../support/social.js';
 
 const TALL_VIEWPORT = { width: 390, height: 1800 };
 
@@ -89,7 +94,7 @@ test('20 messages sent offline arrive once each and in order', async ({ openApp 
 
 test('a long chat loads older messages on demand', async ({ openApp }) => {
     const { ana, ben, conversationId } = await createFriendsChat();
-    const history = buildMessageHistory(conversationId, [ana], 80);
+    const history = buildMessageHistory(conversationId, [ana], 100);
     await createDocuments(history);
     const replyToId = history[2].path.replace('messages/', '');
     await sendMessage(ana, conversationId, { body: 'Remember this?', replyToId });
@@ -100,7 +105,7 @@ test('a long chat loads older messages on demand', async ({ openApp }) => {
     });
 
     await test.step('a page of older messages arrives without a jump', async () => {
-        const oldestLoaded = getButton(page, 'Ana: Message 52');
+        const oldestLoaded = getButton(page, 'Ana: Message 72');
         await page.context().setOffline(true);
         await expect(async () => {
             await getMessageList(page).evaluate((list) => (list.scrollTop = 0));
@@ -110,7 +115,7 @@ test('a long chat loads older messages on demand', async ({ openApp }) => {
         const { y: initialY } = await oldestLoaded.boundingBox();
 
         await page.context().setOffline(false);
-        await expect(getButton(page, 'Ana: Message 51')).toBeAttached();
+        await expect(getButton(page, 'Ana: Message 71')).toBeAttached();
         await expect
             .poll(async () => (await oldestLoaded.boundingBox()).y)
             .toBeCloseTo(initialY, -1);
@@ -122,6 +127,63 @@ test('a long chat loads older messages on demand', async ({ openApp }) => {
         await getButton(page, 'Quoted message: Message 3').click();
         await expect(getButton(page, 'Ana: Message 3')).toBeInViewport();
     });
+
+    await test.step('an older message shows a new reaction', async () => {
+        await ana.call('chat', 'setReaction', { messageId: replyToId, emoji: '🔥' });
+        await expect(getButton(page, 'Reactions: 🔥')).toBeVisible();
+    });
+
+    await test.step('an older message that is deleted leaves the list', async () => {
+        await expect(getButton(page, 'Ana: Message 4')).toBeVisible();
+        await adminDb.doc(history[3].path).delete();
+        await expect(getButton(page, 'Ana: Message 4')).toHaveCount(0);
+    });
+
+    await test.step('unsending a message far above the viewport changes its quote', async () => {
+        await expect(async () => {
+            await getMessageList(page).evaluate((list) => (list.scrollTop = list.scrollHeight));
+            await expect(getButton(page, 'Ana: Remember this?')).toBeInViewport({ timeout: 500 });
+        }).toPass();
+        await ana.call('chat', 'unsendMessage', { messageId: replyToId });
+        await expect(getButton(page, 'Quoted message: Message unsent')).toBeVisible();
+    });
+});
+
+test("a group shows the messages before a blocked member's full page of them", async ({
+    openApp,
+}) => {
+    const { ana, ben, cho, conversationId } = await createFriendsGroup();
+    await sendText(ana, conversationId, 'Nine?');
+    await blockMember(ben, cho);
+    await waitForDocument(
+        getInboxEntryPath(ben, conversationId),
+        ({ hiddenUserIds }) => hiddenUserIds.length > 0,
+    );
+    // One shared time also checks that paging passes messages that tie.
+    const createdAt = Date.now();
+    const history = buildMessageHistory(conversationId, [cho], 35);
+    await createDocuments(history.map((message) => ({ ...message, createdAt })));
+
+    const [page] = await openChatPages(openApp, conversationId, [ben]);
+
+    await expect.poll(() => listBubbleLabels(page)).toEqual(['Ana: Nine?']);
+});
+
+test('swiping a message to the right starts a reply to it', async ({ openApp }) => {
+    const { ana, ben, conversationId } = await createFriendsChat();
+    await sendText(ana, conversationId, 'Legs at six?');
+    const [page] = await openChatPages(openApp, conversationId, [ben]);
+    const bubble = getButton(page, 'Ana: Legs at six?');
+
+    await bubble.hover();
+    const { x, y, width, height } = await bubble.boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x + width / 2 + 120, y + height / 2, { steps: 10 });
+    await page.mouse.up();
+
+    await expect(page.getByText(/^Replying to .Ana/)).toBeVisible();
+    await expect(getComposer(page)).toBeFocused();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('the badge on Home counts unread messages until the chat is read', async ({ openApp }) => {

@@ -1,9 +1,11 @@
 import { range } from 'es-toolkit';
-import { doc, updateDoc } from 'firebase/firestore';
 import serverServices from '../../dev/standIns/serverServices.js';
+import acceptRequestOnFollow from '../../functions/chat/conversations/acceptRequestOnFollow.js';
 import createMatchConversation from '../../functions/chat/createMatchConversation.js';
 import refreshInbox from '../../functions/chat/inbox/refreshInbox.js';
+import handleMessageChange from '../../functions/chat/messages/handleMessageChange.js';
 import removeConversation from '../../functions/chat/removeConversation.js';
+import { toRecord } from '../../functions/domain/records.js';
 import { db } from '../../functions/runtime/firebase.js';
 import loadRecords from '../../functions/runtime/loadRecords.js';
 import { adminDb, readDocument, waitForDeletion, waitForDocument } from '../support/admin.js';
@@ -148,8 +150,7 @@ describe('pushes', () => {
 
     test('a muted chat sends none', async () => {
         const { ana, ben, conversationId } = await createFriendsChat();
-        const setMuted = (isMuted) =>
-            updateDoc(doc(ben.db, getInboxEntryPath(ben, conversationId)), { isMuted });
+        const setMuted = (isMuted) => ben.call('chat', 'setMuted', { conversationId, isMuted });
         await setMuted(true);
         await sendText(ana, conversationId, 'While muted');
         await waitForUnreadCount(ben, conversationId, 1);
@@ -197,14 +198,50 @@ describe('a first message from someone the recipient does not follow', () => {
         await refreshInbox({ conversationId }, getContext());
         expect(await readDocument(entryPath)).not.toHaveProperty('activityAt');
     });
+});
 
-    test('is a request again after an unblock', async () => {
-        const { ana, ben, conversationId } = await createFriendsChat();
-        const entryPath = getInboxEntryPath(ben, conversationId);
+describe("friends' chat after a block and an unblock", () => {
+    let ana, ben, entryPath, followChange, messageChange;
+
+    async function buildCreateChange(path) {
+        const snapshot = await db.doc(path).get();
+        const { id, ref, updateTime } = snapshot;
+        return { id, ref, before: null, after: toRecord(snapshot), changedAt: updateTime };
+    }
+
+    beforeAll(async () => {
+        const chat = await createFriendsChat();
+        ({ ana, ben } = chat);
+        entryPath = getInboxEntryPath(ben, chat.conversationId);
+        const messageId = await sendText(ben, chat.conversationId, 'Hi');
+        messageChange = await buildCreateChange(`messages/${messageId}`);
+        followChange = await buildCreateChange(`follows/${ben.id}_${ana.id}`);
+    });
+    beforeEach(async () => {
         await blockMember(ben, ana);
         await waitForDeletion(entryPath);
         await unblockAll(ben);
-        expect((await waitForDocument(entryPath)).isRequest).toBe(true);
+        await waitForDocument(entryPath);
+    });
+
+    test('is a request again', async () => {
+        expect((await readDocument(entryPath)).isRequest).toBe(true);
+    });
+
+    test('is not accepted by a late event for a follow from before the block', async () => {
+        await acceptRequestOnFollow(followChange);
+        expect((await readDocument(entryPath)).isRequest).toBe(true);
+    });
+
+    test('is not accepted by a late event for a message from before the block', async () => {
+        await handleMessageChange(messageChange, getContext());
+        expect((await readDocument(entryPath)).isRequest).toBe(true);
+    });
+
+    test('is accepted by a new follow', async () => {
+        await followMember(ben, ana);
+        const entry = await waitForDocument(entryPath, ({ isRequest }) => !isRequest);
+        expect(entry.isRequest).toBe(false);
     });
 });
 

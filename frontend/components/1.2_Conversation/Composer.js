@@ -64,7 +64,9 @@ export default function Composer({ conversation, replyTo, onClearReply }) {
                 <VoiceRecorder onSend={sendVoiceNote} onClose={() => setIsRecording(false)} />
             ) : (
                 <View style={styles.row}>
-                    {!isTextOnly && <PhotoButton onSend={sendPhoto} />}
+                    {!isTextOnly && (
+                        <PhotoButton conversationId={conversation.id} onSend={sendPhoto} />
+                    )}
                     <ComposerInput
                         placeholder={vanish ? 'Vanishing message' : 'Message'}
                         value={text}

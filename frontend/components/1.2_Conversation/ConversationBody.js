@@ -18,7 +18,7 @@ export default function ConversationBody({ conversation }) {
     const { list, messages } = useMessages(conversation);
     const [replyToId, setReplyToId] = useState(null);
     const [selectedId, setSelectedId] = useState(null);
-    usePresence(conversation, list.items);
+    usePresence(conversation, list);
 
     const findMessage = (messageId) =>
         messages.find(({ id, deletedAt }) => id === messageId && !deletedAt);

@@ -43,7 +43,7 @@ export default function ConversationOptionsSheet({ conversation, onClose }) {
             isDestructive: true,
             onPress: () => confirmBlock(member),
         },
-    ].filter(Boolean);
+    ];
 
     return <OptionsSheet isOpen title="Chat options" options={options} onClose={onClose} />;
 }

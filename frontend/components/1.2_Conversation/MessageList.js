@@ -2,15 +2,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { pick } from 'es-toolkit';
 import ArrowDown2 from 'iconsax-react-nativejs/dist/esm/ArrowDown2';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import getReadersQuery from '../../../backend/chat/getReadersQuery.js';
-import { isMessageUnread } from '../../../functions/domain/chat.js';
-import buildMessageRows from '../../helper/chat/buildMessageRows.js';
-import { describeReceipt } from '../../helper/chat/conversationText.js';
 import useJumpToMessage from '../../hooks/chat/useJumpToMessage.js';
+import useMessageRows from '../../hooks/chat/useMessageRows.js';
 import useFocusedCallback from '../../hooks/useFocusedCallback.js';
-import useLiveList from '../../hooks/useLiveList.js';
+import useStableValue from '../../hooks/useStableValue.js';
 import { colors, shadows, spacing } from '../../theme.js';
 import IconButton from '../IconButton.js';
 import EmptyConversation from './EmptyConversation.js';
@@ -36,48 +33,48 @@ const SEPARATOR_TYPES = ['time', 'unread', 'notice'];
 
 export default function MessageList({ conversation, list, messages, onReply, onOpenOptions }) {
     const listRef = useRef(null);
-    const readers = useLiveList(getReadersQuery(conversation.id));
     const loadOlder = useFocusedCallback(list.loadMore);
     const [isScrolledUp, setIsScrolledUp] = useState(false);
-    const [conversationAtOpen] = useState(conversation);
-
-    const rows = useMemo(() => {
-        const firstUnread =
-            conversationAtOpen.unreadCount > 0 && !conversationAtOpen.isRequest
-                ? messages.find((message) => isMessageUnread(message, conversationAtOpen))
-                : null;
-        return buildMessageRows(messages, {
-            hasOlder: list.hasMore,
-            firstUnreadId: firstUnread?.id,
-        });
-    }, [messages, list.hasMore, conversationAtOpen]);
+    const rows = useMessageRows(conversation, messages, list.hasMore);
+    const rowConversation = useStableValue(pick(conversation, ROW_CONVERSATION_FIELDS));
     const { targetId, jumpToMessage } = useJumpToMessage({ listRef, list, rows });
 
-    const lastQueuedId = messages.at(-1)?.outboxEntry?.id;
+    const lastQueuedId = messages.at(-1)?.isQueued ? messages.at(-1).id : null;
     useEffect(() => {
         if (lastQueuedId) listRef.current.scrollToEnd({ animated: false });
     }, [lastQueuedId]);
 
-    function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-        const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-        setIsScrolledUp(distanceToEnd > layoutMeasurement.height / 2);
+    function reportVisibleRange() {
+        const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+        const [oldestRow, newestRow] = [rows[startIndex], rows[endIndex]];
+        if (!oldestRow || !newestRow) return;
+        list.setVisibleRange({ oldestAt: oldestRow.createdAt, newestAt: newestRow.createdAt });
     }
 
-    function renderRow({ item: row }) {
-        if (SEPARATOR_TYPES.includes(row.type))
-            return <SeparatorRow row={row} conversation={conversation} />;
-        return (
-            <MessageRow
-                row={row}
-                conversation={pick(conversation, ROW_CONVERSATION_FIELDS)}
-                receipt={row.isLast && describeReceipt(row.message, readers.items, conversation)}
-                isHighlighted={row.id === targetId}
-                onReply={onReply}
-                onOpenOptions={onOpenOptions}
-                onJump={jumpToMessage}
-            />
-        );
+    function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+        // In a browser the last scroll event comes from a timer, which can outlive the list.
+        if (!listRef.current) return;
+        const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+        setIsScrolledUp(distanceToEnd > layoutMeasurement.height / 2);
+        reportVisibleRange();
     }
+
+    const renderRow = useCallback(
+        ({ item: row }) =>
+            SEPARATOR_TYPES.includes(row.type) ? (
+                <SeparatorRow row={row} conversation={rowConversation} />
+            ) : (
+                <MessageRow
+                    row={row}
+                    conversation={rowConversation}
+                    isHighlighted={row.id === targetId}
+                    onReply={onReply}
+                    onOpenOptions={onOpenOptions}
+                    onJump={jumpToMessage}
+                />
+            ),
+        [rowConversation, targetId, onReply, onOpenOptions, jumpToMessage],
+    );
 
     if (rows.length === 0) return <EmptyConversation conversation={conversation} list={list} />;
     return (

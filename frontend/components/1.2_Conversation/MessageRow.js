@@ -1,8 +1,8 @@
 /** One message with its sender, reactions and delivery state. */
-import { isEqual } from 'es-toolkit';
 import More from 'iconsax-react-nativejs/dist/esm/More';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { findParticipant, getSenderName } from '../../../functions/domain/messageText.js';
 import { colors, spacing } from '../../theme.js';
 import AppText from '../AppText.js';
@@ -15,16 +15,25 @@ import SwipeToReply from './SwipeToReply.js';
 
 const AVATAR_SIZE = 28;
 
-function MessageRow({ row, conversation, receipt, isHighlighted, onReply, onOpenOptions, onJump }) {
-    const { message, quotedMessage, isRunStart, isRunEnd } = row;
+function MessageRow({ row, conversation, isHighlighted, onReply, onOpenOptions, onJump }) {
+    const { message, quotedMessage, isRunStart, isRunEnd, receipt } = row;
     const isOwn = message.senderId === conversation.userId;
     const showsSender = conversation.kind === 'group' && !isOwn;
-    const hasOptions = !message.outboxEntry && !message.deletedAt;
-    const openOptions = hasOptions ? () => onOpenOptions(message.id) : undefined;
+    const hasOptions = !message.isQueued && !message.deletedAt;
+    const swipeOffset = useSharedValue(0);
+
+    function openOptions() {
+        // A browser ends a swipe made with a mouse by pressing the bubble.
+        if (hasOptions && swipeOffset.get() === 0) onOpenOptions(message.id);
+    }
 
     return (
         <View style={[styles.row, isRunEnd && styles.runEnd, isHighlighted && styles.highlighted]}>
-            <SwipeToReply isEnabled={hasOptions} onReply={() => onReply(message.id)}>
+            <SwipeToReply
+                offset={swipeOffset}
+                isEnabled={hasOptions}
+                onReply={() => onReply(message.id)}
+            >
                 <View style={[isOwn ? styles.own : styles.other, showsSender && styles.indented]}>
                     {showsSender && isRunStart && (
                         <AppText variant="tiny" numberOfLines={1} style={styles.senderName}>
@@ -62,7 +71,7 @@ function MessageRow({ row, conversation, receipt, isHighlighted, onReply, onOpen
                         onPress={openOptions}
                     />
                     {isOwn && !message.deletedAt && (
-                        <MessageStatus outboxEntry={message.outboxEntry} receipt={receipt} />
+                        <MessageStatus message={message} receipt={receipt} />
                     )}
                 </View>
             </SwipeToReply>
@@ -70,8 +79,7 @@ function MessageRow({ row, conversation, receipt, isHighlighted, onReply, onOpen
     );
 }
 
-// Every snapshot creates new objects for unchanged messages, so props are compared by value.
-export default memo(MessageRow, isEqual);
+export default memo(MessageRow);
 
 const styles = StyleSheet.create({
     row: { paddingHorizontal: spacing.gutter, paddingVertical: 2 },

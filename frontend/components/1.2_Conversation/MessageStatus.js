@@ -5,22 +5,22 @@ import { colors, spacing } from '../../theme.js';
 import AppText from '../AppText.js';
 import FailedWriteActions from '../FailedWriteActions.js';
 
-export default function MessageStatus({ outboxEntry, receipt }) {
-    if (outboxEntry?.state === 'failed') {
+export default function MessageStatus({ message: { isQueued, failedEntry }, receipt }) {
+    if (failedEntry) {
         return (
             <View style={styles.failure}>
                 <AppText variant="error" role="alert" style={styles.reason}>
-                    Not sent. {outboxEntry.errorMessage}
+                    Not sent. {failedEntry.errorMessage}
                 </AppText>
-                <FailedWriteActions entry={outboxEntry} />
+                <FailedWriteActions entry={failedEntry} />
             </View>
         );
     }
-    if (!outboxEntry && !receipt) return null;
+    if (!isQueued && !receipt) return null;
     return (
         <View style={styles.status}>
-            {outboxEntry && <Clock size={13} color={colors.secondaryText} />}
-            <AppText variant="caption">{outboxEntry ? 'Pending' : receipt}</AppText>
+            {isQueued && <Clock size={13} color={colors.secondaryText} />}
+            <AppText variant="caption">{isQueued ? 'Pending' : receipt}</AppText>
         </View>
     );
 }

@@ -13,14 +13,14 @@ const MAX_ASPECT_RATIO = 1.8;
 export default function PhotoAttachment({ message, onLongPress }) {
     const navigation = useNavigation();
     const uri = useAttachmentUri(message);
-    const { id, media, vanish, replyToId, outboxEntry } = message;
+    const { id, media, vanish, replyToId, isQueued } = message;
     const aspectRatio = clamp(media.width / media.height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
 
     return (
         <Touchable
             isWide
             label="Photo"
-            disabled={Boolean(outboxEntry)}
+            disabled={isQueued}
             style={[styles.photo, { aspectRatio }, replyToId && styles.belowQuote]}
             onPress={() => navigation.navigate('ChatPhoto', { messageId: id })}
             onLongPress={onLongPress}

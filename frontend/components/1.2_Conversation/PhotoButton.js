@@ -11,7 +11,7 @@ import PhotoSendForm from './PhotoSendForm.js';
 
 const MAX_PHOTOS = 10;
 
-export default function PhotoButton({ onSend }) {
+export default function PhotoButton({ conversationId, onSend }) {
     const [isSourceOpen, setIsSourceOpen] = useState(false);
     const [assets, setAssets] = useState([]);
     const clearAssets = () => setAssets([]);
@@ -39,7 +39,12 @@ export default function PhotoButton({ onSend }) {
                 title={assets.length > 1 ? `Send ${assets.length} photos` : 'Send photo'}
                 onClose={clearAssets}
             >
-                <PhotoSendForm assets={assets} onSend={onSend} onSent={clearAssets} />
+                <PhotoSendForm
+                    conversationId={conversationId}
+                    assets={assets}
+                    onSend={onSend}
+                    onSent={clearAssets}
+                />
             </Sheet>
         </>
     );

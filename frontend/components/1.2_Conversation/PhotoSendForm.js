@@ -14,9 +14,9 @@ import FormError from '../FormError.js';
 import SwitchRow from '../SwitchRow.js';
 import TextField from '../TextField.js';
 
-export default function PhotoSendForm({ assets, onSend, onSent }) {
+export default function PhotoSendForm({ conversationId, assets, onSend, onSent }) {
     const [viewOnce, setViewOnce] = useState(false);
-    const [caption, setCaption] = useUnsentText('photoCaption');
+    const [caption, setCaption] = useUnsentText(`photoCaption:${conversationId}`);
 
     const sending = useMutation({
         async mutationFn() {

@@ -1,23 +1,18 @@
 /** The message that a reply quotes. A reply stores only its id, so unsending removes the quote too. */
-import { useQuery } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
-import getMessageQuery from '../../../backend/chat/getMessageQuery.js';
 import { isMessageVisible } from '../../../functions/domain/chat.js';
 import { describeMessage, getSenderName } from '../../../functions/domain/messageText.js';
+import useQuotedMessage from '../../hooks/chat/useQuotedMessage.js';
 import { spacing } from '../../theme.js';
 import Touchable from '../Touchable.js';
 import Quote from './Quote.js';
 
 export default function QuotedMessage({ messageId, loadedMessage, conversation, palette, onJump }) {
-    const { data, isPending } = useQuery({
-        ...getMessageQuery(messageId),
-        enabled: !loadedMessage,
-    });
-    const message = loadedMessage ?? data;
+    const message = useQuotedMessage(messageId, loadedMessage);
     const isAvailable =
         message?.conversationId === conversation.id && isMessageVisible(message, conversation);
 
-    const fallbackText = isPending ? 'Earlier message' : 'Message unavailable';
+    const fallbackText = message === undefined ? 'Earlier message' : 'Message unavailable';
     const title = isAvailable ? getSenderName(message.senderId, conversation) : 'Reply';
     const text = isAvailable ? describeMessage(message, conversation) : fallbackText;
 

@@ -2,6 +2,7 @@
 import Microphone2 from 'iconsax-react-nativejs/dist/esm/Microphone2';
 import { useContext } from 'react';
 import requestMicrophone from '../../helper/chat/requestMicrophone.js';
+import showError from '../../helper/showError.js';
 import { colors } from '../../theme.js';
 import IconButton from '../IconButton.js';
 import { VoicePlayerContext } from './VoicePlayerProvider.js';
@@ -20,7 +21,7 @@ export default function RecordButton({ onStart }) {
             icon={Microphone2}
             label="Record a voice note"
             color={colors.action}
-            onPress={startRecording}
+            onPress={() => startRecording().catch(showError)}
         />
     );
 }

@@ -1,11 +1,6 @@
 /** Calls `onReply` when its children are dragged to the right. Reply is also in a message's options. */
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-    clamp,
-    useAnimatedStyle,
-    useSharedValue,
-    withTiming,
-} from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import playHaptic from '../../helper/playHaptic.js';
 import { motion } from '../../theme.js';
@@ -14,8 +9,8 @@ const REPLY_DISTANCE = 56;
 const ACTIVATION_DISTANCE = 16;
 const MAX_VERTICAL_DRIFT = 10;
 
-export default function SwipeToReply({ isEnabled, onReply, children }) {
-    const offset = useSharedValue(0);
+/** @param offset A shared value that receives the distance dragged. */
+export default function SwipeToReply({ offset, isEnabled, onReply, children }) {
     const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
     function startReply() {
@@ -28,8 +23,8 @@ export default function SwipeToReply({ isEnabled, onReply, children }) {
         .activeOffsetX(ACTIVATION_DISTANCE)
         .failOffsetY([-MAX_VERTICAL_DRIFT, MAX_VERTICAL_DRIFT])
         .onUpdate(({ translationX }) => offset.set(clamp(translationX, 0, REPLY_DISTANCE)))
-        .onEnd(({ translationX }) => {
-            if (translationX >= REPLY_DISTANCE) scheduleOnRN(startReply);
+        .onEnd(({ translationX }, isCompleted) => {
+            if (isCompleted && translationX >= REPLY_DISTANCE) scheduleOnRN(startReply);
         })
         .onFinalize(() => offset.set(withTiming(0, { duration: motion.fadeMs })));
 

@@ -2,7 +2,7 @@
 import Notification from 'iconsax-react-nativejs/dist/esm/Notification';
 import { useState } from 'react';
 import getUnreadActivityQuery from '../../../backend/activity/getUnreadActivityQuery.js';
-import useLiveQuery from '../../hooks/useLiveQuery.js';
+import useLiveList from '../../hooks/useLiveList.js';
 import useSession from '../../hooks/useSession.js';
 import ActivityList from '../activity/ActivityList.js';
 import IconButton from '../IconButton.js';
@@ -10,7 +10,7 @@ import Sheet from '../Sheet.js';
 
 export default function ActivityButton() {
     const { userId } = useSession();
-    const { data: unread } = useLiveQuery(getUnreadActivityQuery(userId));
+    const { items: unreadTimes } = useLiveList(getUnreadActivityQuery(userId));
     const [isOpen, setIsOpen] = useState(false);
 
     return (
@@ -18,11 +18,11 @@ export default function ActivityButton() {
             <IconButton
                 icon={Notification}
                 label="Activity"
-                badgeCount={unread?.count}
+                badgeCount={unreadTimes.length}
                 onPress={() => setIsOpen(true)}
             />
             <Sheet isOpen={isOpen} title="Activity" size="tall" onClose={() => setIsOpen(false)}>
-                <ActivityList newestUnreadAt={unread?.newestAt} />
+                <ActivityList newestUnreadAt={unreadTimes[0]} />
             </Sheet>
         </>
     );

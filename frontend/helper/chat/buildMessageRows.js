@@ -29,8 +29,9 @@ function isSameRun(earlier, later) {
 /**
  * While `hasOlder`, the first message gets no separator. The list anchors its scroll position to
  * the first visible row, and would jump if loading older messages removed that row.
+ * `receipt` goes under the last message.
  */
-export default function buildMessageRows(messages, { hasOlder, firstUnreadId }) {
+export default function buildMessageRows(messages, { hasOlder, firstUnreadId, receipt }) {
     const messagesById = new Map(messages.map((message) => [message.id, message]));
 
     return messages.flatMap((message, index) => {
@@ -40,15 +41,17 @@ export default function buildMessageRows(messages, { hasOlder, firstUnreadId }) 
         const startsPeriod = !previous || hasTimeGap(previous, message);
         const rows = [
             canHaveSeparator && startsPeriod && { id: `time:${id}`, type: 'time', createdAt },
-            canHaveSeparator && id === firstUnreadId && { id: `unread:${id}`, type: 'unread' },
+            canHaveSeparator &&
+                id === firstUnreadId && { id: `unread:${id}`, type: 'unread', createdAt },
             {
                 id,
                 type: kind,
+                createdAt,
                 message,
                 quotedMessage: messagesById.get(replyToId),
                 isRunStart: !isSameRun(previous, message),
                 isRunEnd: !isSameRun(message, next),
-                isLast: !next,
+                receipt: next ? null : receipt,
             },
         ];
         return rows.filter(Boolean);

@@ -21,15 +21,18 @@ export function listUndeliveredEntries({ previousEntries, queuedEntries, deliver
     return sortBy(entries, ['sequence']).filter((entry) => !isDelivered(entry));
 }
 
+/** It holds only what a row shows, so storing or retrying the entry does not render the row again. */
 export function toPendingMessage(outboxEntry, senderId) {
-    const { id, queuedAt, payload } = outboxEntry;
+    const { id, queuedAt, payload, files, state } = outboxEntry;
     return {
         ...payload.message,
         id,
         senderId,
         media: payload.upload,
         createdAt: queuedAt,
-        outboxEntry,
+        isQueued: true,
+        localFileName: files[0]?.name,
+        failedEntry: state === 'failed' ? outboxEntry : null,
     };
 }
 

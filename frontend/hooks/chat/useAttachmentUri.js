@@ -2,7 +2,7 @@
 import getMediaUrl from '../../../backend/media/getMediaUrl.js';
 import useLocalFileUri from '../useLocalFileUri.js';
 
-export default function useAttachmentUri({ media, outboxEntry }) {
-    const localUri = useLocalFileUri(outboxEntry?.files[0]?.name);
-    return outboxEntry ? localUri : getMediaUrl(media.id);
+export default function useAttachmentUri({ media, isQueued, localFileName }) {
+    const localUri = useLocalFileUri(localFileName);
+    return isQueued ? localUri : getMediaUrl(media.id);
 }

@@ -13,8 +13,8 @@ import useIsForeground from '../useIsForeground.js';
 /** A burst of messages is reported as read with one write. */
 const READ_DEBOUNCE_MS = 400;
 
-/** @param messages The delivered messages, newest first. */
-export default function usePresence(conversation, messages) {
+/** @param list The result of useMessageHistory. */
+export default function usePresence(conversation, { items: messages, isLive }) {
     const { id, userId, isRequest } = conversation;
     const lastReceivedAt = messages.find(({ senderId }) => senderId !== userId)?.createdAt;
     const isForeground = useIsForeground();
@@ -29,12 +29,13 @@ export default function usePresence(conversation, messages) {
         setPresence(id, { isPresent, readAt }).catch(noop);
     });
 
+    // The SDK delivers no snapshot during a commit, so the first write waits for the messages.
     useEffect(() => {
-        if (isRequest || !isForeground) return undefined;
+        if (isRequest || !isForeground || !isLive) return undefined;
         reportPresence(true);
         const timer = setInterval(() => reportPresence(true), PRESENCE_HEARTBEAT_MS);
         return () => clearInterval(timer);
-    }, [isRequest, isForeground, debouncedReadAt]);
+    }, [isRequest, isForeground, isLive, debouncedReadAt]);
 
     useEffect(() => (isRequest ? undefined : () => reportPresence(false)), [isRequest]);
 }

@@ -1,12 +1,13 @@
 /** Accepts a message request. */
 import * as z from 'zod';
 import { idSchema } from '../../domain/commonSchemas.js';
+import loadRecord from '../../runtime/loadRecord.js';
 import markAccepted from './markAccepted.js';
 
 const schema = z.object({ conversationId: idSchema });
 
-function acceptRequest({ conversationId }, { viewer }) {
-    return markAccepted(conversationId, viewer.id);
+async function acceptRequest({ conversationId }, { viewer }) {
+    await markAccepted(await loadRecord('conversations', conversationId), viewer.id);
 }
 
 export default { schema, handler: acceptRequest };

@@ -1,12 +1,18 @@
 /** Moves a direct chat out of a member's Requests, if it is there. */
 import { without } from 'es-toolkit';
-import { getInboxEntryRef } from '../chatRefs.js';
 import updateConversation from './updateConversation.js';
 
-export default async function markAccepted(conversationId, userId) {
-    const inboxEntry = await getInboxEntryRef(conversationId, userId).get();
-    if (!inboxEntry.get('isRequest')) return;
-    await updateConversation(conversationId, ({ pendingIds }) =>
-        pendingIds.includes(userId) ? { pendingIds: without(pendingIds, userId) } : null,
+/**
+ * @param conversation The stored conversation, or null if there is none.
+ * @param acceptedAt The commit time, in ms, of the follow or message that accepts. An event that is
+ * delivered late accepts nothing if a block came after it.
+ */
+export default async function markAccepted(conversation, userId, acceptedAt = Infinity) {
+    const canAccept = ({ pendingIds, blockedAt = 0 }) =>
+        pendingIds.includes(userId) && acceptedAt > blockedAt;
+
+    if (!conversation || !canAccept(conversation)) return;
+    await updateConversation(conversation.id, (current) =>
+        canAccept(current) ? { pendingIds: without(current.pendingIds, userId) } : null,
     );
 }

@@ -14,15 +14,14 @@ async function getBlockChanges({ kind, memberIds, blockedPairIds }, userIds, tra
     const blockRefs = [userIds, userIds.toReversed()].map((ids) =>
         db.collection('blocks').doc(joinIds(...ids)),
     );
-    const isBlocked = (await transaction.getAll(...blockRefs)).some((block) => block.exists);
+    const block = (await transaction.getAll(...blockRefs)).find(({ exists }) => exists);
     const pairId = getPairId(...userIds);
-    if (isBlocked === blockedPairIds.includes(pairId)) return null;
+    if (Boolean(block) === blockedPairIds.includes(pairId)) return null;
 
-    return {
-        blockedPairIds: xor(blockedPairIds, [pairId]),
-        // After an unblock, the next message is a request again.
-        ...(kind === 'direct' && { pendingIds: memberIds }),
-    };
+    const changes = { blockedPairIds: xor(blockedPairIds, [pairId]) };
+    if (!block || kind !== 'direct') return changes;
+    // After an unblock, the next message is a request again.
+    return { ...changes, pendingIds: memberIds, blockedAt: block.createTime.toMillis() };
 }
 
 export default async function syncBlock({ id: blockId }, context) {

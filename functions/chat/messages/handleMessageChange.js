@@ -7,8 +7,7 @@ import markAccepted from '../conversations/markAccepted.js';
 import refreshInbox from '../inbox/refreshInbox.js';
 
 /** Covers a message that was queued before its sender learned that vanish mode was on. */
-async function applyVanishMode(ref, message) {
-    const conversation = await loadRecord('conversations', message.conversationId);
+async function applyVanishMode(ref, message, conversation) {
     if (
         conversation?.vanish &&
         !message.vanish &&
@@ -26,7 +25,11 @@ export default async function handleMessageChange({ id, ref, before, after, chan
     if (isCreated && !messageBodySchema.safeParse(after.body).success) {
         await ref.delete();
     } else if (isCreated) {
-        await Promise.all([markAccepted(conversationId, senderId), applyVanishMode(ref, after)]);
+        const conversation = await loadRecord('conversations', conversationId);
+        await Promise.all([
+            markAccepted(conversation, senderId, changedAt.toMillis()),
+            applyVanishMode(ref, after, conversation),
+        ]);
         await refreshInbox({ conversationId, changedAt }, context);
     } else if (isRemoved) {
         if (before.media) await removeAttachment(id, context);
