@@ -13,7 +13,9 @@ import fontFaces from './fonts.js';
 import AppFrame from './frontend/components/AppFrame.js';
 import DialogHost from './frontend/components/DialogHost.js';
 import ErrorBoundary from './frontend/components/ErrorBoundary.js';
+import ScreenSpinner from './frontend/components/ScreenSpinner.js';
 import ToastHost from './frontend/components/ToastHost.js';
+import { prefetchDeferredComponents } from './frontend/deferred/useDeferredComponents.js';
 import { configureAudioSession } from './frontend/helper/audioSession.js';
 import useSession from './frontend/hooks/useSession.js';
 import RootNavigator from './frontend/navigation/RootNavigator.js';
@@ -24,14 +26,17 @@ function getStage(user) {
 
 export default function App({ services }) {
     const [areFontsLoaded, fontError] = useFonts(fontFaces);
-    const { isRestored, user } = useSession();
+    const { isRestored, userId, user } = useSession();
     useEffect(() => startBackend(services), [services]);
     useEffect(() => {
         configureAudioSession({ allowsRecording: false });
+        prefetchDeferredComponents();
     }, []);
 
     // The splash screen stays up until the first view renders.
-    if (!isRestored || !(areFontsLoaded || fontError)) return null;
+    if (!areFontsLoaded && !fontError) return null;
+    // With a userId, the account was not in storage and is being read from the server.
+    if (!isRestored) return userId ? <ScreenSpinner /> : null;
 
     const stage = getStage(user);
     return (

@@ -3,9 +3,10 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import SheetHost from '../components/SheetHost.js';
+import DeferredScreen from '../deferred/DeferredScreen.js';
+import useDeferredComponents from '../deferred/useDeferredComponents.js';
 import { colors } from '../theme.js';
 import createLinking from './createLinking.js';
-import MemberListeners from './MemberListeners.js';
 import renderScreenLayout from './renderScreenLayout.js';
 import routesByStage from './routesByStage.js';
 
@@ -23,12 +24,13 @@ const Stack = createNativeStackNavigator();
 export default function RootNavigator({ stage }) {
     const routes = routesByStage[stage];
     const linking = useMemo(() => createLinking(routes), [routes]);
+    const MemberListeners = useDeferredComponents().data?.MemberListeners;
 
     return (
         <NavigationContainer theme={THEME} linking={linking} documentTitle={DOCUMENT_TITLE}>
             <SheetHost>
                 <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS}>
-                    {routes.map(({ name, component, options }) => (
+                    {routes.map(({ name, component = DeferredScreen, options }) => (
                         <Stack.Screen
                             key={name}
                             name={name}
@@ -37,7 +39,7 @@ export default function RootNavigator({ stage }) {
                         />
                     ))}
                 </Stack.Navigator>
-                {stage === 'active' && <MemberListeners />}
+                {stage === 'active' && MemberListeners && <MemberListeners />}
             </SheetHost>
         </NavigationContainer>
     );

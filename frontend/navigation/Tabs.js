@@ -1,10 +1,7 @@
 /** The five tabs. */
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import DeferredScreen from '../deferred/DeferredScreen.js';
 import Home from '../screens/1_Home.js';
-import Explore from '../screens/2_Explore.js';
-import Progress from '../screens/3_Progress.js';
-import Meet from '../screens/4_Meet.js';
-import You from '../screens/5_You.js';
 import renderScreenLayout from './renderScreenLayout.js';
 import TabBar from './TabBar.js';
 
@@ -26,10 +23,10 @@ export default function Tabs() {
             screenOptions={{ headerShown: false }}
         >
             <Tab.Screen name="Home" component={Home} />
-            <Tab.Screen name="Explore" component={Explore} />
-            <Tab.Screen name="Progress" component={Progress} />
-            <Tab.Screen name="Meet" component={Meet} />
-            <Tab.Screen name="You" component={You} />
+            <Tab.Screen name="Explore" component={DeferredScreen} />
+            <Tab.Screen name="Progress" component={DeferredScreen} />
+            <Tab.Screen name="Meet" component={DeferredScreen} />
+            <Tab.Screen name="You" component={DeferredScreen} />
         </Tab.Navigator>
     );
 }

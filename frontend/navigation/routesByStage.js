@@ -1,11 +1,8 @@
 /**
  * The stack's routes for each stage of a session. The first is the initial route.
- * A route is `{ name, path, component, options? }`; its params carry ids, never records.
+ * A route is `{ name, path, component?, options? }`; its params carry ids, never records.
+ * Without `component`, its screen is the export of deferred/components.js with the route's name.
  */
-import ProfileSetup from '../screens/0.5_ProfileSetup.js';
-import Banned from '../screens/0.6_Banned.js';
-import SinglePost from '../screens/2.1_SinglePost.js';
-import DeleteAccount from '../screens/5.10_DeleteAccount.js';
 import accountRoutes from './routes/accountRoutes.js';
 import chatRoutes from './routes/chatRoutes.js';
 import editorRoutes from './routes/editorRoutes.js';
@@ -20,23 +17,15 @@ import moderationRoutes from './routes/moderationRoutes.js';
 import videoRoutes from './routes/videoRoutes.js';
 import Tabs, { TAB_PATHS } from './Tabs.js';
 
-const deleteAccountRoute = {
-    name: 'DeleteAccount',
-    path: 'settings/delete-account',
-    component: DeleteAccount,
-};
+const deleteAccountRoute = { name: 'DeleteAccount', path: 'settings/delete-account' };
 
 export default {
     signedOut: [...signedOutRoutes, ...policyRoutes],
-    onboarding: [{ name: 'ProfileSetup', path: 'setup', component: ProfileSetup }, ...policyRoutes],
-    banned: [
-        { name: 'Banned', path: 'banned', component: Banned },
-        deleteAccountRoute,
-        ...policyRoutes,
-    ],
+    onboarding: [{ name: 'ProfileSetup', path: 'setup' }, ...policyRoutes],
+    banned: [{ name: 'Banned', path: 'banned' }, deleteAccountRoute, ...policyRoutes],
     active: [
         { name: 'Tabs', screens: TAB_PATHS, component: Tabs },
-        { name: 'Post', path: 'post/:postId', component: SinglePost },
+        { name: 'Post', path: 'post/:postId' },
         deleteAccountRoute,
         ...accountRoutes,
         ...chatRoutes,
