@@ -1,18 +1,13 @@
 /** Updates the item with `id` in every cached list. Return null from `update` to remove it. */
-import queryClient from './queryClient.js';
+import updateCachedLists from './updateCachedLists.js';
+
+export function updateCachedItems(isMatch, update) {
+    const predicate = ({ state }) => state.data?.pages?.some((page) => page.items.some(isMatch));
+    updateCachedLists({ predicate }, (items) =>
+        items.map((item) => (isMatch(item) ? update(item) : item)).filter(Boolean),
+    );
+}
 
 export default function updateCachedItem(id, update) {
-    const hasItem = (page) => page.items.some((item) => item.id === id);
-    const updatePage = (page) => ({
-        ...page,
-        items: page.items.map((item) => (item.id === id ? update(item) : item)).filter(Boolean),
-    });
-    const filters = { predicate: ({ state }) => state.data?.pages?.some(hasItem) };
-    const fetchingQueries = queryClient
-        .getQueryCache()
-        .findAll({ ...filters, fetchStatus: 'fetching' });
-
-    queryClient.setQueriesData(filters, (data) => ({ ...data, pages: data.pages.map(updatePage) }));
-    // A request that started before the write would bring the old item back, so it is restarted.
-    queryClient.refetchQueries({ predicate: (query) => fetchingQueries.includes(query) });
+    updateCachedItems((item) => item.id === id, update);
 }

@@ -1,19 +1,22 @@
-/** Maps each page of the cached lists under `queryKey` through `updateItems(items, queryKey)`. */
+/** Maps each page of the cached lists that match `filters` through `updateItems(items, queryKey)`. */
 import { isEqual } from 'es-toolkit/predicate';
 import queryClient from './queryClient.js';
 
-export default async function updateCachedLists(queryKey, updateItems) {
-    // A request that started before the write would bring the old items back, so it is restarted.
-    const filters = { queryKey, fetchStatus: 'fetching' };
-    const fetchingQueries = queryClient.getQueryCache().findAll(filters);
-    await queryClient.cancelQueries(filters);
-
-    for (const [key, data] of queryClient.getQueriesData({ queryKey })) {
-        const pages = data?.pages?.map((page) => ({
+export default async function updateCachedLists(filters, updateItems) {
+    const queries = queryClient.getQueryCache().findAll(filters);
+    for (const { queryKey, state } of queries) {
+        const pages = state.data?.pages?.map((page) => ({
             ...page,
-            items: updateItems(page.items, key),
+            items: updateItems(page.items, queryKey),
         }));
-        if (!isEqual(pages, data?.pages)) queryClient.setQueryData(key, { ...data, pages });
+        if (!isEqual(pages, state.data?.pages)) {
+            queryClient.setQueryData(queryKey, { ...state.data, pages });
+        }
     }
-    queryClient.refetchQueries({ predicate: (query) => fetchingQueries.includes(query) });
+
+    // A request that started before the write would bring the old items back, so it is restarted.
+    const fetchingQueries = queries.filter(({ state }) => state.fetchStatus === 'fetching');
+    const restartFilters = { predicate: (query) => fetchingQueries.includes(query) };
+    await queryClient.cancelQueries(restartFilters);
+    queryClient.refetchQueries(restartFilters);
 }

@@ -5,7 +5,7 @@ import matchesQuery from './matchesQuery.js';
 
 export default async function unmatchMember(userId) {
     await callAction('dating', 'unmatchMember', { userId });
-    await updateCachedLists(matchesQuery.queryKey, (matches) =>
+    await updateCachedLists({ queryKey: matchesQuery.queryKey }, (matches) =>
         matches.filter((match) => match.member.id !== userId),
     );
 }

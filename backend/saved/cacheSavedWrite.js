@@ -18,15 +18,15 @@ function prefetchFolder(folderId) {
 }
 
 export default async function cacheSavedWrite(write) {
-    await updateCachedLists(SAVED_POSTS_KEY, (posts, queryKey) =>
+    await updateCachedLists({ queryKey: SAVED_POSTS_KEY }, (posts, queryKey) =>
         applyWriteToFolderPosts(posts, write, queryKey.at(-1)),
     );
     const updatePost = (post) => applyWriteToPost(post, write);
     if (write.type === 'savePost') updateCachedItem(write.id, updatePost);
     if (write.type === 'deleteFolder') {
-        await updateCachedLists(['posts'], (posts) => posts.map(updatePost));
+        await updateCachedLists({ queryKey: ['posts'] }, (posts) => posts.map(updatePost));
     }
-    await updateCachedLists(foldersQuery.queryKey, (folders) =>
+    await updateCachedLists({ queryKey: foldersQuery.queryKey }, (folders) =>
         applyWriteToFolders(folders, write),
     );
 

@@ -7,6 +7,10 @@ import { toFolderCover } from '../../functions/domain/folders.js';
 /** One outbox lane, so that a folder is created before a post is saved into it. */
 export const SAVED_LANE = 'saved';
 
+export function isQueuedSavedWrite({ lane, state }) {
+    return lane === SAVED_LANE && state !== 'failed';
+}
+
 function applySaveToFolder(folder, { post, folderId }) {
     if (post.savedFolderId === folderId) return folder;
     if (folder.id === folderId) {

@@ -1,10 +1,10 @@
-/** The query of the accounts that match `text`, optionally of one account type. */
+/** The paged query of the accounts that match `text`, optionally of one account type. */
 import callAction from '../firebase/callAction.js';
 
 export default function getProfileSearchQuery(text, type = null) {
     return {
         queryKey: ['search', 'profiles', type, text],
-        fetchPage: () => callAction('search', 'searchProfiles', { text, type }),
+        fetchPage: (cursor) => callAction('search', 'searchProfiles', { text, type, cursor }),
         meta: { persist: false },
     };
 }

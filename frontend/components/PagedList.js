@@ -1,5 +1,6 @@
 /** A usePagedList result on a screen: pull to refresh, and loading, offline, error and empty states. */
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import useBottomInset from '../hooks/useBottomInset.js';
 import useFocusedCallback from '../hooks/useFocusedCallback.js';
 import { spacing } from '../theme.js';
@@ -14,10 +15,15 @@ export default function PagedList({
     skeleton,
     emptyState,
     gutter = spacing.gutter,
+    onEndReachedThreshold = 1,
     ...listProps
 }) {
     const paddingBottom = useBottomInset();
-    const loadMore = useFocusedCallback(list.loadMore);
+    // FlashList reports the end once, so the report waits until the list can act on it.
+    const canLoadMore = !list.isFetching && !list.isPaused && !list.error;
+    const loadMore = useFocusedCallback(canLoadMore ? list.loadMore : undefined);
+    // At the top, the next page loads only if the list does not fill the screen.
+    const [isScrolled, setIsScrolled] = useState(false);
     return (
         <FlashList
             data={list.items}
@@ -35,7 +41,8 @@ export default function PagedList({
             refreshing={list.isRefreshing}
             onRefresh={list.refresh}
             onEndReached={loadMore}
-            onEndReachedThreshold={1}
+            onEndReachedThreshold={isScrolled ? onEndReachedThreshold : 0}
+            onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
             {...listProps}
         />
     );

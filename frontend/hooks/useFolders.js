@@ -5,9 +5,10 @@ import { applyWriteToFolders } from '../../backend/saved/savedWrites.js';
 import usePagedList from './usePagedList.js';
 import useSavedWrites from './useSavedWrites.js';
 
-export default function useFolders(queryOptions) {
+/** @param shouldApplyWrite Selects the queued writes to include. The default is all. */
+export default function useFolders({ shouldApplyWrite, ...queryOptions } = {}) {
     const list = usePagedList({ ...foldersQuery, ...queryOptions });
-    const writes = useSavedWrites();
+    const writes = useSavedWrites(shouldApplyWrite);
     const items = useMemo(
         () => writes.reduce(applyWriteToFolders, list.items),
         [writes, list.items],

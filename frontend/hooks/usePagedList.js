@@ -51,6 +51,7 @@ export default function usePagedList({ fetchPage, ...queryOptions }) {
         totalCount: data?.pages[0].totalCount,
         error,
         isPaused,
+        isFetching,
         isPending: isPending || (items.length === 0 && hasNextPage && !error),
         isRefreshing: isRefreshing && !isPaused,
         isLoadingMore: isFetchingNextPage,

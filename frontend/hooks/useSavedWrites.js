@@ -1,9 +1,7 @@
 /** Returns the changes to folders and saves that are still in the outbox, oldest first. */
-import { SAVED_LANE } from '../../backend/saved/savedWrites.js';
+import { isQueuedSavedWrite } from '../../backend/saved/savedWrites.js';
 import useOutboxEntries from './useOutboxEntries.js';
 
 export default function useSavedWrites(predicate = () => true) {
-    return useOutboxEntries(
-        (write) => write.lane === SAVED_LANE && write.state !== 'failed' && predicate(write),
-    );
+    return useOutboxEntries((write) => isQueuedSavedWrite(write) && predicate(write));
 }

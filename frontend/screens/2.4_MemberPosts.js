@@ -10,7 +10,8 @@ import usePagedList from '../hooks/usePagedList.js';
 export default function MemberPosts({ route }) {
     const { userId, type, postId } = route.params;
     const { value, label, emptyIcon } = getProfileTab(type);
-    const list = usePagedList(getMemberPostsQuery(userId, value));
+    // The grid has just loaded these pages.
+    const list = usePagedList({ ...getMemberPostsQuery(userId, value), refetchOnMount: !postId });
 
     return (
         <Screen>

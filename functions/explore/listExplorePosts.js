@@ -2,7 +2,7 @@
 import * as z from 'zod';
 import { CATEGORIES } from '../domain/categories.js';
 import { cursorSchema } from '../domain/commonSchemas.js';
-import loadPostViews from '../posts/loadPostViews.js';
+import loadEntryViews from '../posts/loadEntryViews.js';
 import { db } from '../runtime/firebase.js';
 import loadPage from '../runtime/loadPage.js';
 
@@ -17,8 +17,8 @@ const schema = z.object({
 async function listExplorePosts({ category, cursor }, context) {
     const query = db.collection('exploreEntries').where('category', '==', category);
     const page = await loadPage(query, { orderBy: 'score', cursor, pageSize: PAGE_SIZE });
-    const postIds = page.records.map((entry) => entry.id);
-    const posts = await loadPostViews(postIds, context);
+    const entries = page.records.map(({ id, authorId }) => ({ postId: id, authorId }));
+    const posts = await loadEntryViews(entries, context);
     // Entries outlive an author's switch to private until its trigger has run.
     return { items: posts.filter((post) => !post.author.isPrivate), nextCursor: page.nextCursor };
 }

@@ -5,7 +5,6 @@ import { encodeCursor } from '../domain/cursors.js';
 import { joinIds } from '../domain/records.js';
 import { db } from '../runtime/firebase.js';
 import loadPage from '../runtime/loadPage.js';
-import loadRecords from '../runtime/loadRecords.js';
 
 const MAX_IN_FILTER_VALUES = 30;
 
@@ -26,12 +25,17 @@ async function loadPulledEntries(authorIds, { isStory, cursor, pageSize }) {
         .where('state', '==', 'published')
         .where('isStory', '==', isStory);
     const page = await loadPage(query, { orderBy: 'publishedAt', cursor, pageSize });
-    return page.records.map((post) => ({ postId: post.id, publishedAt: post.publishedAt, post }));
+    return page.records.map((post) => ({
+        postId: post.id,
+        authorId: post.authorId,
+        publishedAt: post.publishedAt,
+        post,
+    }));
 }
 
 /**
  * @param options `{ isStory, cursor, pageSize }`
- * @returns `{ posts, nextCursor }`. The posts are not yet filtered by visibility.
+ * @returns `{ entries, nextCursor }`. The entries are not yet filtered by visibility.
  */
 export default async function loadTimelinePage(viewer, options) {
     const sources = await Promise.all([
@@ -46,13 +50,7 @@ export default async function loadTimelinePage(viewer, options) {
         options.pageSize,
     );
 
-    const unloadedIds = entries.filter((entry) => !entry.post).map((entry) => entry.postId);
-    const loadedPosts = await loadRecords('posts', unloadedIds);
-    const posts = entries
-        .map((entry) => entry.post ?? loadedPosts.get(entry.postId))
-        .filter(Boolean);
-
-    if (entries.length < options.pageSize) return { posts, nextCursor: null };
+    if (entries.length < options.pageSize) return { entries, nextCursor: null };
     const { publishedAt, postId } = entries.at(-1);
-    return { posts, nextCursor: encodeCursor(Timestamp.fromMillis(publishedAt), postId) };
+    return { entries, nextCursor: encodeCursor(Timestamp.fromMillis(publishedAt), postId) };
 }

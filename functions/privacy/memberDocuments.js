@@ -45,6 +45,7 @@ export const MEMBER_DOCUMENTS = [
     createRow('storyViews', 'userId', { export: sections.storyViews }),
     createRow('savedItems', 'userId', { export: sections.savedItems }),
     createRow('saveFolders', 'userId', { export: sections.saveFolders }),
+    createRow('writeReceipts', 'userId'),
     createRow('exploreEntries', 'authorId'),
     createRow('fanOutJobs', 'authorId'),
     createRow('timelineEntries', 'authorId'),

@@ -14,10 +14,10 @@ async function listSavedPosts({ folderId, cursor }, context) {
     const query = querySavedItems({ id: folderId, userId: context.viewer.id });
     const page = await loadPage(query, { orderBy: 'createdAt', cursor, pageSize: PAGE_SIZE });
     const postIds = page.records.map((save) => save.postId);
-    const savedFolderIds = new Map(postIds.map((postId) => [postId, folderId]));
+    const saves = new Map(page.records.map((save) => [save.postId, save]));
 
     const posts = await loadRecords('posts', postIds);
-    const views = await buildPostViews([...posts.values()], context, { savedFolderIds });
+    const views = await buildPostViews([...posts.values()], context, saves);
     const viewsById = new Map(views.map((view) => [view.id, view]));
     const items = postIds.map(
         (id) => viewsById.get(id) ?? { id, savedFolderId: folderId, isUnavailable: true },

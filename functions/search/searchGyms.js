@@ -1,21 +1,21 @@
 /** Finds gyms by name, also during Profile Setup. Empty text lists some gyms to choose from. */
 import * as z from 'zod';
-import { toRecord } from '../domain/records.js';
+import { idSchema } from '../domain/commonSchemas.js';
 import { MAX_SEARCH_LENGTH, toSearchWords } from '../domain/searchTerms.js';
 import toMemberSummary from '../domain/toMemberSummary.js';
 import loadVisibleProfiles from '../profiles/loadVisibleProfiles.js';
 import { db } from '../runtime/firebase.js';
 import filterByWords from './filterByWords.js';
-
-const MAX_MATCHES = 20;
+import loadMatchPage from './loadMatchPage.js';
 
 const schema = z.object({
     text: z.string().max(MAX_SEARCH_LENGTH, 'Search for something shorter.'),
+    cursor: idSchema.nullish(),
 });
 
-async function searchGyms({ text }, { viewer }) {
+async function searchGyms({ text, cursor }, { viewer }) {
     const query = filterByWords(db.collection('gyms'), toSearchWords(text));
-    const gyms = (await query.limit(MAX_MATCHES).get()).docs.map(toRecord);
+    const { records: gyms, lastId } = await loadMatchPage(query, cursor);
     const gymIds = gyms.map((gym) => gym.id);
     const profiles = await loadVisibleProfiles(gymIds, viewer);
 
@@ -23,7 +23,7 @@ async function searchGyms({ text }, { viewer }) {
         .filter((gym) => profiles.has(gym.id))
         .map(({ id, name, address }) => ({ ...toMemberSummary(profiles.get(id)), name, address }))
         .sort((first, second) => first.name.localeCompare(second.name));
-    return { items, nextCursor: null };
+    return { items, nextCursor: lastId };
 }
 
 export default { schema, access: 'registered', handler: searchGyms };

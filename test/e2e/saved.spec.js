@@ -1,4 +1,6 @@
+import { range } from 'es-toolkit';
 import { doc, updateDoc } from 'firebase/firestore';
+import createDocuments from '../../dev/seed/createDocuments.js';
 import { joinIds } from '../../functions/domain/records.js';
 import { waitForDeletion, waitForDocument } from '../support/admin.js';
 import { expect, test } from '../support/fixtures.js';
@@ -7,6 +9,7 @@ import { publishPost } from '../support/posts.js';
 import { createFolder, savePost } from '../support/saved.js';
 
 const CAPTION = 'Pause squats, five sets of three.';
+const PAGE_SIZE = 24;
 
 const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 const getLink = (page, name) => page.getByRole('link', { name, exact: true });
@@ -85,6 +88,35 @@ test('a move into a new folder shows offline and is sent on reconnecting', async
     await expect(getLink(page, CAPTION)).toBeVisible();
     await getButton(page, 'Back').click();
     await expect(getLink(page, 'Squats, 1 post')).toBeVisible();
+});
+
+test('a list that fills the screen loads its next page only after a scroll', async ({
+    openApp,
+}) => {
+    const saver = await createMember();
+    const folderId = await createFolder(saver);
+    await createDocuments(
+        range(PAGE_SIZE + 1).map((index) => ({
+            path: `savedItems/${joinIds(`deleted${index}`, saver.id)}`,
+            postId: `deleted${index}`,
+            userId: saver.id,
+            folderId,
+        })),
+    );
+    const page = await openApp(saver, '/saved');
+    const cursors = [];
+    page.on('request', (request) => {
+        const cursor =
+            request.url().endsWith('/api-saved') && request.postDataJSON()?.data.input.cursor;
+        if (cursor) cursors.push(cursor);
+    });
+
+    await getLink(page, 'Legs, 25 posts').click();
+    await page.getByText('Post unavailable').first().hover();
+    expect(cursors).toEqual([]);
+
+    await page.mouse.wheel(0, 100);
+    await expect.poll(() => cursors).toHaveLength(1);
 });
 
 test('renaming refuses 41 emoji and accepts 40', async ({ openApp }) => {

@@ -1,3 +1,7 @@
+import { range } from 'es-toolkit';
+import createDocuments from '../../dev/seed/createDocuments.js';
+import { buildSearchPrefixes } from '../../functions/domain/searchTerms.js';
+import { readDocument } from '../support/admin.js';
 import {
     createMember,
     createUniqueName,
@@ -59,6 +63,47 @@ test('a handle is found as typed with @ and capitals', async () => {
 
 test('text without a letter or digit finds no one', async () => {
     expect(await listIds(viewer, 'search', 'searchProfiles', { text: '?! 💪' })).toEqual([]);
+});
+
+describe('with more matches than one page', () => {
+    const text = `paged${UNIQUE_WORD}`;
+    const ids = range(10, 32).map((index) => `${text}${index}`);
+    let searcher;
+
+    // The last account is at the searcher's gym, so the first page lists it out of id order.
+    beforeAll(async () => {
+        const gym = await createMember({ type: 'gym' });
+        searcher = await createMember({ homeGymId: gym.id });
+        const profile = await readDocument(`profiles/${searcher.id}`);
+        const fields = {
+            name: text,
+            searchPrefixes: buildSearchPrefixes(text),
+            createdAt: Date.now(),
+        };
+        await createDocuments(
+            ids.flatMap((id) => [
+                {
+                    ...profile,
+                    ...fields,
+                    path: `profiles/${id}`,
+                    handle: id,
+                    homeGymId: id === ids.at(-1) ? gym.id : null,
+                },
+                { ...fields, path: `gyms/${id}`, address: '1 Test Street', lat: 0, lng: 0 },
+            ]),
+        );
+    });
+
+    test.each(['searchProfiles', 'searchGyms'])('%s lists each of them once', async (action) => {
+        const firstPage = await searcher.call('search', action, { text });
+        const lastPage = await searcher.call('search', action, {
+            text,
+            cursor: firstPage.nextCursor,
+        });
+
+        expect([...firstPage.items, ...lastPage.items].map(({ id }) => id).sort()).toEqual(ids);
+        expect(lastPage.nextCursor).toBeNull();
+    });
 });
 
 describe('during Profile Setup', () => {

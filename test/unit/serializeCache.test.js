@@ -1,10 +1,17 @@
 import serializeCache, { MAX_CACHE_LENGTH } from '../../backend/cache/serializeCache.js';
 
 const HALF_OF_CAP = 'x'.repeat(MAX_CACHE_LENGTH / 2);
+const ENVELOPE = { buster: '1', timestamp: 1000 };
 
 function serializeQueries(...queries) {
-    return JSON.parse(serializeCache({ clientState: { queries } })).clientState.queries;
+    return JSON.parse(serializeCache({ ...ENVELOPE, clientState: { queries } })).clientState
+        .queries;
 }
+
+test('the buster and timestamp are stored', () => {
+    const persistedClient = { ...ENVELOPE, clientState: { mutations: [], queries: [] } };
+    expect(JSON.parse(serializeCache(persistedClient))).toEqual(persistedClient);
+});
 
 test('only the first page of a list is stored', () => {
     const data = { pages: ['first', 'second'], pageParams: [null, 'cursor'] };

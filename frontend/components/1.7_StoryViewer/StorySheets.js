@@ -1,28 +1,23 @@
-/** The sheets over a story. `name` is the open one: options, report, viewers, caption or null. */
-import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
+/** The sheets over a story. `name` is the open one: options, viewers, caption or null. */
 import AppText from '../AppText.js';
 import OptionsSheet from '../OptionsSheet.js';
-import ReportSheet from '../report/ReportSheet.js';
+import { createReportOption } from '../report/safetyOptions.js';
 import Sheet from '../Sheet.js';
 import StoryViewerList from './StoryViewerList.js';
 
 export default function StorySheets({ story, name, onChange }) {
     const closeSheet = () => onChange(null);
     const options = [
-        { icon: Flag, label: 'Report', isDestructive: true, onPress: () => onChange('report') },
+        createReportOption({
+            title: 'Report story',
+            targetType: 'post',
+            targetId: story.id,
+            member: story.author,
+        }),
     ];
     return (
         <>
             <OptionsSheet isOpen={name === 'options'} options={options} onClose={closeSheet} />
-            {name === 'report' && (
-                <ReportSheet
-                    title="Report story"
-                    targetType="post"
-                    targetId={story.id}
-                    member={story.author}
-                    onClose={closeSheet}
-                />
-            )}
             <Sheet
                 isOpen={name === 'viewers'}
                 title="Viewers"

@@ -1,10 +1,9 @@
 /** One reel in the pager. A tap pauses it and a double tap likes it. */
 import Play from 'iconsax-react-nativejs/dist/esm/Play';
-import { memo, useRef, useState } from 'react';
+import { memo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import useDoubleTap from '../../hooks/useDoubleTap.js';
+import useDoubleTapLike from '../../hooks/useDoubleTapLike.js';
 import usePlaybackProgress from '../../hooks/usePlaybackProgress.js';
-import usePostLike from '../../hooks/usePostLike.js';
 import { colors, radii, spacing } from '../../theme.js';
 import MediaView from '../media/MediaView.js';
 import MusicPlayer from '../media/MusicPlayer.js';
@@ -17,15 +16,7 @@ import ReelBackdrop from './ReelBackdrop.js';
 function ReelPage({ reel, size, isActive, isPreloaded, onOpenComments }) {
     const [isPaused, setIsPaused] = useState(false);
     const { progress, handleProgress } = usePlaybackProgress();
-    const like = usePostLike(reel);
-    const likeAnimationRef = useRef(null);
-    const handlePress = useDoubleTap({
-        onSingleTap: () => setIsPaused(!isPaused),
-        onDoubleTap() {
-            like.changeLike(true);
-            likeAnimationRef.current.play();
-        },
-    });
+    const { handlePress, likeAnimationRef } = useDoubleTapLike(reel, () => setIsPaused(!isPaused));
     // A reel that was left paused plays again when the member returns to it.
     if (isPaused && !isActive) setIsPaused(false);
     const isPlaying = isActive && !isPaused;
@@ -62,7 +53,7 @@ function ReelPage({ reel, size, isActive, isPreloaded, onOpenComments }) {
                 )}
             </Pressable>
             <PostByline post={reel} />
-            <PostActions post={reel} like={like} onOpenComments={() => onOpenComments(reel.id)} />
+            <PostActions post={reel} onOpenComments={() => onOpenComments(reel.id)} />
             <PlaybackBar progress={progress} style={styles.progress} />
             <LikeAnimation ref={likeAnimationRef} />
         </View>

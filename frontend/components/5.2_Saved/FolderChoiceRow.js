@@ -1,12 +1,14 @@
 /** One folder in the save sheet. */
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { radii } from '../../theme.js';
 import SelectionMark from '../pickers/SelectionMark.js';
 import Touchable from '../Touchable.js';
 import FolderCaption, { describeFolder } from './FolderCaption.js';
 import FolderCover from './FolderCover.js';
 
-export default function FolderChoiceRow({ folder, isSelected, onPress }) {
+export default function FolderChoiceRow({ folder, selectionStore, onPress }) {
+    const isSelected = useStore(selectionStore, ({ folderId }) => folderId === folder.id);
     return (
         <Touchable
             isWide

@@ -1,10 +1,11 @@
 /** A folder's square cover, or a folder icon when it has no visible post. */
 import FolderOpen from 'iconsax-react-nativejs/dist/esm/FolderOpen';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme.js';
 import MediaView from '../media/MediaView.js';
 
-export default function FolderCover({ cover, iconSize, style }) {
+function FolderCover({ cover, iconSize, style }) {
     return (
         <View style={[styles.cover, style]}>
             {cover ? (
@@ -15,6 +16,8 @@ export default function FolderCover({ cover, iconSize, style }) {
         </View>
     );
 }
+
+export default memo(FolderCover);
 
 const styles = StyleSheet.create({
     cover: {

@@ -1,20 +1,14 @@
 /** A folder's "more" button: rename and delete. */
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
-import More from 'iconsax-react-nativejs/dist/esm/More';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
-import { useState } from 'react';
 import deleteFolder from '../../../backend/saved/deleteFolder.js';
 import renameFolder from '../../../backend/saved/renameFolder.js';
 import { isolateText } from '../../helper/joinLabels.js';
 import runConfirmedAction from '../../helper/runConfirmedAction.js';
-import IconButton from '../IconButton.js';
-import OptionsSheet from '../OptionsSheet.js';
+import OptionsButton from '../OptionsButton.js';
 import FolderNameSheet from './FolderNameSheet.js';
 
 export default function FolderOptionsButton({ folder, onDeleted }) {
-    const [sheetName, setSheetName] = useState(null);
-    const closeSheet = () => setSheetName(null);
-
     async function confirmDelete() {
         const isDeleted = await runConfirmedAction({
             title: `Delete ${isolateText(folder.name)}?`,
@@ -26,36 +20,21 @@ export default function FolderOptionsButton({ folder, onDeleted }) {
         if (isDeleted) onDeleted();
     }
 
-    return (
-        <>
-            <IconButton
-                icon={More}
-                label="Folder options"
-                onPress={() => setSheetName('options')}
+    function renderRenameSheet(onClose) {
+        return (
+            <FolderNameSheet
+                title="Rename folder"
+                submitLabel="Rename"
+                folder={folder}
+                onSubmit={(name) => renameFolder(folder.id, name)}
+                onClose={onClose}
             />
-            <OptionsSheet
-                isOpen={sheetName === 'options'}
-                title="Folder options"
-                options={[
-                    { label: 'Rename folder', icon: Edit2, onPress: () => setSheetName('rename') },
-                    {
-                        label: 'Delete folder',
-                        icon: Trash,
-                        isDestructive: true,
-                        onPress: confirmDelete,
-                    },
-                ]}
-                onClose={closeSheet}
-            />
-            {sheetName === 'rename' && (
-                <FolderNameSheet
-                    title="Rename folder"
-                    submitLabel="Rename"
-                    folder={folder}
-                    onSubmit={(name) => renameFolder(folder.id, name)}
-                    onClose={closeSheet}
-                />
-            )}
-        </>
-    );
+        );
+    }
+
+    const options = [
+        { icon: Edit2, label: 'Rename folder', renderSheet: renderRenameSheet },
+        { icon: Trash, label: 'Delete folder', isDestructive: true, onPress: confirmDelete },
+    ];
+    return <OptionsButton label="Folder options" options={options} />;
 }

@@ -7,6 +7,7 @@ import setSavedFolder from '../../../backend/saved/setSavedFolder.js';
 import { isolateText } from '../../helper/joinLabels.js';
 import showError from '../../helper/showError.js';
 import showToast from '../../helper/showToast.js';
+import waitForPaint from '../../helper/waitForPaint.js';
 import { spacing } from '../../theme.js';
 import Button from '../Button.js';
 import Sheet from '../Sheet.js';
@@ -16,18 +17,21 @@ import FolderNameSheet from './FolderNameSheet.js';
 export default function SaveSheet({ post, savedFolderId, onClose }) {
     const [isNaming, setIsNaming] = useState(false);
 
-    async function saveToFolder({ id, name }) {
-        if (id !== savedFolderId) {
-            await setSavedFolder(post, id);
-            showToast(`${savedFolderId ? 'Moved' : 'Saved'} to ${isolateText(name)}`);
+    async function changeFolder(folderId, message) {
+        if (folderId !== savedFolderId) {
+            await setSavedFolder(post, folderId);
+            await waitForPaint();
+            showToast(message);
         }
         onClose();
     }
 
-    async function unsavePost() {
-        await setSavedFolder(post, null);
-        showToast('Removed from Saved');
-        onClose();
+    function saveToFolder({ id, name }) {
+        return changeFolder(id, `${savedFolderId ? 'Moved' : 'Saved'} to ${isolateText(name)}`);
+    }
+
+    function unsavePost() {
+        changeFolder(null, 'Removed from Saved').catch(showError);
     }
 
     if (isNaming) {
@@ -61,16 +65,13 @@ export default function SaveSheet({ post, savedFolderId, onClose }) {
                             label="Unsave"
                             variant="danger"
                             style={styles.action}
-                            onPress={() => unsavePost().catch(showError)}
+                            onPress={unsavePost}
                         />
                     )}
                 </View>
             }
         >
-            <FolderChoices
-                selectedId={savedFolderId}
-                onSelect={(folder) => saveToFolder(folder).catch(showError)}
-            />
+            <FolderChoices selectedId={savedFolderId} onSelect={saveToFolder} />
         </Sheet>
     );
 }

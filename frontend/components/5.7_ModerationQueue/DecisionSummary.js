@@ -8,7 +8,7 @@ import joinLabels from '../../helper/joinLabels.js';
 import { describeDecision, formatHandle } from '../../helper/moderationText.js';
 import { colors, sizes } from '../../theme.js';
 import AppText from '../AppText.js';
-import StatusPill from './StatusPill.js';
+import Tag from '../Tag.js';
 
 const MARKS = {
     dismiss: { Icon: TickCircle, color: colors.success },
@@ -31,7 +31,7 @@ export default function DecisionSummary({ decision }) {
                     {joinLabels(formatElapsedTime(createdAt), `by ${formatHandle(moderator)}`)}
                 </AppText>
             </View>
-            {isUndone && <StatusPill label="Undone" />}
+            {isUndone && <Tag label="Undone" variant="onCard" />}
         </View>
     );
 }

@@ -1,20 +1,14 @@
 /** The "more" button on a comment: delete one's own, remove one from one's post, or report it. */
-import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
-import More from 'iconsax-react-nativejs/dist/esm/More';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
-import { useState } from 'react';
 import deleteComment from '../../../backend/comments/deleteComment.js';
 import runConfirmedAction from '../../helper/runConfirmedAction.js';
 import useSession from '../../hooks/useSession.js';
 import { colors } from '../../theme.js';
-import IconButton from '../IconButton.js';
-import OptionsSheet from '../OptionsSheet.js';
-import ReportSheet from '../report/ReportSheet.js';
+import OptionsButton from '../OptionsButton.js';
+import { createReportOption } from '../report/safetyOptions.js';
 
 export default function CommentOptionsButton({ comment, postAuthorId }) {
     const { userId } = useSession();
-    const [sheetName, setSheetName] = useState(null);
-    const closeSheet = () => setSheetName(null);
     const isOwn = comment.userId === userId;
 
     function confirmDelete() {
@@ -33,37 +27,21 @@ export default function CommentOptionsButton({ comment, postAuthorId }) {
             isDestructive: true,
             onPress: confirmDelete,
         },
-        !isOwn && {
-            icon: Flag,
-            label: 'Report',
-            isDestructive: true,
-            onPress: () => setSheetName('report'),
-        },
+        !isOwn &&
+            createReportOption({
+                title: 'Report comment',
+                targetType: 'comment',
+                targetId: comment.id,
+                member: comment.author,
+            }),
     ];
     return (
-        <>
-            <IconButton
-                icon={More}
-                iconSize={18}
-                color={colors.secondaryText}
-                label={`Options for ${comment.author.handle}'s comment`}
-                onPress={() => setSheetName('options')}
-            />
-            <OptionsSheet
-                isOpen={sheetName === 'options'}
-                title="Comment options"
-                options={options}
-                onClose={closeSheet}
-            />
-            {sheetName === 'report' && (
-                <ReportSheet
-                    title="Report comment"
-                    targetType="comment"
-                    targetId={comment.id}
-                    member={comment.author}
-                    onClose={closeSheet}
-                />
-            )}
-        </>
+        <OptionsButton
+            label={`Options for ${comment.author.handle}'s comment`}
+            title="Comment options"
+            options={options}
+            iconSize={18}
+            color={colors.secondaryText}
+        />
     );
 }

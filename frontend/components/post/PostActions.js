@@ -11,7 +11,7 @@ import PostExtras from './PostExtras.js';
 import SaveButton from './SaveButton.js';
 import ShareButton from './ShareButton.js';
 
-export default function PostActions({ post, like, onOpenComments }) {
+export default function PostActions({ post, onOpenComments }) {
     return (
         <PhotoGradient edge="bottom" style={styles.container}>
             <PostExtras post={post} />
@@ -21,7 +21,7 @@ export default function PostActions({ post, like, onOpenComments }) {
                 </AppText>
             )}
             <View style={styles.actions}>
-                <LikePill like={like} />
+                <LikePill post={post} />
                 <Touchable
                     label={`Comments, ${post.commentCount}`}
                     style={styles.comments}

@@ -1,11 +1,10 @@
 /** One post in the deck. The next card covers its bottom edge. `isActive` lets its media play. */
-import { memo, useRef } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { CARD_ASPECT_RATIO } from '../../../functions/domain/crop.js';
 import useContentWidth from '../../hooks/useContentWidth.js';
-import useDoubleTap from '../../hooks/useDoubleTap.js';
-import usePostLike from '../../hooks/usePostLike.js';
+import useDoubleTapLike from '../../hooks/useDoubleTapLike.js';
 import { colors, motion, radii, sizes } from '../../theme.js';
 import LikeAnimation from './LikeAnimation.js';
 import PostActions from './PostActions.js';
@@ -14,15 +13,7 @@ import PostMedia from './PostMedia.js';
 
 function PostCard({ post, isActive, isDimmed, isLast, onFocus }) {
     const height = useContentWidth() / CARD_ASPECT_RATIO;
-    const like = usePostLike(post);
-    const likeAnimationRef = useRef(null);
-    const handleMediaPress = useDoubleTap({
-        onSingleTap: () => onFocus(post),
-        onDoubleTap() {
-            like.changeLike(true);
-            likeAnimationRef.current.play();
-        },
-    });
+    const { handlePress, likeAnimationRef } = useDoubleTapLike(post, () => onFocus(post));
 
     return (
         <View style={{ height: height - sizes.postOverlap }}>
@@ -31,14 +22,9 @@ function PostCard({ post, isActive, isDimmed, isLast, onFocus }) {
                 aria-label={`Post by ${post.author.handle}`}
                 style={[styles.card, isLast && styles.lastCard, { height }]}
             >
-                <PostMedia
-                    key={post.id}
-                    post={post}
-                    isActive={isActive}
-                    onPress={handleMediaPress}
-                />
+                <PostMedia key={post.id} post={post} isActive={isActive} onPress={handlePress} />
                 <PostByline post={post} />
-                <PostActions post={post} like={like} onOpenComments={() => onFocus(post)} />
+                <PostActions post={post} onOpenComments={() => onFocus(post)} />
                 <LikeAnimation ref={likeAnimationRef} />
                 {isDimmed && (
                     <Animated.View

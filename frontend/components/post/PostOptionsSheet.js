@@ -1,6 +1,5 @@
 /** What the viewer can do with a post: edit or delete their own; unfollow or report another's. */
 import Edit2 from 'iconsax-react-nativejs/dist/esm/Edit2';
-import Flag from 'iconsax-react-nativejs/dist/esm/Flag';
 import Link21 from 'iconsax-react-nativejs/dist/esm/Link21';
 import TagCross from 'iconsax-react-nativejs/dist/esm/TagCross';
 import Trash from 'iconsax-react-nativejs/dist/esm/Trash';
@@ -16,6 +15,8 @@ import useFollowStatus from '../../hooks/useFollowStatus.js';
 import useLiveQuery from '../../hooks/useLiveQuery.js';
 import useSession from '../../hooks/useSession.js';
 import OptionsSheet from '../OptionsSheet.js';
+import { createReportOption } from '../report/safetyOptions.js';
+import EditCaptionSheet from './EditCaptionSheet.js';
 import listGymOptions from './listGymOptions.js';
 
 function confirmDeletePost(postId) {
@@ -38,7 +39,7 @@ function confirmRemoveTag(postId) {
     });
 }
 
-export default function PostOptionsSheet({ post, onEditCaption, onReport, onClose }) {
+export default function PostOptionsSheet({ post, onClose }) {
     const { userId } = useSession();
     const author = useLiveQuery(getProfileQuery(post.authorId)).data ?? post.author;
     const isFollowing = useFollowStatus(author) === 'active';
@@ -51,7 +52,11 @@ export default function PostOptionsSheet({ post, onEditCaption, onReport, onClos
             label: `Unfollow ${author.handle}`,
             onPress: () => confirmUnfollow(author),
         },
-        isOwn && { icon: Edit2, label: 'Edit caption', onPress: onEditCaption },
+        isOwn && {
+            icon: Edit2,
+            label: 'Edit caption',
+            renderSheet: () => <EditCaptionSheet post={post} onClose={onClose} />,
+        },
         { icon: Link21, label: 'Copy link', onPress: () => copyLink(getPostPath(post.id)) },
         post.taggedUserIds.includes(userId) && {
             icon: TagCross,
@@ -65,7 +70,13 @@ export default function PostOptionsSheet({ post, onEditCaption, onReport, onClos
             isDestructive: true,
             onPress: () => confirmDeletePost(post.id),
         },
-        !isOwn && { icon: Flag, label: 'Report', isDestructive: true, onPress: onReport },
+        !isOwn &&
+            createReportOption({
+                title: 'Report post',
+                targetType: 'post',
+                targetId: post.id,
+                member: post.author,
+            }),
     ];
     return <OptionsSheet isOpen title="Post options" options={options} onClose={onClose} />;
 }

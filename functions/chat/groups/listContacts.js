@@ -8,8 +8,9 @@ import { loadMatchedMembers } from './contacts.js';
 
 const schema = searchProfiles.schema.pick({ text: true }).extend({ cursor: cursorSchema });
 
-function loadCandidatePage({ text, cursor }, context) {
-    if (text) return searchProfiles.handler({ text }, context);
+async function loadCandidatePage({ text, cursor }, context) {
+    // Few matches are contacts, so paging on would scan every account that matches.
+    if (text) return { ...(await searchProfiles.handler({ text }, context)), nextCursor: null };
     const input = { userId: context.viewer.id, kind: 'following', cursor };
     return listConnections.handler(input, context);
 }
