@@ -2,17 +2,15 @@
 import { isEqual } from 'es-toolkit/predicate';
 import queryClient from './queryClient.js';
 
+function updateList({ queryKey, state: { data } }, updateItems) {
+    if (!data?.pages) return;
+    const pages = data.pages.map((page) => ({ ...page, items: updateItems(page.items, queryKey) }));
+    if (!isEqual(pages, data.pages)) queryClient.setQueryData(queryKey, { ...data, pages });
+}
+
 export default async function updateCachedLists(filters, updateItems) {
     const queries = queryClient.getQueryCache().findAll(filters);
-    for (const { queryKey, state } of queries) {
-        const pages = state.data?.pages?.map((page) => ({
-            ...page,
-            items: updateItems(page.items, queryKey),
-        }));
-        if (!isEqual(pages, state.data?.pages)) {
-            queryClient.setQueryData(queryKey, { ...state.data, pages });
-        }
-    }
+    queries.forEach((query) => updateList(query, updateItems));
 
     // A request that started before the write would bring the old items back, so it is restarted.
     const fetchingQueries = queries.filter(({ state }) => state.fetchStatus === 'fetching');
