@@ -21,10 +21,12 @@ export default async function uploadEntryFiles(entry, { signal, saveChanges }) {
         if (!uri) throw new UserError('The file is no longer on this phone.');
         if (signal.aborted) throw new Error('The outbox stopped before the upload started.');
 
+        // The name is the key until an operation asks for a new copy by setting another.
+        const { idempotencyKey = file.name } = file;
         const onProgress = (fraction) => setProgress(entry, (index + fraction) / files.length);
         files[index] = {
             ...file,
-            mediaId: await uploadFile(uri, file.kind, { onProgress, signal }),
+            mediaId: await uploadFile(uri, file.kind, { idempotencyKey, onProgress, signal }),
         };
         await saveChanges({ files: [...files] });
     }
