@@ -283,9 +283,6 @@ service cloud.firestore {
 
         match /inboxEntries/{entryId} {
             allow read: if isOwner(resource.data.userId);
-            allow update: if isOwner(resource.data.userId)
-                && changesOnly(['isMuted'])
-                && request.resource.data.isMuted is bool;
         }
 
         // Reactions, viewedBy, notices and unsending go through the server.

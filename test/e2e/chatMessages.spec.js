@@ -25,6 +25,7 @@ import { expect, test } from '../support/fixtures.js';
 import { blockMember } from '../support/social.js';
 
 const TALL_VIEWPORT = { width: 390, height: 1800 };
+const LIST_END_OFFSET = 1e6;
 
 test('two members read, react to, reply to and unsend a message', async ({ openApp }) => {
     const { ana, ben, conversationId } = await createFriendsChat();
@@ -100,6 +101,13 @@ test('a long chat loads older messages on demand', async ({ openApp }) => {
     await sendMessage(ana, conversationId, { body: 'Remember this?', replyToId });
     const [page] = await openChatPages(openApp, conversationId, [ben]);
 
+    function scrollUntilShown(offset, bubble) {
+        return expect(async () => {
+            await getMessageList(page).evaluate((list, top) => (list.scrollTop = top), offset);
+            await expect(bubble).toBeInViewport({ timeout: 500 });
+        }).toPass();
+    }
+
     await test.step('it opens at the newest message', async () => {
         await expect(getButton(page, 'Ana: Remember this?')).toBeInViewport();
     });
@@ -107,10 +115,7 @@ test('a long chat loads older messages on demand', async ({ openApp }) => {
     await test.step('a page of older messages arrives without a jump', async () => {
         const oldestLoaded = getButton(page, 'Ana: Message 72');
         await page.context().setOffline(true);
-        await expect(async () => {
-            await getMessageList(page).evaluate((list) => (list.scrollTop = 0));
-            await expect(oldestLoaded).toBeInViewport({ timeout: 500 });
-        }).toPass();
+        await scrollUntilShown(0, oldestLoaded);
         await expect(page.getByText('Reconnecting')).toBeVisible();
         const { y: initialY } = await oldestLoaded.boundingBox();
 
@@ -122,8 +127,8 @@ test('a long chat loads older messages on demand', async ({ openApp }) => {
     });
 
     await test.step('a reply jumps to a quoted message that is not loaded yet', async () => {
-        await getButton(page, 'Go to the newest message').click();
-        await expect(getButton(page, 'Ana: Remember this?')).toBeInViewport();
+        await scrollUntilShown(LIST_END_OFFSET, getButton(page, 'Ana: Remember this?'));
+        await expect(getButton(page, 'Go to the newest message')).toHaveCount(0);
         await getButton(page, 'Quoted message: Message 3').click();
         await expect(getButton(page, 'Ana: Message 3')).toBeInViewport();
     });
@@ -140,10 +145,8 @@ test('a long chat loads older messages on demand', async ({ openApp }) => {
     });
 
     await test.step('unsending a message far above the viewport changes its quote', async () => {
-        await expect(async () => {
-            await getMessageList(page).evaluate((list) => (list.scrollTop = list.scrollHeight));
-            await expect(getButton(page, 'Ana: Remember this?')).toBeInViewport({ timeout: 500 });
-        }).toPass();
+        await getButton(page, 'Go to the newest message').click();
+        await expect(getButton(page, 'Ana: Remember this?')).toBeInViewport();
         await ana.call('chat', 'unsendMessage', { messageId: replyToId });
         await expect(getButton(page, 'Quoted message: Message unsent')).toBeVisible();
     });
@@ -181,7 +184,7 @@ test('swiping a message to the right starts a reply to it', async ({ openApp }) 
     await page.mouse.move(x + width / 2 + 120, y + height / 2, { steps: 10 });
     await page.mouse.up();
 
-    await expect(page.getByText(/^Replying to .Ana/)).toBeVisible();
+    await expect(page.getByText('Replying to Ana')).toBeVisible();
     await expect(getComposer(page)).toBeFocused();
     await expect(page.getByRole('dialog')).toHaveCount(0);
 });

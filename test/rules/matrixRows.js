@@ -142,7 +142,7 @@ const ROWS = {
         changes: { sequence: 2 },
     },
     inboxEntries: {
-        allowed: { get: OWNER, list: OWNER, update: OWNER },
+        allowed: { get: OWNER, list: OWNER },
         changes: { isMuted: true },
     },
     messages: {

@@ -1,24 +1,11 @@
-/** The rows of a chat. An unchanged row keeps its identity, so the list does not render it again. */
-import { isEqual } from 'es-toolkit';
+/** The rows of a chat, with the unread separator and the receipt. */
 import { useMemo, useState } from 'react';
 import getReadersQuery from '../../../backend/chat/getReadersQuery.js';
 import { isMessageUnread } from '../../../functions/domain/chat.js';
 import buildMessageRows from '../../helper/chat/buildMessageRows.js';
 import { describeReceipt } from '../../helper/chat/conversationText.js';
+import createRowCache from '../../helper/chat/createRowCache.js';
 import useLiveList from '../useLiveList.js';
-
-/** Returns a function that replaces each row with the equal one from its previous call. */
-function createRowCache() {
-    let rowsById = new Map();
-    return function reuseRows(rows) {
-        const reusedRows = rows.map((row) => {
-            const previousRow = rowsById.get(row.id);
-            return isEqual(previousRow, row) ? previousRow : row;
-        });
-        rowsById = new Map(reusedRows.map((row) => [row.id, row]));
-        return reusedRows;
-    };
-}
 
 function findFirstUnread(messages, conversation) {
     if (conversation.unreadCount === 0 || conversation.isRequest) return undefined;
