@@ -1,3 +1,4 @@
+import createDocuments from '../../dev/seed/createDocuments.js';
 import movePosition from '../../dev/seed/movePosition.js';
 import { HOUR_MS, MINUTE_MS } from '../../functions/domain/time.js';
 import { clickButton, expectHome, getField } from '../support/accountPages.js';
@@ -113,6 +114,17 @@ test('a member chooses a gym, turns discovery on, asks for a spot and checks out
     await expect(getTrainingNow(page)).toContainText('No one is showing');
     await page.goto('/check-ins');
     await expect(getLink(page, `${gym.name}, 1 min`)).toBeVisible();
+});
+
+test('a past check-in at a deleted gym does not open a page', async ({ openApp }) => {
+    const member = await createMember();
+    const at = new Date();
+    const fields = { userId: member.id, gymId: null, gymName: 'Deleted gym', at, endedAt: at };
+    await createDocuments([{ path: `checkIns/${member.id}`, ...fields }]);
+
+    const page = await openApp(member, '/check-ins');
+
+    await expect(getLink(page, 'Deleted gym')).toBeDisabled();
 });
 
 test('a member becomes a trainer, and the gym removes the affiliation', async ({ openApp }) => {

@@ -174,7 +174,7 @@ describe('a card', () => {
 });
 
 describe('filters apply both ways', () => {
-    const position = createUniquePosition();
+    const position = { lat: 48, lng: 0 };
 
     test.each([
         [
@@ -194,7 +194,7 @@ describe('filters apply both ways', () => {
     });
 
     test('daters 40 km apart who both want 50 see the band 10+', async () => {
-        const anaPosition = createUniquePosition();
+        const anaPosition = { lat: 48, lng: 10 };
         const { ana, ben } = await createDaterPair(
             { position: anaPosition, maxKm: 50 },
             { position: moveNorth(anaPosition, 40), maxKm: 50 },
@@ -297,7 +297,7 @@ describe('a swipe is refused', () => {
 });
 
 test('a batch in a dense area takes one query', async () => {
-    const dater = await createDater({ maxKm: 50 });
+    const dater = await createDater({ position: { lat: 48, lng: 20 }, maxKm: 50 });
     await copyDater(dater, Array(12).fill({}));
 
     const requests = await recordFirestoreRequests(() =>
@@ -321,7 +321,7 @@ describe('among 130 cards of which 120 are swiped', () => {
     }
 
     beforeAll(async () => {
-        dater = await createDater({ maxKm: 50 });
+        dater = await createDater({ position: { lat: 48, lng: 30 }, maxKm: 50 });
         // The unswiped cards are in the outer band, which is read last.
         const overridesList = range(130).map((index) => ({
             position: moveNorth(dater.position, index < 120 ? index % 10 : 45),

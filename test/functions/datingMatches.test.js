@@ -46,6 +46,13 @@ test('a mutual like gives both members one match and one chat', async () => {
     ]);
 });
 
+test('marking matches as seen stores the time on the dating profile', async () => {
+    const dater = await createDater();
+    await dater.call('dating', 'markMatchesSeen', { seenUntil: 5 });
+
+    expect(await readDocument(`datingProfiles/${dater.id}`)).toMatchObject({ matchesSeenUntil: 5 });
+});
+
 test('a repeated like creates no second chat and sends no second push', async () => {
     const { ana, ben, anaCard, conversationId } = await createMatchedPair();
     await swipeCard(ben, anaCard);

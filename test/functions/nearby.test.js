@@ -19,7 +19,6 @@ import {
     checkIn,
     createGym,
     createMemberAt,
-    createUniquePosition,
     setDiscoverable,
 } from '../support/gyms.js';
 import { createMember } from '../support/members.js';
@@ -27,16 +26,17 @@ import { listIds } from '../support/social.js';
 
 const EAST = 90;
 const WEST = 270;
+const DEGREES_BETWEEN_TESTS = 5;
 
 let viewer;
-let origin;
+let origin = { lat: 60, lng: -170 };
 
 beforeAll(async () => {
     viewer = await createMember();
 });
 
 beforeEach(() => {
-    origin = createUniquePosition();
+    origin = { ...origin, lng: origin.lng + DEGREES_BETWEEN_TESTS };
 });
 
 function listNearbyIds(position, radiusKm, member = viewer) {

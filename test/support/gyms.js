@@ -7,7 +7,10 @@ import { getParentCell } from '../../functions/domain/grid.js';
 import { adminDb } from './admin.js';
 import { createMember } from './members.js';
 
-/** Tests share a database, so each one uses its own random point on the globe. */
+/**
+ * Tests share a database, so each one uses its own random point south of 45° north. A test with a
+ * wide radius could still reach another's point, and uses a fixed one further north.
+ */
 export function createUniquePosition() {
     return { lat: random(-60, 45), lng: random(-170, 170) };
 }

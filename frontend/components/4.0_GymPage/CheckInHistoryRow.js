@@ -1,4 +1,4 @@
-/** One of the member's own check-ins. It opens the gym. */
+/** One of the member's own check-ins. It opens the gym, unless that was deleted. */
 import dayjs from 'dayjs';
 import LocationTick from 'iconsax-react-nativejs/dist/esm/LocationTick';
 import { StyleSheet } from 'react-native';
@@ -26,6 +26,8 @@ export default function CheckInHistoryRow({ checkIn, now }) {
             label={gymName}
             description={joinLabels(dayjs(at).format(dateFormat), CATEGORY_LABELS[category])}
             value={isCheckInOpen(checkIn, now) ? 'Now' : formatDuration(checkIn)}
+            disabled={!gymId}
+            hasChevron={Boolean(gymId)}
             style={styles.row}
             onPress={() => openMember({ id: gymId, type: 'gym' })}
         />

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import getGymNameQuery from '../../../backend/accounts/getGymNameQuery.js';
+import { getGymQuery } from '../../../backend/gyms/gymQueries.js';
 import FieldButton from '../FieldButton.js';
 import FieldFrame from '../FieldFrame.js';
 import GymPicker from '../pickers/GymPicker.js';
@@ -17,8 +17,8 @@ export default function HomeGymField({ control }) {
     } = useController({ control, name: 'homeGymId' });
     const [isPickerOpen, setIsPickerOpen] = useState(false);
     const [pickedGym, setPickedGym] = useState(null);
-    const { data: storedName } = useQuery({
-        ...getGymNameQuery(gymId),
+    const { data: storedGym } = useQuery({
+        ...getGymQuery(gymId),
         enabled: gymId !== null && pickedGym === null,
     });
 
@@ -27,7 +27,7 @@ export default function HomeGymField({ control }) {
         onChange(gym?.id ?? null);
     }
 
-    const text = gymId ? (pickedGym?.name ?? storedName ?? 'Your gym') : 'Find your gym';
+    const text = gymId ? (pickedGym?.name ?? storedGym?.name ?? 'Your gym') : 'Find your gym';
     return (
         <FieldFrame label={LABEL} hint="Optional. Other members can see it." error={error?.message}>
             <FieldButton
