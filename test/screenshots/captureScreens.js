@@ -1,77 +1,53 @@
-/** Saves each screen at both phone sizes, and prints its accessibility and console errors. */
-import AxeBuilder from '@axe-core/playwright';
+/** Runs the tours, a few at a time, and prints their problems. */
 import { chromium } from '@playwright/test';
-import { getContextOptions, getLaunchOptions } from '../support/browser.js';
-import { getGeolocationOptions } from '../support/gyms.js';
-import listScreens from './listScreens.js';
-import loadSeededTown from './loadSeededTown.js';
+import { flatMapAsync } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
+import { getLaunchOptions } from '../support/browser.js';
+import captureTour, { OUTPUT_DIRECTORY } from './captureTour.js';
+import listSignedOutTours from './tours/0_signedOut.js';
+import listChatTours from './tours/1_chat.js';
+import listCreateTours from './tours/1_create.js';
+import listHomeTours from './tours/1_home.js';
+import listExploreTours from './tours/2_explore.js';
+import listProgressTours from './tours/3_progress.js';
+import listMeetTours from './tours/4_meet.js';
+import listYouTours from './tours/5_you.js';
+import listStateTours from './tours/states.js';
+import listStressTours from './tours/stress.js';
 
-const OUTPUT_DIRECTORY = '.local/screenshots';
-const VIEWPORTS = [
-    { width: 390, height: 844 },
-    { width: 320, height: 568 },
+const PARALLEL_TOUR_COUNT = 4;
+
+// The longest tours are first, so that the parallel runs end together.
+const TOUR_LISTS = [
+    listStressTours,
+    listStateTours,
+    listCreateTours,
+    listHomeTours,
+    listChatTours,
+    listYouTours,
+    listMeetTours,
+    listProgressTours,
+    listExploreTours,
+    listSignedOutTours,
 ];
-const FAILING_IMPACTS = ['serious', 'critical'];
-const ANIMATION_MS = 700;
-const LOADING_INDICATOR = '[role=progressbar][aria-label^=Loading]';
 
-async function waitUntilSettled(page) {
-    await page.waitForFunction(
-        (selector) => document.querySelector('[role=main]') && !document.querySelector(selector),
-        LOADING_INDICATOR,
-    );
-    await page.waitForTimeout(ANIMATION_MS);
-}
-
-async function listViolations(page) {
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    return violations
-        .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
-        .map(({ id, nodes }) => `axe ${id}: ${nodes[0].html}`);
-}
-
-/** Resolves with the screen's problems. */
-async function captureScreen(page, { name, path, buttons = [], isServerDown }) {
-    const problems = [];
-    page.on('pageerror', (error) => problems.push(error.message));
-    page.on('console', (message) => {
-        if (message.type() === 'error' && !isServerDown) problems.push(message.text());
-    });
-    if (isServerDown) await page.route('**/api-*', (route) => route.abort());
-
-    await page.goto(path);
-    for (const buttonName of buttons) {
-        await page.getByRole('button', { name: buttonName }).first().click();
-    }
-    for (const viewport of VIEWPORTS) {
-        await page.setViewportSize(viewport);
-        await waitUntilSettled(page);
-        await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${viewport.width}/${name}.png` });
-    }
-    return [...problems, ...(await listViolations(page))];
-}
-
-/** Captures the screens whose names contain one of `filters`, or all. Resolves with the problem count. */
-export default async function captureScreens(filters) {
-    const town = await loadSeededTown();
-    const screens = listScreens(town).filter(
+/** Runs the tours whose names contain one of `filters`, or all. Resolves with the problem count. */
+export default async function captureScreens(town, filters) {
+    const tours = TOUR_LISTS.flatMap((listTours) => listTours(town)).filter(
         ({ name }) => filters.length === 0 || filters.some((filter) => name.includes(filter)),
     );
     const browser = await chromium.launch(getLaunchOptions());
-    let problemCount = 0;
-    for (const screen of screens) {
-        const context = await browser.newContext({
-            ...getContextOptions(screen.member),
-            ...getGeolocationOptions(town.gymPosition),
-        });
-        const problems = await captureScreen(await context.newPage(), screen).catch((error) => [
-            error.message,
-        ]);
-        await context.close();
-        console.log([screen.name, ...problems].join('\n    '));
-        problemCount += problems.length;
+
+    async function runTour(tour) {
+        const position = tour.member?.position ?? town.gymPosition;
+        const tourProblems = await captureTour(browser, tour, position);
+        console.log([tour.name, ...tourProblems].join('\n    '));
+        return tourProblems;
     }
+
+    const problems = await flatMapAsync(tours, runTour, { concurrency: PARALLEL_TOUR_COUNT });
     await browser.close();
-    console.log(`\n${screens.length} screens in ${OUTPUT_DIRECTORY}, ${problemCount} problems`);
-    return problemCount;
+    const captureCount = sumBy(tours, ({ captures }) => Object.keys(captures).length);
+    console.log(`\n${captureCount} captures in ${OUTPUT_DIRECTORY}, ${problems.length} problems`);
+    return problems.length;
 }

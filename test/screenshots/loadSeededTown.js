@@ -1,9 +1,8 @@
-/** Signs in the seeded logins, and finds the ids that the screens' paths need. */
+/** Signs in the seeded logins, and finds the ids that the tours' paths need. */
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import readJson from '../../dev/seed/readJson.js';
 import { adminDb, readDocument } from '../support/admin.js';
 import { createClient } from '../support/clients.js';
-import { createMember, registerAccount } from '../support/members.js';
 
 async function signInAs({ role, email, password }) {
     const client = createClient();
@@ -11,35 +10,31 @@ async function signInAs({ role, email, password }) {
     return [role, { ...client, id: user.uid }];
 }
 
-async function createBannedMember() {
-    const member = await createMember();
-    await adminDb.doc(`users/${member.id}`).update({ status: 'banned' });
-    return member;
-}
-
-async function listOwnedDocuments(collectionName, member) {
-    return (await adminDb.collection(collectionName).where('userId', '==', member.id).get()).docs;
+async function findDocumentId(collectionName, fields) {
+    const query = Object.entries(fields).reduce(
+        (filtered, [field, value]) => filtered.where(field, '==', value),
+        adminDb.collection(collectionName),
+    );
+    return (await query.limit(1).get()).docs[0].id;
 }
 
 export default async function loadSeededTown() {
     const logins = Object.fromEntries(
         await Promise.all(readJson('../accounts.json').map(signInAs)),
     );
-    const inboxEntries = await listOwnedDocuments('inboxEntries', logins.member);
-    const [folder] = await listOwnedDocuments('saveFolders', logins.member);
-    const findConversationId = (predicate) =>
-        inboxEntries.map((entry) => entry.data()).find(predicate).conversationId;
-
+    const { dater, trainer, gym } = logins;
     return {
         ...logins,
-        newMember: await createMember(),
-        onboardingAccount: await registerAccount(),
-        bannedMember: await createBannedMember(),
-        gymPosition: await readDocument(`gyms/${logins.gym.id}`),
-        chatId: findConversationId(
-            ({ kind, members }) => kind === 'direct' && members[0].id === logins.dater.id,
-        ),
-        groupId: findConversationId(({ kind }) => kind === 'group'),
-        folderId: folder.id,
+        gymPosition: await readDocument(`gyms/${gym.id}`),
+        privateMemberId: await findDocumentId('profiles', { handle: 'maeve.oc' }),
+        taggedPostId: await findDocumentId('posts', {
+            authorId: dater.id,
+            musicTrackId: 'heavy-single',
+        }),
+        reelId: await findDocumentId('posts', { authorId: dater.id, type: 'reel' }),
+        transformationId: await findDocumentId('posts', {
+            authorId: trainer.id,
+            type: 'transformation',
+        }),
     };
 }

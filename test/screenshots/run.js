@@ -11,6 +11,9 @@ import startStack, {
 } from '../../dev/stack/startStack.js';
 import { exportWebBuild, serveWebBuild } from '../support/webBuild.js';
 import captureScreens from './captureScreens.js';
+import createExtraMembers from './createExtraMembers.js';
+import createStressContent from './createStressContent.js';
+import loadSeededTown from './loadSeededTown.js';
 
 runProgram(async () => {
     await checkStackRequirements();
@@ -21,5 +24,11 @@ runProgram(async () => {
     await Promise.all([seedTown(), exportWebBuild(webDirectory)]);
     await warmFunctions();
     await serveWebBuild(webDirectory);
-    return (await captureScreens(process.argv.slice(2))) === 0 ? 0 : 1;
+    const [seededTown, extraMembers, stress] = await Promise.all([
+        loadSeededTown(),
+        createExtraMembers(),
+        createStressContent(),
+    ]);
+    const town = { ...seededTown, ...extraMembers, stress };
+    return (await captureScreens(town, process.argv.slice(2))) === 0 ? 0 : 1;
 });
