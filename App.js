@@ -38,7 +38,6 @@ export default function App({ services }) {
     // With a userId, the account was not in storage and is being read from the server.
     if (!isRestored) return userId ? <ScreenSpinner /> : null;
 
-    const stage = getStage(user);
     return (
         <GestureHandlerRootView>
             <SafeAreaProvider>
@@ -49,7 +48,7 @@ export default function App({ services }) {
                             <ErrorBoundary
                                 onError={(error) => recordCrash(error, { source: 'render' })}
                             >
-                                <RootNavigator key={`${stage}:${user?.id}`} stage={stage} />
+                                <RootNavigator stage={getStage(user)} userId={user?.id} />
                             </ErrorBoundary>
                             <DialogHost />
                             <ToastHost />

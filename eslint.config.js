@@ -15,6 +15,10 @@ const FIREBASE_CLIENT = {
     regex: '^firebase(/|$)',
     message: 'Only backend/ and firebase.config.js import the Firebase client.',
 };
+const FIRESTORE_SDK = {
+    regex: '^firebase/firestore',
+    message: "A static import adds the SDK to the web's first script. Use backend/firebase/.",
+};
 const FIREBASE_SERVER = {
     regex: '^(firebase-admin|firebase-functions|node:)',
     message: 'This file is bundled into the app and cannot import server modules.',
@@ -105,7 +109,7 @@ export default defineConfig([
     },
     { files: ['test/**'], ignores: ['test/e2e/**'], languageOptions: { globals: globals.jest } },
     { files: ['functions/**'], rules: restrictImports(FIREBASE_CLIENT) },
-    { files: ['backend/**'], rules: restrictImports(FIREBASE_SERVER) },
+    { files: ['backend/**'], rules: restrictImports(FIREBASE_SERVER, FIRESTORE_SDK) },
     {
         files: ['App.js', 'frontend/**', 'functions/domain/**'],
         rules: restrictImports(FIREBASE_CLIENT, FIREBASE_SERVER),

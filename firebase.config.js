@@ -2,9 +2,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { initializeApp } from 'firebase/app';
 import { browserLocalPersistence, getReactNativePersistence, initializeAuth } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { Platform } from 'react-native';
+import waitForFirstPaint from './backend/device/waitForFirstPaint.js';
+
+/** The first screen renders from storage, so it does not wait for the largest library. */
+async function loadFirestore(app) {
+    await waitForFirstPaint();
+    const sdk = await import('firebase/firestore');
+    return { ...sdk, db: sdk.getFirestore(app) };
+}
 
 export default function createFirebase(config) {
     const app = initializeApp(config);
@@ -12,7 +19,7 @@ export default function createFirebase(config) {
         Platform.OS === 'web' ? browserLocalPersistence : getReactNativePersistence(AsyncStorage);
     return {
         auth: initializeAuth(app, { persistence }),
-        db: getFirestore(app),
         functions: getFunctions(app),
+        loadFirestore: () => loadFirestore(app),
     };
 }

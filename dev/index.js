@@ -20,8 +20,7 @@ const host = appUrl.hostname;
 const ports = getPorts(Number(appUrl.port) - DEFAULT_PORTS.app);
 const standInsUrl = `http://${host}:${ports.standIns}`;
 
-const firebase = createFirebase(FIREBASE_CONFIG);
-connectEmulators(firebase, { host, ports });
+const firebase = connectEmulators(createFirebase(FIREBASE_CONFIG), { host, ports });
 
 const services = {
     firebase,

@@ -1,5 +1,4 @@
 /** Live lists of conversations. In the app, a conversation is the member's own inbox entry. */
-import { limit, orderBy, where } from 'firebase/firestore';
 import queryClient from '../cache/queryClient.js';
 import watchRecords from '../firebase/watchRecords.js';
 
@@ -8,21 +7,21 @@ const INBOX_PAGE_SIZE = 25;
 const MAX_UNREAD_CONVERSATIONS = 100;
 
 const FOLDER_FILTERS = {
-    all: where('isRequest', '==', false),
-    groups: where('kind', '==', 'group'),
-    requests: where('isRequest', '==', true),
+    all: ['isRequest', '==', false],
+    groups: ['kind', '==', 'group'],
+    requests: ['isRequest', '==', true],
 };
 
 const toConversation = (inboxEntry) => ({ ...inboxEntry, id: inboxEntry.conversationId });
 
-function createQuery(userId, { name, constraints, ...options }) {
+function createQuery(userId, { name, filters, orderField, ...options }) {
     return {
         queryKey: [KEY_PREFIX, name],
         toItem: toConversation,
         subscribe: (maxCount, observer) =>
             watchRecords(
                 'inboxEntries',
-                [where('userId', '==', userId), ...constraints, limit(maxCount)],
+                { filters: [['userId', '==', userId], ...filters], orderField, maxCount },
                 observer,
             ),
         ...options,
@@ -33,7 +32,8 @@ function createQuery(userId, { name, constraints, ...options }) {
 export function getInboxQuery(userId, folder) {
     return createQuery(userId, {
         name: folder,
-        constraints: [FOLDER_FILTERS[folder], orderBy('activityAt', 'desc')],
+        filters: [FOLDER_FILTERS[folder]],
+        orderField: 'activityAt',
         pageSize: INBOX_PAGE_SIZE,
         meta: { isPinned: folder === 'all' },
     });
@@ -42,12 +42,8 @@ export function getInboxQuery(userId, folder) {
 export function getUnreadConversationsQuery(userId) {
     return createQuery(userId, {
         name: 'unread',
-        constraints: [
-            FOLDER_FILTERS.all,
-            where('isMuted', '==', false),
-            where('unreadCount', '>', 0),
-            orderBy('unreadCount', 'desc'),
-        ],
+        filters: [FOLDER_FILTERS.all, ['isMuted', '==', false], ['unreadCount', '>', 0]],
+        orderField: 'unreadCount',
         pageSize: MAX_UNREAD_CONVERSATIONS,
     });
 }
@@ -56,7 +52,7 @@ export function getUnreadConversationsQuery(userId) {
 export function getConversationQuery(userId, conversationId) {
     return createQuery(userId, {
         name: { conversationId },
-        constraints: [where('conversationId', '==', conversationId)],
+        filters: [['conversationId', '==', conversationId]],
         pageSize: 1,
     });
 }

@@ -1,5 +1,5 @@
 /** Creates a queued message, after its direct chat and its attachment. Every step is idempotent. */
-import { TEXT_ONLY_MESSAGE } from '../../functions/domain/chatSchemas.js';
+import { TEXT_ONLY_MESSAGE } from '../../functions/domain/chat.js';
 import UserError from '../../functions/domain/UserError.js';
 import callAction from '../firebase/callAction.js';
 import createRecord from '../firebase/createRecord.js';

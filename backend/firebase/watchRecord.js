@@ -1,16 +1,11 @@
 /** Listens to a document, reporting only what the server confirmed. Returns the unsubscribe. */
-import { onSnapshot } from 'firebase/firestore';
 import { toRecord } from '../../functions/domain/records.js';
-import getDocumentRef from './getDocumentRef.js';
+import watchSnapshots from './watchSnapshots.js';
 
 export default function watchRecord(path, onRecord, onError) {
-    return onSnapshot(
-        getDocumentRef(path),
-        { includeMetadataChanges: true },
-        (snapshot) => {
-            // Offline, the SDK's empty cache reports every document as missing.
-            if (!snapshot.metadata.fromCache) onRecord(toRecord(snapshot));
-        },
-        onError,
-    );
+    function handleSnapshot(snapshot) {
+        // Offline, the SDK's empty cache reports every document as missing.
+        if (!snapshot.metadata.fromCache) onRecord(toRecord(snapshot));
+    }
+    return watchSnapshots(({ db, doc }) => doc(db, path), handleSnapshot, onError);
 }

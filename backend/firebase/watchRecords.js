@@ -1,12 +1,12 @@
 /** Listens to a query, reporting only what the server confirmed. Returns the unsubscribe. */
-import { collection, onSnapshot, query } from 'firebase/firestore';
 import { toRecord } from '../../functions/domain/records.js';
-import { getFirebase } from '../services/registry.js';
+import buildQuery from './buildQuery.js';
 import subscribeWithBackoff from './subscribeWithBackoff.js';
+import watchSnapshots from './watchSnapshots.js';
 
 /** @param observer `{ onData(records), onDisconnect(), onDenied(error) }` */
-export default function watchRecords(collectionName, constraints, observer) {
-    const recordsQuery = query(collection(getFirebase().db, collectionName), ...constraints);
+export default function watchRecords(collectionName, queryOptions, observer) {
+    const createQuery = (firestore) => buildQuery(firestore, collectionName, queryOptions);
 
     function subscribe(onData, onError) {
         function handleSnapshot({ docs, metadata }) {
@@ -14,7 +14,7 @@ export default function watchRecords(collectionName, constraints, observer) {
             if (metadata.fromCache) observer.onDisconnect();
             else onData(docs.map(toRecord));
         }
-        return onSnapshot(recordsQuery, { includeMetadataChanges: true }, handleSnapshot, onError);
+        return watchSnapshots(createQuery, handleSnapshot, onError);
     }
 
     return subscribeWithBackoff(subscribe, observer);

@@ -1,5 +1,4 @@
 /** The queries of check-ins: the member's own, training now, and a gym's totals. */
-import { where } from 'firebase/firestore';
 import { MINUTE_MS, SECOND_MS } from '../../functions/domain/time.js';
 import callAction from '../firebase/callAction.js';
 import fetchPage from '../firebase/fetchPage.js';
@@ -15,7 +14,7 @@ export function getActiveCheckInQuery(userId) {
 }
 
 export function getCheckInHistoryQuery(userId, pageSize = HISTORY_PAGE_SIZE) {
-    const filters = [where('userId', '==', userId)];
+    const filters = [['userId', '==', userId]];
     return {
         queryKey: ['checkIns', 'history', pageSize],
         fetchPage: (cursor) =>

@@ -1,9 +1,10 @@
 /** Turns one kind of push notification on or off, on all of the member's devices. */
-import { arrayRemove, arrayUnion } from 'firebase/firestore';
 import updateSettings from '../accounts/updateSettings.js';
+import loadFirestore from '../firebase/loadFirestore.js';
 
-export default function setNotificationEnabled(kind, isEnabled) {
-    return updateSettings({
+export default async function setNotificationEnabled(kind, isEnabled) {
+    const { arrayRemove, arrayUnion } = await loadFirestore();
+    await updateSettings({
         mutedNotificationKinds: isEnabled ? arrayRemove(kind) : arrayUnion(kind),
     });
 }

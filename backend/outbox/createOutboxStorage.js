@@ -1,6 +1,6 @@
 /** Stores each outbox entry under its own AsyncStorage key, with copies of its files. */
 import { sortBy } from 'es-toolkit/array';
-import * as z from 'zod';
+import { isPlainObject } from 'es-toolkit/predicate';
 import {
     getAccountKey,
     listStoredKeys,
@@ -11,18 +11,21 @@ import {
 import localFiles from '../device/localFiles.js';
 import operations from './operations.js';
 
-const storedEntrySchema = z.looseObject({
-    type: z.enum(Object.keys(operations)),
-    sequence: z.int(),
-    state: z.enum(['pending', 'failed']),
-    payload: z.looseObject({}),
-    files: z.array(z.looseObject({ name: z.string() })),
-});
+// Not a zod schema, because this runs before the first paint and a browser loads zod after it.
+function isSendable({ type, sequence, state, payload, files }) {
+    return (
+        Object.hasOwn(operations, type) &&
+        Number.isInteger(sequence) &&
+        ['pending', 'failed'].includes(state) &&
+        isPlainObject(payload) &&
+        files.every(({ name }) => typeof name === 'string')
+    );
+}
 
 /** Returns null for an entry that is unreadable or of an unknown type. It stays in storage. */
 function readEntry(key) {
     return readStoredValue(key)
-        .then((entry) => storedEntrySchema.parse(entry))
+        .then((entry) => (isSendable(entry) ? entry : null))
         .catch(() => null);
 }
 

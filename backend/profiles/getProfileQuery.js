@@ -3,14 +3,13 @@
  * follow of them) and `followerStatus` (theirs of the viewer): none, requested or active.
  */
 import { noop } from 'es-toolkit/function';
-import { idSchema } from '../../functions/domain/commonSchemas.js';
-import { joinIds } from '../../functions/domain/records.js';
+import { ID_PATTERN, joinIds } from '../../functions/domain/records.js';
 import queryClient from '../cache/queryClient.js';
 import watchRecord from '../firebase/watchRecord.js';
 import sessionStore from '../session/sessionStore.js';
 
 function watchProfile(userId, onProfile, onError) {
-    if (!idSchema.safeParse(userId).success) {
+    if (!userId || !ID_PATTERN.test(userId)) {
         onProfile(null);
         return noop;
     }

@@ -1,18 +1,15 @@
 /** Outbox operations on folders and saves. */
-import { serverTimestamp } from 'firebase/firestore';
-import { FORMAT_VERSION, joinIds } from '../../functions/domain/records.js';
-import commitWrites from '../firebase/commitWrites.js';
+import { joinIds } from '../../functions/domain/records.js';
 import createRecord from '../firebase/createRecord.js';
 import deleteRecord from '../firebase/deleteRecord.js';
-import getDocumentRef from '../firebase/getDocumentRef.js';
+import setRecord from '../firebase/setRecord.js';
 import updateRecord from '../firebase/updateRecord.js';
 import cacheSavedWrite from './cacheSavedWrite.js';
 
 function commitSave({ id: postId, userId, payload: { folderId } }) {
     const path = `savedItems/${joinIds(postId, userId)}`;
     if (!folderId) return deleteRecord(path);
-    const save = { v: FORMAT_VERSION, userId, postId, folderId, createdAt: serverTimestamp() };
-    return commitWrites((transaction) => transaction.set(getDocumentRef(path), save));
+    return setRecord(path, { userId, postId, folderId });
 }
 
 function createOperation({ commit, ...messages }) {

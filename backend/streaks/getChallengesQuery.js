@@ -1,11 +1,10 @@
 /** The paged query of a member's own challenges, newest first. */
-import { where } from 'firebase/firestore';
 import fetchPage from '../firebase/fetchPage.js';
 
 const PAGE_SIZE = 12;
 
 export default function getChallengesQuery(userId) {
-    const filters = [where('userId', '==', userId)];
+    const filters = [['userId', '==', userId]];
     return {
         queryKey: ['challenges', userId],
         fetchPage: (cursor) =>

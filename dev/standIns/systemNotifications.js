@@ -1,9 +1,10 @@
 /** Shows notifications in the phone's notification tray. A browser has only the in-app badges. */
 import * as Linking from 'expo-linking';
-import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 const HAS_NOTIFICATION_TRAY = Platform.OS !== 'web';
+// Expo removes this `require` from a web export.
+const Notifications = Platform.OS === 'web' ? null : require('expo-notifications');
 
 if (HAS_NOTIFICATION_TRAY) {
     Notifications.setNotificationHandler({

@@ -3,6 +3,11 @@
  * its route's name. This is one module because Expo moves whatever two dynamic imports share into
  * a script that loads before the first paint.
  */
+export { default as SaveSheet } from '../components/5.2_Saved/SaveSheet.js';
+export { default as ConfirmEmailSheet } from '../components/auth/ConfirmEmailSheet.js';
+export { default as ShareSheet } from '../components/chat/ShareSheet.js';
+export { default as CommentsSheet } from '../components/post/CommentsSheet.js';
+export { default as PostOptionsSheet } from '../components/post/PostOptionsSheet.js';
 export { default as MemberListeners } from '../navigation/MemberListeners.js';
 export { default as Join } from '../screens/0.1_Join.js';
 export { default as SignIn } from '../screens/0.2_SignIn.js';
@@ -13,6 +18,12 @@ export { default as Banned } from '../screens/0.6_Banned.js';
 export { default as CommunityRules } from '../screens/0.7_CommunityRules.js';
 export { default as Privacy } from '../screens/0.8_Privacy.js';
 export { default as Support } from '../screens/0.9_Support.js';
+export { default as Inbox } from '../screens/1.1_Inbox.js';
+export { default as NewGroup } from '../screens/1.1.1_NewGroup.js';
+export { default as Conversation } from '../screens/1.2_Conversation.js';
+export { default as ChatPhoto } from '../screens/1.2.1_ChatPhoto.js';
+export { default as ViewOncePhoto } from '../screens/1.2.2_ViewOncePhoto.js';
+export { default as GroupSettings } from '../screens/1.3_GroupSettings.js';
 export { default as Create } from '../screens/1.4_Create.js';
 export { default as Editor } from '../screens/1.5_Editor.js';
 export { default as PostDetails } from '../screens/1.5.1_PostDetails.js';
@@ -29,6 +40,10 @@ export { default as Search } from '../screens/2.5_Search.js';
 export { default as Progress } from '../screens/3_Progress.js';
 export { default as MetricHistory } from '../screens/3.3_MetricHistory.js';
 export { default as Meet } from '../screens/4_Meet.js';
+export { default as Gym } from '../screens/4.0_GymPage.js';
+export { default as GymPosts } from '../screens/4.0.2_GymPosts.js';
+export { default as CheckInHistory } from '../screens/4.0.3_CheckInHistory.js';
+export { default as TrainingNow } from '../screens/4.0.4_TrainingNow.js';
 export { default as Matches } from '../screens/4.3_Matches.js';
 export { default as DatingProfile } from '../screens/4.4_DatingProfile.js';
 export { default as You } from '../screens/5_You.js';
@@ -38,6 +53,12 @@ export { default as Saved } from '../screens/5.2_Saved.js';
 export { default as SavedFolder } from '../screens/5.2.1_SavedFolder.js';
 export { default as SavedPosts } from '../screens/5.2.2_SavedPosts.js';
 export { default as Settings } from '../screens/5.3_Settings.js';
+export { default as TrainerEditor } from '../screens/5.4_TrainerEditor.js';
+export { default as GymAdmin } from '../screens/5.5_GymAdmin.js';
+export { default as EditGym } from '../screens/5.5.1_EditGym.js';
+export { default as GymTrainers } from '../screens/5.5.2_GymTrainers.js';
+export { default as HiddenPosts } from '../screens/5.5.3_HiddenPosts.js';
+export { default as Collaborations } from '../screens/5.5.4_Collaborations.js';
 export { default as BlockedUsers } from '../screens/5.6_BlockedUsers.js';
 export { default as ModerationQueue } from '../screens/5.7_ModerationQueue.js';
 export { default as ModerationReview } from '../screens/5.7.1_ModerationReview.js';

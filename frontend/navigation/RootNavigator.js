@@ -1,4 +1,4 @@
-/** The root stack of one session stage. App remounts it when the stage changes. */
+/** The root stack. It starts afresh for each session stage and each account. */
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
@@ -9,6 +9,7 @@ import { colors } from '../theme.js';
 import createLinking from './createLinking.js';
 import renderScreenLayout from './renderScreenLayout.js';
 import routesByStage from './routesByStage.js';
+import usePendingLink from './usePendingLink.js';
 
 const THEME = {
     ...DefaultTheme,
@@ -21,13 +22,22 @@ const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 const Stack = createNativeStackNavigator();
 
-export default function RootNavigator({ stage }) {
+export default function RootNavigator({ stage, userId }) {
     const routes = routesByStage[stage];
-    const linking = useMemo(() => createLinking(routes), [routes]);
+    const getInitialURL = usePendingLink(stage);
+    const linking = useMemo(
+        () => ({ ...createLinking(routes), getInitialURL }),
+        [routes, getInitialURL],
+    );
     const MemberListeners = useDeferredComponents().data?.MemberListeners;
 
     return (
-        <NavigationContainer theme={THEME} linking={linking} documentTitle={DOCUMENT_TITLE}>
+        <NavigationContainer
+            key={`${stage}:${userId}`}
+            theme={THEME}
+            linking={linking}
+            documentTitle={DOCUMENT_TITLE}
+        >
             <SheetHost>
                 <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS}>
                     {routes.map(({ name, component = DeferredScreen, options }) => (

@@ -4,6 +4,7 @@ import { SECOND_MS } from './time.js';
 
 export const PRESENCE_HEARTBEAT_MS = 25 * SECOND_MS;
 export const PRESENCE_LEASE_MS = 60 * SECOND_MS;
+export const TEXT_ONLY_MESSAGE = 'You can only send text until they accept your message request.';
 
 /** Returns the same id for two members in either order. */
 export function getPairId(firstUserId, secondUserId) {

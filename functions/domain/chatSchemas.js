@@ -9,7 +9,6 @@ export const MAX_VOICE_NOTE_SEC = 300;
 export const REACTION_EMOJIS = ['💪', '❤️', '🔥', '😂', '😮', '👍'];
 
 export const GROUP_FULL_MESSAGE = `A group can have up to ${MAX_GROUP_MEMBERS} members.`;
-export const TEXT_ONLY_MESSAGE = 'You can only send text until they accept your message request.';
 export const CHAT_UNAVAILABLE_MESSAGE = 'This chat is no longer available.';
 
 export const messageBodySchema = createTextSchema({ maxGraphemes: MAX_MESSAGE_GRAPHEMES });

@@ -1,12 +1,13 @@
 /** Building blocks for the schemas that forms and the server share. */
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import * as z from 'zod';
+import { ID_PATTERN } from './records.js';
 
 /** Bounds stacked combining marks. The rules apply the same factor to their size caps. */
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;
 const MAX_PIXELS = 8192;
 
-export const idSchema = z.string().regex(/^(?!__)[\w-]{1,128}$/, 'That link is not valid.');
+export const idSchema = z.string().regex(ID_PATTERN, 'That link is not valid.');
 
 export const utcOffsetSchema = z
     .int()

@@ -1,6 +1,7 @@
 /** A media item's recipe: the filter and text overlays that are drawn over it when it is shown. */
 import * as z from 'zod';
 import { createTextSchema } from './commonSchemas.js';
+import { FILTER_IDS } from './filterIds.js';
 
 export const RECIPE_VERSION = 1;
 export const MAX_TEXTS_PER_ITEM = 5;
@@ -9,21 +10,6 @@ export const MAX_TEXT_GRAPHEMES = 100;
 export const MIN_TEXT_SIZE = 0.04;
 export const MAX_TEXT_SIZE = 0.2;
 
-export const FILTER_IDS = [
-    'original',
-    'pump',
-    'iron',
-    'sunrise',
-    'ice',
-    'chalk',
-    'gold',
-    'neon',
-    'dusk',
-    'grit',
-    'spotlight',
-    'noir',
-    'classic',
-];
 export const TEXT_COLOR_IDS = [
     'white',
     'black',

@@ -1,5 +1,6 @@
 /** Conventions that every stored document follows, on the server and in the app. */
 export const FORMAT_VERSION = 1;
+export const ID_PATTERN = /^(?!__)[\w-]{1,128}$/;
 
 /** Builds the id of a document that links two others, such as a like or a follow. */
 export function joinIds(...ids) {

@@ -2,26 +2,28 @@
 import { randomUUID } from 'node:crypto';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { getAuth } from 'firebase/auth';
-import { getFirestore, setLogLevel } from 'firebase/firestore';
+import * as firestoreSdk from 'firebase/firestore';
 import { getFunctions, httpsCallable } from 'firebase/functions';
 import connectEmulators from '../../dev/connectEmulators.js';
 import { FIREBASE_CONFIG } from '../../dev/project.js';
 import { getStackPorts, LOOPBACK_HOST } from '../../dev/stack/environment.js';
 
 // The SDK logs every denied write, and many tests expect a denial.
-setLogLevel('silent');
+firestoreSdk.setLogLevel('silent');
 
-/** Returns a signed-out client: { auth, db, call(area, action, input) }. */
+/** Returns a signed-out client: { auth, db, call(area, action, input), loadFirestore() }. */
 export function createClient(ports = getStackPorts()) {
     const app = initializeApp(FIREBASE_CONFIG, randomUUID());
-    const firebase = { auth: getAuth(app), db: getFirestore(app), functions: getFunctions(app) };
+    const firebase = { auth: getAuth(app), functions: getFunctions(app) };
     connectEmulators(firebase, { host: LOOPBACK_HOST, ports });
+    const db = firestoreSdk.getFirestore(app);
+    firestoreSdk.connectFirestoreEmulator(db, LOOPBACK_HOST, ports.firestore);
 
     async function call(area, action, input = {}) {
         return (await httpsCallable(firebase.functions, `api-${area}`)({ action, input })).data;
     }
 
-    return { auth: firebase.auth, db: firebase.db, call };
+    return { auth: firebase.auth, db, call, loadFirestore: async () => ({ ...firestoreSdk, db }) };
 }
 
 export async function closeClients() {

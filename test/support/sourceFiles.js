@@ -5,7 +5,7 @@ import { uniq } from 'es-toolkit';
 
 const COLLECTION_PATTERNS = [
     /\b(?:collection|loadRecords?|queryByConversation|watchRecords|fetchPage|getData)\(\s*'(\w+)'/g,
-    /\b(?:doc|\w+Record|getDocumentRef)\(\s*[`'](\w+)\//g,
+    /\b(?:doc|\w+Record|getRef)\(\s*[`'](\w+)\//g,
     /match \/(\w+)\/\{\w+\} /g,
 ];
 

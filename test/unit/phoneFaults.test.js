@@ -24,7 +24,6 @@ import { listDocuments, server } from '../support/phone/server.js';
 jest.mock('@react-native-async-storage/async-storage', () =>
     jest.requireActual('../support/phone/asyncStorage.js'),
 );
-jest.mock('firebase/firestore', () => jest.requireActual('../support/phone/server.js'));
 jest.mock('firebase/functions', () => jest.requireActual('../support/phone/server.js'));
 jest.useFakeTimers();
 

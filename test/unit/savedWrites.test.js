@@ -3,7 +3,8 @@ import {
     applyWriteToFolders,
     applyWriteToPost,
 } from '../../backend/saved/savedWrites.js';
-import { createFolderNameSchema, toFolderCover } from '../../functions/domain/folders.js';
+import { createFolderNameSchema } from '../../functions/domain/folderSchemas.js';
+import { toFolderCover } from '../../functions/domain/folders.js';
 
 const POST = { id: 'post', type: 'photo', media: [{ id: 'photo' }], savedFolderId: 'legs' };
 const FOLDERS = [

@@ -1,6 +1,6 @@
 import { acceptsItems, DRAFT_TYPES } from '../../backend/drafts/draftTypes.js';
 import validateDraft from '../../backend/drafts/validateDraft.js';
-import { formatTimeBetween } from '../../functions/domain/transformations.js';
+import formatTimeBetween from '../../frontend/helper/formatTimeBetween.js';
 
 const TODAY = '2026-06-15';
 const TRANSFORMATION = {

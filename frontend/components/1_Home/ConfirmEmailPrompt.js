@@ -7,9 +7,9 @@ import {
     getEmailPromptQuery,
     setEmailPromptVisible,
 } from '../../../backend/accounts/emailPrompt.js';
+import { ConfirmEmailSheet } from '../../deferred/sheets.js';
 import useSession from '../../hooks/useSession.js';
 import { colors, radii, spacing } from '../../theme.js';
-import ConfirmEmailSheet from '../auth/ConfirmEmailSheet.js';
 import Banner from '../Banner.js';
 import CloseIcon from '../CloseIcon.js';
 import IconButton from '../IconButton.js';
@@ -38,7 +38,7 @@ export default function ConfirmEmailPrompt() {
                     />
                 </View>
             )}
-            <ConfirmEmailSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+            {isSheetOpen && <ConfirmEmailSheet isOpen onClose={() => setIsSheetOpen(false)} />}
         </>
     );
 }

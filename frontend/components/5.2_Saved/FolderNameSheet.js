@@ -1,9 +1,7 @@
 /** Asks for the name of a new folder, or for a new name for `folder`. Mount it to open it. */
 import * as z from 'zod';
-import {
-    createFolderNameSchema,
-    MAX_FOLDER_NAME_GRAPHEMES,
-} from '../../../functions/domain/folders.js';
+import { createFolderNameSchema } from '../../../functions/domain/folderSchemas.js';
+import { MAX_FOLDER_NAME_GRAPHEMES } from '../../../functions/domain/folders.js';
 import useFolders from '../../hooks/useFolders.js';
 import useSubmitForm from '../../hooks/useSubmitForm.js';
 import FormField from '../FormField.js';

@@ -2,7 +2,7 @@
  * How each filter is drawn. `tints` is a top-to-bottom gradient and `vignette` the opacity of the
  * corners; both are layers, so they work over video. A color `matrix` applies to photos only.
  */
-import { FILTER_IDS } from '../../../functions/domain/recipeSchemas.js';
+import { FILTER_IDS } from '../../../functions/domain/filterIds.js';
 import { filterTints } from '../../theme.js';
 import createColorMatrix from './createColorMatrix.js';
 

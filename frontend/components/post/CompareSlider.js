@@ -2,7 +2,7 @@
 import dayjs from 'dayjs';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { formatTimeBetween } from '../../../functions/domain/transformations.js';
+import formatTimeBetween from '../../helper/formatTimeBetween.js';
 import joinLabels from '../../helper/joinLabels.js';
 import useContentWidth from '../../hooks/useContentWidth.js';
 import { colors, motion, spacing } from '../../theme.js';

@@ -1,9 +1,9 @@
 /** A paged list of overlapping post cards. Focusing one scrolls it up and opens its comments. */
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { CommentsSheet } from '../../deferred/sheets.js';
 import { sizes } from '../../theme.js';
 import PagedList from '../PagedList.js';
-import CommentsSheet from './CommentsSheet.js';
 import DeckCell from './DeckCell.js';
 import PostCard from './PostCard.js';
 import PostSkeleton from './PostSkeleton.js';
@@ -73,7 +73,9 @@ export default function PostDeck({
                 onEndReachedThreshold={2}
                 CellRendererComponent={DeckCell}
             />
-            <CommentsSheet post={focusedPost} onClose={() => setFocusedPostId(null)} />
+            {focusedPost && (
+                <CommentsSheet post={focusedPost} onClose={() => setFocusedPostId(null)} />
+            )}
         </>
     );
 }

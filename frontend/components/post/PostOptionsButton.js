@@ -1,9 +1,9 @@
 /** The "more" button on a card. Its options need a listener, so they mount only while open. */
 import More from 'iconsax-react-nativejs/dist/esm/More';
 import { useState } from 'react';
+import { PostOptionsSheet } from '../../deferred/sheets.js';
 import { colors } from '../../theme.js';
 import IconButton from '../IconButton.js';
-import PostOptionsSheet from './PostOptionsSheet.js';
 
 export default function PostOptionsButton({ post }) {
     // The state holds its own post, because a list refresh can recycle this card for another.

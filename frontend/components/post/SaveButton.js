@@ -1,6 +1,6 @@
 /** The bookmark on a post, and the sheet that saves, moves or unsaves the post. */
 import { useState } from 'react';
-import SaveSheet from '../5.2_Saved/SaveSheet.js';
+import { SaveSheet } from '../../deferred/sheets.js';
 import BookmarkButton from './BookmarkButton.js';
 
 export default function SaveButton({ post }) {

@@ -1,8 +1,8 @@
 /** Shares a post or reel to chats. */
 import Send2 from 'iconsax-react-nativejs/dist/esm/Send2';
 import { useState } from 'react';
+import { ShareSheet } from '../../deferred/sheets.js';
 import { colors } from '../../theme.js';
-import ShareSheet from '../chat/ShareSheet.js';
 import IconButton from '../IconButton.js';
 
 export default function ShareButton({ post, ...buttonProps }) {

@@ -3,7 +3,8 @@
  * that the rules then require of that message. For view-once it holds no file id.
  */
 import * as z from 'zod';
-import { CHAT_UNAVAILABLE_MESSAGE, TEXT_ONLY_MESSAGE } from '../../domain/chatSchemas.js';
+import { TEXT_ONLY_MESSAGE } from '../../domain/chat.js';
+import { CHAT_UNAVAILABLE_MESSAGE } from '../../domain/chatSchemas.js';
 import { idSchema, photoSchema } from '../../domain/commonSchemas.js';
 import { FORMAT_VERSION, toRecord } from '../../domain/records.js';
 import { DAY_MS, HOUR_MS } from '../../domain/time.js';

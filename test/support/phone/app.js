@@ -10,7 +10,7 @@ import openAccount from '../../../backend/session/openAccount.js';
 import { DAY_MS } from '../../../functions/domain/time.js';
 import { storedValues } from './asyncStorage.js';
 import { appProcess, clearFaults } from './faults.js';
-import { mediaStore, server } from './server.js';
+import { firestore, mediaStore, server } from './server.js';
 
 const RESTART_DELAY_MS = 100;
 
@@ -58,7 +58,7 @@ export async function resetPhone() {
     await Promise.all((await localFiles.listNames()).map(localFiles.remove));
     Object.assign(server, { documents: new Map(), uploads: new Map(), areTriggersRunning: true });
     onlineManager.setOnline(true);
-    registerServices({ firebase: { auth }, mediaStore });
+    registerServices({ firebase: { auth, loadFirestore: async () => firestore }, mediaStore });
     appProcess.onKill = () => {
         killApp();
         setTimeout(launchApp, RESTART_DELAY_MS);

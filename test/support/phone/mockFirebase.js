@@ -1,13 +1,13 @@
 /** Replaces the Firebase client with one that answers from serverData.js and opens no socket. */
 import { onAuthStateChanged } from 'firebase/auth';
-import { getDocFromServer, getDocsFromServer, onSnapshot } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import { ACTION_REPLIES, DOCUMENTS } from './serverData.js';
 
 jest.mock('firebase/auth', () => ({ onAuthStateChanged: jest.fn() }));
 jest.mock('firebase/functions', () => ({ httpsCallable: jest.fn() }));
+
 // A document reference is its path, and a query is its collection's name. Filters are ignored.
-jest.mock('firebase/firestore', () => ({
+const firestore = {
     doc: (_db, path) => path,
     collection: (_db, name) => name,
     query: (collectionName) => collectionName,
@@ -22,7 +22,7 @@ jest.mock('firebase/firestore', () => ({
     getDocFromServer: jest.fn(),
     getDocsFromServer: jest.fn(),
     onSnapshot: jest.fn(),
-}));
+};
 
 const metadata = { fromCache: false };
 let signedInUserId = null;
@@ -44,15 +44,18 @@ async function answerAction({ action }) {
     return { data: typeof reply === 'function' ? reply(signedInUserId) : reply };
 }
 
-getDocFromServer.mockImplementation(async (path) => getSnapshot(path));
-getDocsFromServer.mockImplementation(async (path) => getSnapshot(path));
+firestore.getDocFromServer.mockImplementation(async (path) => getSnapshot(path));
+firestore.getDocsFromServer.mockImplementation(async (path) => getSnapshot(path));
 httpsCallable.mockReturnValue(answerAction);
-onSnapshot.mockImplementation((path, _options, onNext) => {
+firestore.onSnapshot.mockImplementation((path, _options, onNext) => {
     const timer = setTimeout(() => onNext(getSnapshot(path)));
     return () => clearTimeout(timer);
 });
 
-export const firebase = { auth: { authStateReady: async () => {}, currentUser: null } };
+export const firebase = {
+    auth: { authStateReady: async () => {}, currentUser: null },
+    loadFirestore: async () => firestore,
+};
 
 /** Reports that `userId` has signed in, or with null that the member has signed out. */
 export function emitAuthState(userId) {

@@ -7,6 +7,8 @@ import { Linking } from 'react-native';
 import App from '../../../App.js';
 import draftStore from '../../../backend/drafts/draftStore.js';
 import connectHealth from '../../../backend/health/connectHealth.js';
+// The app requires this on its first render, where compiling it would use up a test's timeout.
+import '../../../frontend/deferred/components.js';
 import healthSource from './healthSource.js';
 import { DRAFTS, NOW, SELF } from './records.js';
 

@@ -27,24 +27,25 @@ function createDocument(path, data) {
     );
 }
 
-export const doc = (_db, path) => path;
-export const where = noop;
-export const serverTimestamp = () => Date.now();
+const doc = (_db, path) => path;
+const serverTimestamp = () => Date.now();
 
-export function runTransaction(_db, addWrites) {
+function runTransaction(_db, addWrites) {
     const transaction = { set: createDocument, delete: (path) => server.documents.delete(path) };
     return sendRequest('firestore', () => addWrites(transaction));
 }
 
-export async function getDocFromServer(path) {
+async function getDocFromServer(path) {
     const data = await sendRequest('firestore', () => server.documents.get(path));
     return { id: path.split('/')[1], data: () => data, metadata: { fromCache: false } };
 }
 
-export function onSnapshot(path, _options, onNext, onError) {
+function onSnapshot(path, _options, onNext, onError) {
     getDocFromServer(path).then(onNext, onError);
     return noop;
 }
+
+export const firestore = { doc, serverTimestamp, runTransaction, getDocFromServer, onSnapshot };
 
 /** Of the queued actions, only attachToMessage has a result: the message's media. */
 export function httpsCallable() {

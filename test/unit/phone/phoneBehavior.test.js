@@ -5,10 +5,11 @@ import { act, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import { Image } from 'expo-image';
 import { VideoView } from 'expo-video';
-import { AppState, NativeModules } from 'react-native';
+import { AppState, Linking, NativeModules } from 'react-native';
 import { MAX_DRAFTS } from '../../../backend/drafts/draftTypes.js';
 import { MINUTE_MS } from '../../../functions/domain/time.js';
-import { DRAFTS } from '../../support/phone/records.js';
+import { emitAuthState } from '../../support/phone/mockFirebase.js';
+import { DRAFTS, SELF } from '../../support/phone/records.js';
 
 const buildDrafts = (count) => range(count).map((index) => ({ ...DRAFTS[0], id: `draft${index}` }));
 
@@ -55,4 +56,33 @@ test('returning to the foreground rereads the network state', async () => {
     act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
     await advanceFrames();
     expect(onlineManager.isOnline()).toBe(true);
+});
+
+describe('a link', () => {
+    const LINK_PATH = 'settings/password';
+    const queryLinkedScreen = () => screen.queryByText('Save password');
+
+    async function switchAccount(userId) {
+        emitAuthState(userId);
+        await advanceFrames();
+    }
+
+    test('that arrives while signed out opens after signing in', async () => {
+        Linking.addEventListener.mockClear();
+        await mountApp('', { userId: null });
+        for (const [, listener] of Linking.addEventListener.mock.calls) {
+            act(() => listener({ url: `liftfolk://${LINK_PATH}` }));
+        }
+        await switchAccount(SELF.id);
+        expect(queryLinkedScreen()).toBeOnTheScreen();
+    });
+
+    test('that launched the app is not opened again for the next session', async () => {
+        await mountApp(LINK_PATH);
+        expect(queryLinkedScreen()).toBeOnTheScreen();
+        await switchAccount(null);
+        await switchAccount(SELF.id);
+        expect(screen.getByLabelText('Activity', { exact: false })).toBeOnTheScreen();
+        expect(queryLinkedScreen()).toBeNull();
+    });
 });
