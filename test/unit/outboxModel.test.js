@@ -22,7 +22,6 @@ import { listDocuments, server } from '../support/phone/server.js';
 jest.mock('@react-native-async-storage/async-storage', () =>
     jest.requireActual('../support/phone/asyncStorage.js'),
 );
-jest.mock('firebase/firestore', () => jest.requireActual('../support/phone/server.js'));
 jest.mock('firebase/functions', () => jest.requireActual('../support/phone/server.js'));
 
 jest.useFakeTimers();
@@ -57,6 +56,14 @@ function listServerLabels() {
         ...listDocuments('comments').map(({ text }) => text),
         ...listDocuments('posts').map(({ media }) => readUpload(media[0])),
     ];
+}
+
+function listUnusedUploadIds() {
+    const documents = [...listDocuments('messages'), ...listDocuments('posts')];
+    const usedIds = documents
+        .flatMap(({ media }) => media ?? [])
+        .flatMap(({ id, thumbnailId }) => [id, thumbnailId]);
+    return difference([...server.uploads.keys()], usedIds);
 }
 
 /** A write is accepted once its enqueue resolves. One that is not may or may not be sent. */
@@ -108,6 +115,7 @@ test(
                 const labels = listServerLabels();
                 expect(difference(acceptedLabels, labels)).toEqual([]);
                 expect(labels).toEqual(uniq(labels));
+                expect(listUnusedUploadIds()).toEqual([]);
 
                 const lastTaps = likeTaps.slice(likeTaps.findLastIndex((tap) => tap.isAccepted));
                 expect(lastTaps.map((tap) => tap.isLiked)).toContain(

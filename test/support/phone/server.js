@@ -53,10 +53,10 @@ export function httpsCallable() {
 }
 
 export const mediaStore = {
-    upload(uri, _kind, { signal }) {
+    upload(uri, _kind, { idempotencyKey, signal }) {
         const content = new File(uri).textSync();
         function storeUpload() {
-            const id = `upload${server.uploads.size}`;
+            const id = `upload-${idempotencyKey ?? server.uploads.size}`;
             server.uploads.set(id, content);
             return { id };
         }
