@@ -134,6 +134,9 @@ export const textStyles = {
     onPhotoSmall: createTextStyle(fonts.accentMedium, 11, 16, colors.onPhoto),
 };
 
+/** Text follows the phone's size setting up to WCAG's 200%. iOS alone goes beyond 350%. */
+export const MAX_FONT_SCALE = 2;
+
 export const radii = {
     tabBar: 40,
     post: 35,
@@ -164,6 +167,8 @@ export const sizes = {
 export const shadows = {
     tabBar: '0 -2px 8px rgba(17, 20, 24, 0.08)',
     floating: '0 6px 20px rgba(17, 20, 24, 0.18)',
+    // Keeps a white photo apart from the white background.
+    photoEdge: '0 0 0 0.5px rgba(17, 20, 24, 0.14)',
 };
 
 export const motion = {
@@ -175,4 +180,4 @@ export const motion = {
     pulseMs: 800,
 };
 
-export const opacities = { disabled: 0.45 };
+export const opacities = { disabled: 0.45, pressed: 0.6 };

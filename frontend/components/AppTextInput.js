@@ -1,7 +1,7 @@
 /** An unframed text input in the app's font. Inside a Sheet it keeps the sheet above the keyboard. */
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { Platform, StyleSheet, TextInput } from 'react-native';
-import { colors, fonts } from '../theme.js';
+import { MAX_FONT_SCALE, colors, fonts } from '../theme.js';
 
 export default function AppTextInput({ style, ...inputProps }) {
     const isInSheet = useBottomSheetInternal(true) !== null;
@@ -10,6 +10,7 @@ export default function AppTextInput({ style, ...inputProps }) {
     return (
         <Input
             placeholderTextColor={colors.secondaryText}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             cursorColor={colors.action}
             style={[styles.input, style]}
             {...inputProps}

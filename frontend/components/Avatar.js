@@ -1,5 +1,6 @@
 /** A member's photo in a rounded square, or their initial. Decorative: a name is always beside it. */
 import { Image } from 'expo-image';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import getMediaUrl from '../../backend/media/getMediaUrl.js';
@@ -15,15 +16,17 @@ function getInitial(name) {
 
 export default function Avatar({ member, size = sizes.avatar, style }) {
     const photoId = member?.photo?.thumbnailId;
+    const [failedPhotoId, setFailedPhotoId] = useState(null);
     const shape = { width: size, height: size, borderRadius: size * radii.avatarRatio };
     return (
         <View aria-hidden style={[styles.avatar, shape, style]}>
-            {photoId ? (
+            {photoId && photoId !== failedPhotoId ? (
                 <Image
                     source={getMediaUrl(photoId)}
                     recyclingKey={photoId}
                     accessibilityLabel=""
                     style={StyleSheet.absoluteFill}
+                    onError={() => setFailedPhotoId(photoId)}
                 />
             ) : (
                 <AppText

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     target: { borderRadius: radii.button },
     fill: { justifyContent: 'center', paddingVertical: spacing.xs },
     content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
-    label: { flexShrink: 1, textAlign: 'center' },
+    label: { minWidth: 0, flexShrink: 1, textAlign: 'center' },
     hidden: { opacity: 0 },
     disabled: { opacity: opacities.disabled },
 });

@@ -18,11 +18,12 @@ export default function Chip({
             label={accessibilityLabel}
             isSelected={isSelected}
             disabled={disabled}
+            style={styles.target}
             {...touchableProps}
         >
             <View style={[styles.chip, isSelected && styles.selected, disabled && styles.disabled]}>
                 {Icon && <Icon size={16} variant="Bold" color={color} />}
-                <AppText variant="chip" color={color} numberOfLines={1}>
+                <AppText variant="chip" color={color} style={styles.label}>
                     {label}
                 </AppText>
             </View>
@@ -31,6 +32,7 @@ export default function Chip({
 }
 
 const styles = StyleSheet.create({
+    target: { maxWidth: '100%' },
     chip: {
         minHeight: 36,
         flexDirection: 'row',
@@ -41,6 +43,7 @@ const styles = StyleSheet.create({
         borderRadius: radii.chip,
         backgroundColor: colors.surface,
     },
+    label: { flexShrink: 1 },
     selected: { backgroundColor: colors.action },
     disabled: { opacity: opacities.disabled },
 });

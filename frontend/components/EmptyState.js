@@ -24,7 +24,9 @@ export default function EmptyState({ icon: Icon, title, message, actionLabel, on
                     {message}
                 </AppText>
             </View>
-            {Boolean(actionLabel) && <Button label={actionLabel} onPress={() => onAction()} />}
+            {Boolean(actionLabel) && (
+                <Button label={actionLabel} style={styles.action} onPress={() => onAction()} />
+            )}
         </View>
     );
 }
@@ -46,5 +48,6 @@ const styles = StyleSheet.create({
         backgroundColor: colors.tint,
     },
     textColumn: { maxWidth: 290, gap: spacing.xs },
+    action: { minWidth: 132 },
     centered: { textAlign: 'center' },
 });

@@ -6,6 +6,7 @@ export default function ErrorState({ message = 'Something went wrong.', onRetry,
     return (
         <EmptyState
             icon={Warning2}
+            title="That didn't load"
             message={message}
             actionLabel={onRetry && 'Retry'}
             onAction={onRetry}

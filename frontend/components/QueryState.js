@@ -10,7 +10,8 @@ export default function QueryState({ query, skeleton = <RowSkeletons />, childre
         return (
             <EmptyState
                 icon={CloudCross}
-                message="You're offline. This will load when you reconnect."
+                title="No connection"
+                message="This will load when you're back online."
             />
         );
     }

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
         minHeight: 38,
         alignItems: 'center',
         justifyContent: 'center',
-        paddingHorizontal: spacing.md,
+        paddingHorizontal: spacing.xs,
         borderRadius: radii.pill,
         backgroundColor: colors.surface,
     },

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useDismissRequest from '../hooks/useDismissRequest.js';
 import usePropsStore from '../hooks/usePropsStore.js';
 import useSheetPresentation from '../hooks/useSheetPresentation.js';
-import { colors, motion, radii, spacing } from '../theme.js';
+import { colors, motion, radii, shadows, spacing } from '../theme.js';
 import SheetBackdrop from './SheetBackdrop.js';
 import SheetContents from './SheetContents.js';
 
@@ -19,6 +19,7 @@ export default function SheetModal({
     size = 'auto',
     tallHeight = '85%',
     canSwipeToClose = true,
+    hasScrim = true,
     title,
     footer,
     children,
@@ -32,8 +33,10 @@ export default function SheetModal({
     useDismissRequest(requestClose);
 
     const renderBackdrop = useCallback(
-        (backdropProps) => <SheetBackdrop {...backdropProps} onPress={requestClose} />,
-        [requestClose],
+        (backdropProps) => (
+            <SheetBackdrop {...backdropProps} hasScrim={hasScrim} onPress={requestClose} />
+        ),
+        [hasScrim, requestClose],
     );
 
     const isTall = size === 'tall';
@@ -70,7 +73,7 @@ export default function SheetModal({
             backdropComponent={renderBackdrop}
             backgroundComponent={null}
             handleComponent={null}
-            style={styles.sheet}
+            style={[styles.sheet, !hasScrim && styles.raised]}
             onChange={closeIfUnmounted}
             onDismiss={requestClose}
         >
@@ -92,4 +95,5 @@ const styles = StyleSheet.create({
         borderTopRightRadius: radii.sheet,
         backgroundColor: colors.background,
     },
+    raised: { boxShadow: shadows.floating },
 });

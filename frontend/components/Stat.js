@@ -32,5 +32,12 @@ export default function Stat({
 const styles = StyleSheet.create({
     labelRow: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: 3 },
     label: { flex: 1 },
-    valueRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 2 },
+    // The auto margin levels the values of neighboring tiles when only one label wraps.
+    valueRow: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        columnGap: 2,
+        marginTop: 'auto',
+    },
 });

@@ -15,11 +15,12 @@ export default function StatTile({ onPress, style, ...statProps }) {
             style={[styles.tile, style]}
             onPress={onPress}
         >
-            <Stat {...statProps} />
+            <Stat {...statProps} style={styles.stat} />
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
     tile: { flex: 1, justifyContent: 'flex-start', paddingHorizontal: 14, paddingVertical: 12 },
+    stat: { flexGrow: 1 },
 });

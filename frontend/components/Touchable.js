@@ -1,11 +1,10 @@
 /** The base of every control: a spring on press, a 44-point target, and a role, name and state. */
 import Bounceable from '@freakycoder/react-native-bounceable';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { motion, sizes } from '../theme.js';
+import { motion, opacities, sizes } from '../theme.js';
 
 const CHECKABLE_ROLES = ['checkbox', 'radio', 'switch'];
-const REDUCED_MOTION_SCALE = 0.99;
 
 function getSelectionProps(role, isSelected) {
     if (isSelected === undefined) {
@@ -30,23 +29,36 @@ export default function Touchable({
     ...pressableProps
 }) {
     const isMotionReduced = useReducedMotion();
-    const pressedScale = isWide ? motion.widePressedScale : motion.pressedScale;
     const isRow = StyleSheet.flatten(style)?.flexDirection === 'row';
+    const targetStyle = [styles.target, isRow ? styles.centeredRow : styles.centeredColumn, style];
+    const controlProps = {
+        role,
+        'aria-label': label,
+        ...getSelectionProps(role, isSelected),
+        ...pressableProps,
+    };
+
+    if (isMotionReduced) {
+        return (
+            <Pressable
+                style={({ pressed }) => [targetStyle, pressed && styles.pressed]}
+                {...controlProps}
+            />
+        );
+    }
     return (
         <Bounceable
-            role={role}
-            aria-label={label}
-            {...getSelectionProps(role, isSelected)}
-            bounceEffectIn={isMotionReduced ? REDUCED_MOTION_SCALE : pressedScale}
+            bounceEffectIn={isWide ? motion.widePressedScale : motion.pressedScale}
             useNativeDriver={Platform.OS !== 'web'}
-            style={[styles.target, isRow ? styles.centeredRow : styles.centeredColumn, style]}
-            {...pressableProps}
+            style={targetStyle}
+            {...controlProps}
         />
     );
 }
 
 const styles = StyleSheet.create({
     target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
+    pressed: { opacity: opacities.pressed },
     centeredRow: { alignItems: 'center' },
     centeredColumn: { justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
 /** Search for people, gyms and trainers. Before anything is typed it suggests accounts. */
-import SearchNormal1 from 'iconsax-react-nativejs/dist/esm/SearchNormal1';
+import UserSearch from 'iconsax-react-nativejs/dist/esm/UserSearch';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import getGymSearchQuery from '../../backend/search/getGymSearchQuery.js';
@@ -74,7 +74,7 @@ export default function Search() {
                 keyboardDismissMode="on-drag"
                 emptyState={
                     <EmptyState
-                        icon={SearchNormal1}
+                        icon={UserSearch}
                         title={searchedText ? 'No results' : 'Find your people'}
                         message={
                             searchedText

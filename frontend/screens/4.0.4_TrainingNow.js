@@ -23,7 +23,7 @@ export default function TrainingNow({ route }) {
                 emptyState={
                     <EmptyState
                         icon={Weight}
-                        title="No one is showing right now"
+                        title="No check-ins to show"
                         message="Members with discovery on show here for two hours after they check in."
                         actionLabel="Check again"
                         onAction={list.refresh}

@@ -22,7 +22,7 @@ export default function EditProfile() {
         schema,
         defaultValues: pick(profile, Object.keys(schema.shape)),
         onSubmit: updateProfile,
-        successMessage: 'Profile saved',
+        successMessage: 'Profile saved.',
     });
     const { control } = form;
     const isGym = profile.type === 'gym';

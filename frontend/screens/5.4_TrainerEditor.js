@@ -18,16 +18,16 @@ export default function TrainerEditor() {
         schema: trainerFormSchema,
         defaultValues: { specialties, affiliationGymIds, newSpecialty: '' },
         onSubmit: saveTrainerProfile,
-        successMessage: 'Trainer profile saved',
+        successMessage: 'Trainer profile saved.',
     });
 
     async function confirmDelete() {
         const isDeleted = await runConfirmedAction({
             title: 'Stop being a trainer?',
             message: 'Your specialties and linked gyms are removed. Your posts and followers stay.',
-            confirmLabel: 'Stop',
+            confirmLabel: 'Remove trainer profile',
             action: deleteTrainerProfile,
-            successMessage: 'Trainer profile removed',
+            successMessage: 'Trainer profile removed.',
         });
         if (isDeleted) form.closeForm();
     }

@@ -17,7 +17,7 @@ import useSession from '../hooks/useSession.js';
 
 function confirmRemoveTrainer(trainer) {
     return runConfirmedAction({
-        title: `Remove @${trainer.handle}?`,
+        title: `Remove ${trainer.handle}?`,
         message: `Your gym leaves their profile, and they can't link it again for ${RELINK_DELAY_DAYS} days.`,
         confirmLabel: 'Remove',
         action: () => removeTrainer(trainer.id),

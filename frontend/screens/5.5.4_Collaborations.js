@@ -50,7 +50,7 @@ export default function Collaborations() {
                         message={
                             isGym
                                 ? 'Invite a creator who trains with you.'
-                                : 'Ask a gym you like to post with you.'
+                                : 'Ask a gym to make posts with you.'
                         }
                     />
                 }

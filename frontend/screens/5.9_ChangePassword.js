@@ -16,7 +16,7 @@ export default function ChangePassword() {
     async function savePassword(password) {
         if (!(await signInAgain())) return;
         await changePassword(password);
-        showToast('Password changed');
+        showToast('Password changed.');
         goBack();
     }
 

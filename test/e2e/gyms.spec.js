@@ -41,7 +41,7 @@ test(
         const viewerPage = await openApp(viewer);
         await viewerPage.clock.install();
         await viewerPage.getByRole('tab', { name: 'Meet' }).click();
-        await expect(getTrainingNow(viewerPage)).toContainText('No one is showing');
+        await expect(getTrainingNow(viewerPage)).toContainText('No check-ins to show');
         const lifterPage = await openApp(lifter, '/meet', getGeolocationOptions(gym.position));
 
         const sheet = await openCheckInSheet(lifterPage);
@@ -55,7 +55,7 @@ test(
 
         await advanceClock(2 * HOUR_MS);
         await viewerPage.clock.fastForward(MINUTE_MS);
-        await expect(getTrainingNow(viewerPage)).toContainText('No one is showing');
+        await expect(getTrainingNow(viewerPage)).toContainText('No check-ins to show');
     },
 );
 
@@ -111,7 +111,7 @@ test('a member chooses a gym, turns discovery on, asks for a spot and checks out
     await expect(getTrainingNow(page)).toContainText('Needs a spot');
 
     await clickButton(page, 'Check out');
-    await expect(getTrainingNow(page)).toContainText('No one is showing');
+    await expect(getTrainingNow(page)).toContainText('No check-ins to show');
     await page.goto('/check-ins');
     await expect(getLink(page, `${gym.name}, 1 min`)).toBeVisible();
 });

@@ -3,11 +3,11 @@
  * A tour is `{ name, member, captures, network?, textScale? }`. `captures` maps a name to the steps
  * that lead to it from the previous capture. `network` is a key of NETWORKS.
  */
-import AxeBuilder from '@axe-core/playwright';
 import { noop } from 'es-toolkit/function';
 import { getContextOptions } from '../support/browser.js';
 import { getGeolocationOptions } from '../support/gyms.js';
 import trackListenTargets from '../support/trackListenTargets.js';
+import listAccessibilityProblems from './listAccessibilityProblems.js';
 import scaleText from './scaleText.js';
 import { runStep } from './steps.js';
 
@@ -18,7 +18,6 @@ const VIEWPORTS = [
     { width: 320, height: 568 },
     { width: 390, height: 844 },
 ];
-const FAILING_IMPACTS = ['serious', 'critical'];
 const LAYOUT_DELAY_MS = 350;
 const STEP_TIMEOUT_MS = 20_000;
 const LOADING_INDICATOR = '[role=progressbar][aria-label^=Loading], [aria-busy=true]';
@@ -27,10 +26,12 @@ const COMMIT_URL = /documents:commit/;
 const WRITING_ACTION = /"(markActivityRead|addPushToken)"/;
 const FAILED_REQUEST_MESSAGE = /net::ERR_|Could not reach Cloud Firestore/;
 
+/** The browser logs each failed request as a console error, which `expectedError` matches. */
 const NETWORKS = {
     online: {},
-    offline: { hasFailedRequests: true },
-    failing: { hasFailedRequests: true, handleCall: (route) => route.abort() },
+    offline: { expectedError: FAILED_REQUEST_MESSAGE },
+    refusing: { expectedError: /status of 404/ },
+    failing: { expectedError: FAILED_REQUEST_MESSAGE, handleCall: (route) => route.abort() },
     stalled: { isLoadingExpected: true, handleCall: noop },
 };
 
@@ -42,9 +43,9 @@ async function blockWrites(page) {
     });
 }
 
-function isUnexpectedError(message, { hasFailedRequests }) {
+function isUnexpectedError(message, { expectedError }) {
     if (message.type() !== 'error' || COMMIT_URL.test(message.location().url)) return false;
-    return !(hasFailedRequests && FAILED_REQUEST_MESSAGE.test(message.text()));
+    return !expectedError?.test(message.text());
 }
 
 function isPageLoaded(indicatorSelector) {
@@ -58,16 +59,6 @@ async function waitUntilSettled(page, { isLoadingExpected }) {
     await page.locator('[role=main]').waitFor();
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     if (!isLoadingExpected) await page.waitForFunction(isPageLoaded, LOADING_INDICATOR);
-}
-
-async function listViolations(page) {
-    const { violations } = await new AxeBuilder({ page })
-        .options({ resultTypes: ['violations'] })
-        .setLegacyMode()
-        .analyze();
-    return violations
-        .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
-        .map(({ id, nodes }) => `axe ${id}: ${nodes[0].html}`);
 }
 
 async function saveScreenshots(page, name, textScale) {
@@ -108,7 +99,7 @@ export default async function captureTour(browser, tour, position) {
             for (const step of steps) await runStep(page, step);
             await waitUntilSettled(page, network);
             await saveScreenshots(page, captureName, tour.textScale);
-            (await listViolations(page)).forEach(addProblem);
+            (await listAccessibilityProblems(page)).forEach(addProblem);
         }
     } catch (error) {
         addProblem(error.message);

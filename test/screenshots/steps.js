@@ -5,7 +5,8 @@ import openLink from '../bench/harness/openLink.js';
 import { pickFromGallery } from '../support/editor.js';
 import { generateLongClip } from '../support/video.js';
 
-const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch'];
+export const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch'];
+
 const OPEN_LAYER = '[role=alertdialog], [role=dialog]:not([aria-hidden=true])';
 const PHOTO_SIZE = { width: 864, height: 1080 };
 
@@ -25,6 +26,8 @@ export function runStep(page, step) {
     const isPath = typeof step === 'string' && step.startsWith('/');
     return isPath ? page.goto(step) : pressControl(page, step);
 }
+
+export const waitForLayer = (page) => page.locator(OPEN_LAYER).last().waitFor();
 
 export const closeLayer = (page) => page.keyboard.press('Escape');
 

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { DRAFT_TYPES } from '../../../backend/drafts/draftTypes.js';
 import { fitSize } from '../../../functions/domain/crop.js';
 import useLayoutSize from '../../hooks/useLayoutSize.js';
-import { colors, radii, spacing } from '../../theme.js';
+import { colors, radii, shadows, spacing } from '../../theme.js';
 import MediaView from '../media/MediaView.js';
 import MusicPlayer from '../media/MusicPlayer.js';
 import MuteButton from '../media/MuteButton.js';
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
         overflow: 'hidden',
         borderRadius: radii.card,
         backgroundColor: colors.darkSurface,
-        boxShadow: `0 0 0 1px ${colors.hairline}`,
+        boxShadow: shadows.photoEdge,
     },
     muteButton: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
 });

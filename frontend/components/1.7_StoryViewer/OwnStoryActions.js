@@ -14,7 +14,7 @@ const DELETE_PROMPT = {
     title: 'Delete this story?',
     message: 'It will be gone for everyone. Your streak stays.',
     confirmLabel: 'Delete',
-    successMessage: 'Story deleted',
+    successMessage: 'Story deleted.',
 };
 
 export default function OwnStoryActions({ story, onOpenViewers, onPauseChange, onDeleted }) {

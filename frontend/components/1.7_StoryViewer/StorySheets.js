@@ -17,7 +17,12 @@ export default function StorySheets({ story, name, onChange }) {
     ];
     return (
         <>
-            <OptionsSheet isOpen={name === 'options'} options={options} onClose={closeSheet} />
+            <OptionsSheet
+                isOpen={name === 'options'}
+                title="Story options"
+                options={options}
+                onClose={closeSheet}
+            />
             <Sheet
                 isOpen={name === 'viewers'}
                 title="Viewers"

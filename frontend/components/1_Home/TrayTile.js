@@ -7,6 +7,9 @@ import Touchable from '../Touchable.js';
 
 export const TRAY_RING_SIZE = 64;
 
+// "Your story" no longer fits the tile above this scale.
+const MAX_TITLE_SCALE = 1.15;
+
 export default function TrayTile({ member, group, title, label, onPress }) {
     const seenState = group?.isSeen ? 'seen' : 'new';
     return (
@@ -16,7 +19,12 @@ export default function TrayTile({ member, group, title, label, onPress }) {
             onPress={onPress}
         >
             <StoryRing member={member} group={group} size={TRAY_RING_SIZE} />
-            <AppText variant="caption" numberOfLines={1} style={styles.title}>
+            <AppText
+                variant="caption"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_TITLE_SCALE}
+                style={styles.title}
+            >
                 {title}
             </AppText>
         </Touchable>

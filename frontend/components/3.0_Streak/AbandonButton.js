@@ -10,7 +10,7 @@ export default function AbandonButton({ challenge: { id, daysMet, lengthDays } }
             message: `It will end at ${daysMet} of ${lengthDays} days and can't be resumed. You keep your streak.`,
             confirmLabel: 'Abandon',
             cancelLabel: 'Keep going',
-            successMessage: 'Challenge abandoned',
+            successMessage: 'Challenge abandoned.',
             action: () => abandonChallenge(id),
         });
     }

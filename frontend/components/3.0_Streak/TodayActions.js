@@ -14,7 +14,7 @@ export default function TodayActions() {
     const navigation = useNavigation();
     const restDay = useMutation({
         mutationFn: enqueueRestDay,
-        onSuccess: () => showToast('Adding Rest day to your story'),
+        onSuccess: () => showToast('Adding Rest day to your story.'),
         onError: showError,
     });
 

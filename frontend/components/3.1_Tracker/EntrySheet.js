@@ -15,7 +15,7 @@ export default function EntrySheet({ initial, units, today, onClose }) {
         onDeleted: onClose,
         onSaved(entry) {
             onClose();
-            showToast(`${METRIC_DISPLAY[entry.metric].label} saved`);
+            showToast(`${METRIC_DISPLAY[entry.metric].label} saved.`);
         },
     });
 

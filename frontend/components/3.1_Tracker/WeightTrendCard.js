@@ -43,7 +43,7 @@ export default function WeightTrendCard({ health, dateRange, today }) {
                 />
             ) : (
                 <AppText variant="secondary">
-                    No weight in these {countDays(dateRange)} days. Add an entry to start your
+                    No weigh-ins in these {countDays(dateRange)} days. Add an entry to start your
                     trend.
                 </AppText>
             )}

@@ -30,7 +30,7 @@ export default function GymSummary({ gym }) {
             <View style={styles.identity}>
                 <StoryAvatar member={gym} size={GYM_AVATAR_SIZE} />
                 <View style={styles.labels}>
-                    <AppText variant="title" role="heading" numberOfLines={2}>
+                    <AppText variant="title" role="heading">
                         {name}
                     </AppText>
                     <Touchable

@@ -14,7 +14,7 @@ const PREVIEW_ROW_COUNT = 3;
 function describeEmptyList({ isPaused, error }, isCheckedIn) {
     if (isPaused) return "Connect to see who's training.";
     if (error) return describeError(error);
-    return isCheckedIn ? 'No one else is showing right now.' : 'No one is showing right now.';
+    return isCheckedIn ? 'No other check-ins to show.' : 'No check-ins to show right now.';
 }
 
 /** @param list The result of useTrainingNow. */

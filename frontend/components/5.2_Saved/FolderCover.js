@@ -2,7 +2,7 @@
 import FolderOpen from 'iconsax-react-nativejs/dist/esm/FolderOpen';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../theme.js';
+import { colors, shadows } from '../../theme.js';
 import MediaView from '../media/MediaView.js';
 
 function FolderCover({ cover, iconSize, style }) {
@@ -26,5 +26,6 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         overflow: 'hidden',
         backgroundColor: colors.tint,
+        boxShadow: shadows.photoEdge,
     },
 });

@@ -14,7 +14,7 @@ export default function FolderOptionsButton({ folder, onDeleted }) {
             title: `Delete ${isolateText(folder.name)}?`,
             message: "Everything in it will be unsaved. The posts themselves won't be deleted.",
             confirmLabel: 'Delete',
-            successMessage: 'Folder deleted',
+            successMessage: 'Folder deleted.',
             action: () => deleteFolder(folder.id),
         });
         if (isDeleted) onDeleted();

@@ -27,11 +27,11 @@ export default function SaveSheet({ post, savedFolderId, onClose }) {
     }
 
     function saveToFolder({ id, name }) {
-        return changeFolder(id, `${savedFolderId ? 'Moved' : 'Saved'} to ${isolateText(name)}`);
+        return changeFolder(id, `${savedFolderId ? 'Moved' : 'Saved'} to ${isolateText(name)}.`);
     }
 
     function unsavePost() {
-        changeFolder(null, 'Removed from Saved').catch(showError);
+        changeFolder(null, 'Removed from Saved.').catch(showError);
     }
 
     if (isNaming) {

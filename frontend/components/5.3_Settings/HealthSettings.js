@@ -15,7 +15,7 @@ export default function HealthSettings() {
     const { connection = 'off', syncedAt = null } = useHealth().data ?? {};
     const { status, actionLabel, isConnecting, connect } = useConnectHealth(connection);
     const erasing = useHealthAction(eraseSyncedEntries, {
-        onSuccess: () => showToast('Synced values erased'),
+        onSuccess: () => showToast('Synced values erased.'),
     });
     const disconnecting = useHealthAction(disconnectHealth);
     const hasSynced = syncedAt !== null;
@@ -24,7 +24,7 @@ export default function HealthSettings() {
         runConfirmedAction({
             title: 'Erase synced values?',
             message:
-                'Syncing is off. Erasing removes the synced values from Liftfolk. Your manual entries and your health app keep theirs.',
+                'Syncing is off. Erasing removes the synced values from Liftfolk. Your manual entries stay, and your health app is not changed.',
             confirmLabel: 'Erase',
             cancelLabel: 'Keep them',
             action: erasing.mutate,

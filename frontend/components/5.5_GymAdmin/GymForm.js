@@ -32,7 +32,7 @@ export default function GymForm({ gym }) {
                 await requireDistinctGym(values);
             await updateGym(values);
         },
-        successMessage: 'Gym saved',
+        successMessage: 'Gym saved.',
     });
     const { control, setValue } = form;
 

@@ -11,7 +11,7 @@ export default function ConfirmEmailSheet({ isOpen, onClose }) {
 
     function finishConfirmation() {
         onClose();
-        showToast('Email confirmed');
+        showToast('Email confirmed.');
     }
 
     return (

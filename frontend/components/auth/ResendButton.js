@@ -20,7 +20,7 @@ export default function ResendButton({ address, purpose }) {
         mutationFn: () => sendCode({ address, purpose }),
         onSuccess() {
             setSentAt(Date.now());
-            showToast('New code sent');
+            showToast('New code sent.');
         },
         onError: showError,
     });

@@ -38,6 +38,6 @@ export default function ShareDestinationRow({ destination, isSelected, onPress }
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.sm },
+    row: { flexDirection: 'row', gap: 12, paddingVertical: spacing.sm },
     names: { flex: 1 },
 });

@@ -34,6 +34,7 @@ export default function CollaboratorField({ draft }) {
                 isOpen={isPickerOpen}
                 title="Post together with"
                 size="tall"
+                tallHeight="60%"
                 footer={
                     draft.collaborator && (
                         <Button

@@ -11,6 +11,7 @@ export default function CommentsSheet({ post, onClose }) {
             title="Comments"
             size="tall"
             tallHeight="60%"
+            hasScrim={false}
             footer={<CommentComposer postId={post.id} />}
             onClose={onClose}
         >

@@ -66,7 +66,7 @@ export default function CompareSlider({ post: { media, author }, onPress }) {
                         style={styles.date}
                         onPress={() => toggleSplit(target)}
                     >
-                        <MediaPill label={joinLabels(name, date)} />
+                        <MediaPill label={joinLabels(name, date)} numberOfLines={2} />
                     </Touchable>
                 ))}
             </View>

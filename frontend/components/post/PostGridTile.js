@@ -1,6 +1,6 @@
 /** One square of a PostGrid. */
 import { StyleSheet } from 'react-native';
-import { radii } from '../../theme.js';
+import { radii, shadows } from '../../theme.js';
 import PostThumbnail from '../media/PostThumbnail.js';
 import Touchable from '../Touchable.js';
 
@@ -24,5 +24,5 @@ export default function PostGridTile({ post, onPress }) {
 
 const styles = StyleSheet.create({
     tile: { aspectRatio: 1 },
-    thumbnail: { margin: TILE_MARGIN, borderRadius: radii.tile },
+    thumbnail: { margin: TILE_MARGIN, borderRadius: radii.tile, boxShadow: shadows.photoEdge },
 });

@@ -1,6 +1,6 @@
 /** Tours of the screens before the tabs: sign-up, sign-in, Profile Setup and a ban. */
 import { createEmail } from '../../support/accounts.js';
-import { closeLayer, fillField, scrollToEnd } from '../steps.js';
+import { closeLayer, fillField, scrollToEnd, waitForLayer } from '../steps.js';
 
 export default function listSignedOutTours({ onboardingAccount, bannedMember, moderatedMember }) {
     const requestCode = [fillField('Email or phone number', createEmail()), 'Send code'];
@@ -33,6 +33,6 @@ export default function listSignedOutTours({ onboardingAccount, bannedMember, mo
             },
         },
         { name: '0-ban', member: bannedMember, captures: { notice: ['/'] } },
-        { name: '0-removal', member: moderatedMember, captures: { notice: ['/'] } },
+        { name: '0-removal', member: moderatedMember, captures: { notice: ['/', waitForLayer] } },
     ];
 }

@@ -1,5 +1,5 @@
 /** Tours of the streak, challenges, the Tracker and the Daily Wrap. */
-import { closeLayer, fillField, followLink, scrollToEnd } from '../steps.js';
+import { closeLayer, fillField, followLink, scrollToEnd, waitForLayer } from '../steps.js';
 
 export default function listProgressTours({ member, completedChallenger, failedChallenger }) {
     return [
@@ -15,7 +15,7 @@ export default function listProgressTours({ member, completedChallenger, failedC
         {
             name: '3-completed',
             member: completedChallenger,
-            captures: { celebration: ['/progress'], challenge: ['Keep it going'] },
+            captures: { celebration: ['/progress', waitForLayer], challenge: ['Keep it going'] },
         },
         {
             name: '3-failed',

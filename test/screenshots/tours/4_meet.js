@@ -8,7 +8,8 @@ export default function listMeetTours({ member, dater, gym }) {
             member,
             captures: {
                 home: ['/meet'],
-                'check-in': ['Check in'],
+                'training-now': [/^See all/],
+                'check-in': ['Back', 'Check in'],
                 trainers: [closeLayer, 'Trainers', scrollToEnd],
                 collaborators: ['Collaborators', scrollToEnd],
                 nearby: ['Nearby'],
@@ -29,6 +30,7 @@ export default function listMeetTours({ member, dater, gym }) {
                 unmatch: [closeLayer, /^Options for/, 'Unmatch'],
                 profile: [closeLayer, 'Back', 'Dating Profile'],
                 'photo-options': ['Photo 2'],
+                preview: [closeLayer, 'Preview'],
                 filters: [closeLayer, scrollToEnd],
             },
         },

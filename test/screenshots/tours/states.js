@@ -48,6 +48,7 @@ function listEmptyTours({ newMember, newGym, loneDater }) {
         {
             name: 'unavailable',
             member: newMember,
+            network: 'refusing',
             captures: {
                 post: ['/post/missing'],
                 ...visitPaths({

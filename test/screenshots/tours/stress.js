@@ -1,5 +1,5 @@
 /** Tours at 130% text size, of the longest handles and texts and of the densest screens. */
-import { closeLayer, followLink, pickPhotos, scrollToEnd } from '../steps.js';
+import { closeLayer, followLink, pickPhotos, scrollToEnd, waitForLayer } from '../steps.js';
 
 const TEXT_SCALE = 1.3;
 
@@ -50,7 +50,7 @@ export default function listStressTours({ stress, member: seededMember }) {
                 collaborations: [followLink('/collaborations')],
             },
         },
-        { name: 'stress-match', member: friend, captures: { prompt: ['/matches'] } },
+        { name: 'stress-match', member: friend, captures: { prompt: ['/matches', waitForLayer] } },
         {
             name: 'stress-text',
             member: seededMember,
