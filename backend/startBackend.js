@@ -5,6 +5,7 @@ import watchSessionValidity from './auth/watchSessionValidity.js';
 import watchUnhandledErrors from './crashes/watchUnhandledErrors.js';
 import watchConnectivity from './device/watchConnectivity.js';
 import watchPushToken from './notifications/watchPushToken.js';
+import watchDeletedAccounts from './privacy/watchDeletedAccounts.js';
 import { defaultCrashReporter } from './services/crashReporter.js';
 import { registerServices } from './services/registry.js';
 import startSession from './session/startSession.js';
@@ -16,6 +17,7 @@ function startBackend(services) {
     watchSessionValidity();
     watchPushToken();
     watchTimeZone();
+    watchDeletedAccounts();
     startSession();
 }
 

@@ -16,7 +16,7 @@ async function eraseLocalFiles(userId) {
 }
 
 export default async function eraseAccountData(userId) {
-    draftStore.setState(draftStore.getInitialState());
+    if (draftStore.getState().userId === userId) draftStore.setState(draftStore.getInitialState());
     // One store's failure must not leave the others unerased.
     await Promise.allSettled([
         eraseHealthData(userId),

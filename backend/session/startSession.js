@@ -5,7 +5,6 @@
 import { noop } from 'es-toolkit/function';
 import { onAuthStateChanged } from 'firebase/auth';
 import { readStoredValue, removeStoredValue, writeStoredValue } from '../device/accountStorage.js';
-import eraseAccountData from '../privacy/eraseAccountData.js';
 import exportFiles from '../privacy/exportFiles.js';
 import { getFirebase } from '../services/registry.js';
 import openAccount from './openAccount.js';
@@ -32,15 +31,12 @@ async function openSession(storedState) {
     closeSession = async () => {
         closeSession = noop;
         unsubscribe();
-        const isDeleted = sessionStore.getState().user?.status === 'deleted';
         sessionStore.setState(SIGNED_OUT);
         await Promise.allSettled([
             closeAccount(),
             removeStoredValue(SESSION_KEY),
             exportFiles.erase(),
         ]);
-        // Covers a deletion from another device, and one whose reply was lost.
-        if (isDeleted) await eraseAccountData(storedState.userId);
     };
 }
 

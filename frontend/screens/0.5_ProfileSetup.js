@@ -1,4 +1,5 @@
 /** Profile Setup: photo, account type, name, handle, and a home gym or the account's own gym. */
+import { noop } from 'es-toolkit/function';
 import { useWatch } from 'react-hook-form';
 import cancelSignUp from '../../backend/accounts/cancelSignUp.js';
 import createProfile from '../../backend/accounts/createProfile.js';
@@ -46,7 +47,8 @@ export default function ProfileSetup() {
         defaultValues: DEFAULT_VALUES,
         async onSubmit(profile) {
             if (profile.gym) await requireDistinctGym(profile.gym);
-            await setEmailPromptVisible(userId, true);
+            // With the phone's storage full, Settings still offers the confirmation.
+            await setEmailPromptVisible(userId, true).catch(noop);
             await createProfile(profile);
         },
     });

@@ -1,5 +1,4 @@
 /** How to reach the people who run Liftfolk. */
-import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import Lifebuoy from 'iconsax-react-nativejs/dist/esm/Lifebuoy';
 import { StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import AppText from '../components/AppText.js';
 import Banner from '../components/Banner.js';
 import Button from '../components/Button.js';
 import EmptyState from '../components/EmptyState.js';
+import copyText from '../helper/copyText.js';
 import showToast from '../helper/showToast.js';
 import { spacing } from '../theme.js';
 
@@ -18,9 +18,8 @@ function writeEmail() {
     );
 }
 
-async function copyAddress() {
-    const isCopied = await setStringAsync(getSupportEmail());
-    showToast(isCopied ? 'Address copied.' : "The address couldn't be copied.");
+function copyAddress() {
+    copyText(getSupportEmail(), 'Address copied.');
 }
 
 export default function Support() {

@@ -36,6 +36,18 @@ test('the switches and the time zone are saved', async ({ openApp }) => {
         .toMatchObject({ isPrivate: true });
 });
 
+test('going public asks first', async ({ openApp }) => {
+    const member = await createMember({ isPrivate: true });
+    const page = await openApp(member, '/settings');
+
+    await getSwitch(page, 'Private account').click();
+    await clickButton(page.getByRole('alertdialog'), 'Go public');
+
+    await expect
+        .poll(() => readDocument(`profiles/${member.id}`))
+        .toMatchObject({ isPrivate: false });
+});
+
 test('a switch that cannot be saved moves back and says why', async ({ openApp }) => {
     const page = await openApp(await createMember(), '/settings');
     await expect(getSwitch(page, 'Private account')).toBeVisible();

@@ -144,6 +144,21 @@ test('a deletion from another device wipes this phone too', async ({ openApp }) 
     await expect.poll(() => listStoredData(page, member)).toEqual([]);
 });
 
+test('a phone that was closed during the deletion is wiped at its next launch', async ({
+    openApp,
+}) => {
+    const member = await createMember();
+    const page = await openApp(member, '/progress/tracker');
+    await storeHealthEntryAndDraft(page);
+    await page.goto('about:blank');
+    await deleteAccount(member);
+
+    await page.goto('/');
+
+    await expectWelcome(page);
+    await expect.poll(() => listStoredData(page, member)).toEqual([]);
+});
+
 test('a throttled member is told how long to wait, and keeps their comment', async ({
     openApp,
 }) => {

@@ -60,6 +60,6 @@ export default [
     {
         icon: Trash,
         title: 'Delete your account',
-        text: 'Delete account, in Settings, hides you and signs you out at once, and wipes your data from that phone. We erase the rest within a day, apart from the moderation records above. On any other phone, remove the app to be sure its Tracker is erased.',
+        text: 'Delete account, in Settings, hides you and signs you out at once, and wipes your data from that phone. We erase the rest within a day, apart from the moderation records above. Any other phone wipes your data, Tracker included, the next time Liftfolk is open on it with a connection.',
     },
 ];

@@ -10,6 +10,13 @@ import LinkRow from '../LinkRow.js';
 import SectionTitle from '../SectionTitle.js';
 import SettingSwitch from './SettingSwitch.js';
 
+const GO_PUBLIC_DIALOG = {
+    title: 'Make your account public?',
+    message:
+        'Any member will be able to see your posts and stories, and everyone who has asked to follow you will be approved.',
+    confirmLabel: 'Go public',
+};
+
 export default function PrivacySettings() {
     const navigation = useNavigation();
     const { user, profile } = useSession();
@@ -30,6 +37,7 @@ export default function PrivacySettings() {
                 label="Private account"
                 description="Only followers you approve can see your posts and stories."
                 value={profile.isPrivate}
+                turnOffDialog={GO_PUBLIC_DIALOG}
                 onSave={setPrivate}
             />
             <LinkRow
