@@ -2,6 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Image } from 'expo-image';
 import { getAccountKey, listStoredKeys } from '../device/accountStorage.js';
+import eraseTemporaryFiles from '../device/eraseTemporaryFiles.js';
 import localFiles from '../device/localFiles.js';
 import draftStore from '../drafts/draftStore.js';
 import eraseHealthData from '../health/eraseHealthData.js';
@@ -22,6 +23,7 @@ export default async function eraseAccountData(userId) {
         eraseHealthData(userId),
         eraseStoredValues(userId),
         eraseLocalFiles(userId),
+        eraseTemporaryFiles(),
         Image.clearDiskCache(),
     ]);
 }
