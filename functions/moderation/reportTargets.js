@@ -26,7 +26,7 @@ async function loadReportedProfile(userId, { viewer }) {
     if (!profile) return null;
     return {
         userId,
-        text: [profile.name, `@${profile.handle}`, profile.bio].filter(Boolean).join('\n'),
+        text: [`@${profile.handle}`, profile.name, profile.bio].filter(Boolean).join('\n'),
         media: profile.photo ? [{ ...profile.photo, kind: 'image' }] : [],
     };
 }

@@ -95,7 +95,7 @@ test('a reported comment is copied', async () => {
 test('a reported profile is copied', async () => {
     await submitReport(reporter, { targetType: 'user', targetId: author.id });
     expect(await readReports(author.id)).toMatchObject([
-        { content: { text: `${author.name}\n@${author.handle}`, media: [{ kind: 'image' }] } },
+        { content: { text: `@${author.handle}\n${author.name}`, media: [{ kind: 'image' }] } },
     ]);
 });
 
