@@ -3,6 +3,7 @@ import buildMessageRows, {
     formatMessageTime,
 } from '../../frontend/helper/chat/buildMessageRows.js';
 import { describeReceipt } from '../../frontend/helper/chat/conversationText.js';
+import createRowCache from '../../frontend/helper/chat/createRowCache.js';
 import { buildMessage } from '../../functions/domain/chat.js';
 import { describeMessage, toMessagePreview } from '../../functions/domain/messageText.js';
 import {
@@ -50,6 +51,23 @@ describe('separators', () => {
         expect(listRowTypes([new Date(NOW)], { hasOlder: true, firstUnreadId: '0' })).toEqual([
             'text',
         ]);
+    });
+});
+
+describe('the row cache', () => {
+    const buildRows = (...bodies) => bodies.map((body, id) => ({ id, message: { body } }));
+
+    test('replaces only the row that changed', () => {
+        const reuseRows = createRowCache();
+        const previousRows = reuseRows(buildRows('One', 'Two'));
+        const rows = reuseRows(buildRows('One', 'Edited'));
+        expect(rows.map((row, index) => row === previousRows[index])).toEqual([true, false]);
+    });
+
+    test('returns the same array when no row changed', () => {
+        const reuseRows = createRowCache();
+        const previousRows = reuseRows(buildRows('One'));
+        expect(reuseRows(buildRows('One'))).toBe(previousRows);
     });
 });
 

@@ -1,16 +1,15 @@
 /** The options of a direct or match chat. Mount it to open it. */
-import Forbidden2 from 'iconsax-react-nativejs/dist/esm/Forbidden2';
 import HeartSlash from 'iconsax-react-nativejs/dist/esm/HeartSlash';
 import User from 'iconsax-react-nativejs/dist/esm/User';
 import VolumeHigh from 'iconsax-react-nativejs/dist/esm/VolumeHigh';
 import VolumeSlash from 'iconsax-react-nativejs/dist/esm/VolumeSlash';
 import { setConversationMuted } from '../../../backend/chat/conversationActions.js';
-import confirmBlock from '../../helper/confirmBlock.js';
 import confirmUnmatch from '../../helper/dating/confirmUnmatch.js';
 import showError from '../../helper/showError.js';
 import showToast from '../../helper/showToast.js';
 import useOpenMember from '../../hooks/useOpenMember.js';
 import OptionsSheet from '../OptionsSheet.js';
+import { createBlockOption, createReportOption } from '../report/safetyOptions.js';
 
 export default function ConversationOptionsSheet({ conversation, onClose }) {
     const openMember = useOpenMember();
@@ -37,12 +36,13 @@ export default function ConversationOptionsSheet({ conversation, onClose }) {
             isDestructive: true,
             onPress: () => confirmUnmatch(member),
         },
-        {
-            icon: Forbidden2,
-            label: 'Block',
-            isDestructive: true,
-            onPress: () => confirmBlock(member),
-        },
+        createReportOption({
+            title: 'Report account',
+            targetType: 'user',
+            targetId: member.id,
+            member,
+        }),
+        createBlockOption(member),
     ];
 
     return <OptionsSheet isOpen title="Chat options" options={options} onClose={onClose} />;

@@ -1,9 +1,8 @@
 /** A message's quote, attachment and text. Pressing the text opens the message's options. */
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { describeMessage, getSenderName } from '../../../functions/domain/messageText.js';
-import { colors, radii, spacing } from '../../theme.js';
+import { colors, opacities, radii, sizes, spacing } from '../../theme.js';
 import AppText from '../AppText.js';
-import Touchable from '../Touchable.js';
 import { getBubblePalette } from './bubblePalettes.js';
 import PhotoAttachment from './PhotoAttachment.js';
 import QuotedMessage from './QuotedMessage.js';
@@ -60,18 +59,18 @@ export default function MessageBubble({
                 />
             )}
             {Boolean(body) && (
-                <Touchable
-                    isWide
-                    label={`${getSenderName(senderId, conversation)}: ${body}`}
+                <Pressable
+                    role="button"
+                    aria-label={`${getSenderName(senderId, conversation)}: ${body}`}
                     accessibilityHint="Opens the message's options"
-                    style={styles.text}
+                    style={({ pressed }) => [styles.text, styles.target, pressed && styles.pressed]}
                     onPress={onOpenOptions}
                     onLongPress={onOpenOptions}
                 >
                     <AppText variant="chat" color={palette.text} style={styles.body}>
                         {body}
                     </AppText>
-                </Touchable>
+                </Pressable>
             )}
         </View>
     );
@@ -80,6 +79,8 @@ export default function MessageBubble({
 const styles = StyleSheet.create({
     bubble: { flexShrink: 1, maxWidth: '82%', borderRadius: radii.bubble, overflow: 'hidden' },
     text: { paddingVertical: spacing.md, paddingHorizontal: 13 },
+    target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
+    pressed: { opacity: opacities.pressed },
     body: { textAlign: 'auto' },
     unsent: { borderWidth: 1, borderColor: colors.outline },
 });

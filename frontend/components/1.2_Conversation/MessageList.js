@@ -19,6 +19,8 @@ const SCROLL_ANCHOR = {
     autoscrollToBottomThreshold: 0.2,
     animateAutoScrollToBottom: false,
 };
+/** Adding a page renders every drawn row twice. This is the phones' default; a browser's is double. */
+const DRAW_DISTANCE = 250;
 /** The other fields change with every message, which would render every row again. */
 const ROW_CONVERSATION_FIELDS = [
     'id',
@@ -87,6 +89,7 @@ export default function MessageList({ conversation, list, messages, onReply, onO
                 renderItem={renderRow}
                 keyExtractor={(row) => row.id}
                 getItemType={(row) => row.type}
+                drawDistance={DRAW_DISTANCE}
                 maintainVisibleContentPosition={SCROLL_ANCHOR}
                 keyboardDismissMode="interactive"
                 keyboardShouldPersistTaps="handled"

@@ -27,55 +27,54 @@ function MessageRow({ row, conversation, isHighlighted, onReply, onOpenOptions, 
         if (hasOptions && swipeOffset.get() === 0) onOpenOptions(message.id);
     }
 
+    const rowStyle = [
+        styles.row,
+        isOwn ? styles.own : styles.other,
+        showsSender && styles.indented,
+        isRunEnd && styles.runEnd,
+        isHighlighted && styles.highlighted,
+    ];
+
     return (
-        <View style={[styles.row, isRunEnd && styles.runEnd, isHighlighted && styles.highlighted]}>
-            <SwipeToReply
-                offset={swipeOffset}
-                isEnabled={hasOptions}
-                onReply={() => onReply(message.id)}
-            >
-                <View style={[isOwn ? styles.own : styles.other, showsSender && styles.indented]}>
-                    {showsSender && isRunStart && (
-                        <AppText variant="tiny" numberOfLines={1} style={styles.senderName}>
-                            {getSenderName(message.senderId, conversation)}
-                        </AppText>
-                    )}
-                    <View style={[styles.line, isOwn && styles.ownLine]}>
-                        {showsSender && isRunEnd && (
-                            <Avatar
-                                member={findParticipant(message.senderId, conversation)}
-                                size={AVATAR_SIZE}
-                                style={styles.avatar}
-                            />
-                        )}
-                        <MessageBubble
-                            message={message}
-                            quotedMessage={quotedMessage}
-                            conversation={conversation}
-                            onOpenOptions={openOptions}
-                            onJump={onJump}
-                        />
-                        {hasOptions && !message.body && (
-                            <IconButton
-                                icon={More}
-                                iconSize={16}
-                                label="Message options"
-                                color={colors.idleIcon}
-                                onPress={openOptions}
-                            />
-                        )}
-                    </View>
-                    <ReactionPill
-                        message={message}
-                        conversation={conversation}
+        <SwipeToReply
+            offset={swipeOffset}
+            isEnabled={hasOptions}
+            style={rowStyle}
+            onReply={() => onReply(message.id)}
+        >
+            {showsSender && isRunStart && (
+                <AppText variant="tiny" numberOfLines={1} style={styles.senderName}>
+                    {getSenderName(message.senderId, conversation)}
+                </AppText>
+            )}
+            <View style={[styles.line, isOwn && styles.ownLine]}>
+                {showsSender && isRunEnd && (
+                    <Avatar
+                        member={findParticipant(message.senderId, conversation)}
+                        size={AVATAR_SIZE}
+                        style={styles.avatar}
+                    />
+                )}
+                <MessageBubble
+                    message={message}
+                    quotedMessage={quotedMessage}
+                    conversation={conversation}
+                    onOpenOptions={openOptions}
+                    onJump={onJump}
+                />
+                {hasOptions && !message.body && (
+                    <IconButton
+                        icon={More}
+                        iconSize={16}
+                        label="Message options"
+                        color={colors.idleIcon}
                         onPress={openOptions}
                     />
-                    {isOwn && !message.deletedAt && (
-                        <MessageStatus message={message} receipt={receipt} />
-                    )}
-                </View>
-            </SwipeToReply>
-        </View>
+                )}
+            </View>
+            <ReactionPill message={message} conversation={conversation} onPress={openOptions} />
+            {isOwn && !message.deletedAt && <MessageStatus message={message} receipt={receipt} />}
+        </SwipeToReply>
     );
 }
 
@@ -87,7 +86,7 @@ const styles = StyleSheet.create({
     highlighted: { backgroundColor: colors.skySoft },
     own: { alignItems: 'flex-end' },
     other: { alignItems: 'flex-start' },
-    indented: { paddingLeft: AVATAR_SIZE + spacing.sm },
+    indented: { paddingLeft: spacing.gutter + AVATAR_SIZE + spacing.sm },
     senderName: { marginLeft: spacing.md, marginBottom: 2 },
     line: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
     ownLine: { flexDirection: 'row-reverse' },

@@ -8,9 +8,11 @@ import { motion } from '../../theme.js';
 const REPLY_DISTANCE = 56;
 const ACTIVATION_DISTANCE = 16;
 const MAX_VERTICAL_DRIFT = 10;
+/** A drag from the screen's left edge is the system's back gesture. */
+const BACK_GESTURE_WIDTH = 24;
 
 /** @param offset A shared value that receives the distance dragged. */
-export default function SwipeToReply({ offset, isEnabled, onReply, children }) {
+export default function SwipeToReply({ offset, isEnabled, onReply, style, children }) {
     const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
     function startReply() {
@@ -20,6 +22,7 @@ export default function SwipeToReply({ offset, isEnabled, onReply, children }) {
 
     const pan = Gesture.Pan()
         .enabled(isEnabled)
+        .hitSlop({ left: -BACK_GESTURE_WIDTH })
         .activeOffsetX(ACTIVATION_DISTANCE)
         .failOffsetY([-MAX_VERTICAL_DRIFT, MAX_VERTICAL_DRIFT])
         .onUpdate(({ translationX }) => offset.set(clamp(translationX, 0, REPLY_DISTANCE)))
@@ -30,7 +33,7 @@ export default function SwipeToReply({ offset, isEnabled, onReply, children }) {
 
     return (
         <GestureDetector gesture={pan} touchAction="pan-y">
-            <Animated.View style={offsetStyle}>{children}</Animated.View>
+            <Animated.View style={[style, offsetStyle]}>{children}</Animated.View>
         </GestureDetector>
     );
 }
