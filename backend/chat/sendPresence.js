@@ -5,7 +5,9 @@ import setRecord from '../firebase/setRecord.js';
 export default async function sendPresence({ id: conversationId, userId, payload }) {
     const presence = { ...payload, conversationId, userId };
     try {
-        await setRecord(`presences/${joinIds(conversationId, userId)}`, presence, 'heartbeatAt');
+        await setRecord(`presences/${joinIds(conversationId, userId)}`, presence, {
+            timestampField: 'heartbeatAt',
+        });
     } catch (error) {
         // A denial means that the member is no longer in the chat, so there is nothing to record.
         if (error.code !== 'permission-denied') throw error;

@@ -26,5 +26,5 @@ export default async function sendQueuedMessage(entry) {
         : null;
 
     await waitForEarlierMessages(outboxStore, entry);
-    await createRecord(`messages/${messageId}`, { ...message, media, senderId: userId });
+    await createRecord(`messages/${messageId}`, { ...message, media, senderId: userId }, entry);
 }

@@ -4,8 +4,10 @@ import updateCachedItem from '../cache/updateCachedItem.js';
 import createRecord from '../firebase/createRecord.js';
 import getCommentsQuery from './getCommentsQuery.js';
 
-async function sendComment({ id, userId, payload: { postId, text } }) {
-    await createRecord(`comments/${id}`, { postId, userId, text });
+async function sendComment(entry) {
+    const { id, userId } = entry;
+    const { postId, text } = entry.payload;
+    await createRecord(`comments/${id}`, { postId, userId, text }, entry);
     await refetchAfterWrite(getCommentsQuery(postId));
     updateCachedItem(postId, (post) => ({ ...post, commentCount: post.commentCount + 1 }));
 }

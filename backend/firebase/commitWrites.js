@@ -2,13 +2,46 @@
  * Commits writes in one request. Unlike setDoc, a transaction is never held back by the SDK
  * and replayed later, so the outbox alone decides when a write is retried or discarded.
  */
+import { FORMAT_VERSION } from '../../functions/domain/records.js';
+import { DAY_MS } from '../../functions/domain/time.js';
+import fetchRecord from './fetchRecord.js';
 import loadFirestore from './loadFirestore.js';
 
-/** @param addWrites `(transaction, { getRef(path), serverTimestamp })` */
-export default async function commitWrites(addWrites) {
+const RECEIPT_LIFETIME_MS = 30 * DAY_MS;
+
+const getReceiptPath = ({ receiptId }) => `writeReceipts/${receiptId}`;
+
+function buildReceipt({ userId, sequence }) {
+    const expiresAt = new Date(Date.now() + RECEIPT_LIFETIME_MS);
+    return { v: FORMAT_VERSION, userId, sequence, expiresAt };
+}
+
+async function isAlreadyCommitted(entry) {
+    const receipt = await fetchRecord(getReceiptPath(entry));
+    return receipt?.sequence >= entry.sequence;
+}
+
+/**
+ * @param addWrites `(transaction, { getRef(path), serverTimestamp })`
+ * @param entry The outbox entry being sent, if any. Its receipt is committed with the writes, and
+ *   the rules deny a receipt whose sequence does not rise, so a repeated or late attempt has no effect.
+ * @returns Whether this call committed the writes.
+ */
+export default async function commitWrites(addWrites, entry) {
     const { db, doc, runTransaction, serverTimestamp } = await loadFirestore();
-    const helpers = { getRef: (path) => doc(db, path), serverTimestamp };
-    await runTransaction(db, async (transaction) => addWrites(transaction, helpers), {
-        maxAttempts: 1,
-    });
+    const getRef = (path) => doc(db, path);
+
+    async function fillTransaction(transaction) {
+        await addWrites(transaction, { getRef, serverTimestamp });
+        if (entry) transaction.set(getRef(getReceiptPath(entry)), buildReceipt(entry));
+    }
+
+    try {
+        await runTransaction(db, fillTransaction, { maxAttempts: 1 });
+        return true;
+    } catch (error) {
+        const isDenied = error.code === 'permission-denied';
+        if (entry && isDenied && (await isAlreadyCommitted(entry))) return false;
+        throw error;
+    }
 }

@@ -1,13 +1,18 @@
-/** Creates a member-owned document. Repeating the call after a lost reply succeeds. */
-import fetchRecord from './fetchRecord.js';
+/** Creates an outbox entry's document, unless it exists. Returns whether this call created it. */
+import commitWrites from './commitWrites.js';
 import setRecord from './setRecord.js';
 
-export default async function createRecord(path, fields) {
+export default async function createRecord(path, fields, entry) {
     try {
-        await setRecord(path, fields);
+        return await setRecord(path, fields, { entry });
     } catch (error) {
-        // The rules see a repeated create as an update, and deny it.
-        const isRepeat = error.code === 'permission-denied' && (await fetchRecord(path)) !== null;
-        if (!isRepeat) throw error;
+        if (error.code !== 'permission-denied') throw error;
+        // The rules see a create over an existing document as an update, and deny it.
+        // The receipt is still committed, so that a late attempt at an earlier delete is denied.
+        await commitWrites(async (transaction, { getRef }) => {
+            const snapshot = await transaction.get(getRef(path));
+            if (!snapshot.exists()) throw error;
+        }, entry);
+        return false;
     }
 }

@@ -8,10 +8,12 @@ import createRecord from '../firebase/createRecord.js';
 import deleteRecord from '../firebase/deleteRecord.js';
 import getProfileQuery from '../profiles/getProfileQuery.js';
 
-async function sendFollow({ id: targetId, userId: followerId, payload: { followStatus } }) {
+async function sendFollow(entry) {
+    const { id: targetId, userId: followerId } = entry;
+    const { followStatus } = entry.payload;
     const path = `follows/${joinIds(followerId, targetId)}`;
-    if (followStatus === 'none') await deleteRecord(path);
-    else await createRecord(path, { followerId, targetId, status: followStatus });
+    if (followStatus === 'none') await deleteRecord(path, entry);
+    else await createRecord(path, { followerId, targetId, status: followStatus }, entry);
 
     const applyStatus = (member) => member && { ...member, followStatus };
     updateCachedItem(targetId, applyStatus);

@@ -5,9 +5,11 @@ import createRecord from '../firebase/createRecord.js';
 import deleteRecord from '../firebase/deleteRecord.js';
 import applyLike from './applyLike.js';
 
-async function sendLike({ id: postId, userId, payload: { isLiked } }) {
+async function sendLike(entry) {
+    const { id: postId, userId } = entry;
+    const { isLiked } = entry.payload;
     const path = `likes/${joinIds(postId, userId)}`;
-    await (isLiked ? createRecord(path, { postId, userId }) : deleteRecord(path));
+    await (isLiked ? createRecord(path, { postId, userId }, entry) : deleteRecord(path, entry));
     updateCachedItem(postId, (post) => applyLike(post, isLiked));
 }
 

@@ -1,10 +1,12 @@
 /**
  * One account's durable queue of writes. Entries in a lane are sent in order; lanes run in
- * parallel. A new entry replaces a queued one with the same type and id.
+ * parallel. A new entry replaces a queued one with the same type and id, and takes over its
+ * receipt, so that an attempt at the old one that is still in transit cannot undo it.
  */
 import { difference, uniqWith } from 'es-toolkit/array';
 import { noop } from 'es-toolkit/function';
 import { delay } from 'es-toolkit/promise';
+import uuid from 'react-native-uuid';
 import UserError from '../../functions/domain/UserError.js';
 
 const RETRY_DELAYS_MS = [1000, 3000, 9000];
@@ -127,15 +129,16 @@ export default function createOutbox({
         async enqueue({ files = [], ...write }) {
             const queuedAt = Date.now();
             lastSequence = Math.max(lastSequence + 1, queuedAt);
+            const replaced = getEntries().filter((queued) => isSameWrite(queued, write));
             const entry = {
                 ...write,
+                receiptId: replaced.at(-1)?.receiptId ?? uuid.v4(),
                 sequence: lastSequence,
                 queuedAt,
                 files: [],
                 state: 'pending',
                 retryCount: 0,
             };
-            const replaced = getEntries().filter((queued) => isSameWrite(queued, entry));
 
             setEntries([...getEntries(), { ...entry, state: 'saving' }]);
             try {

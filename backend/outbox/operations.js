@@ -1,7 +1,8 @@
 /**
  * Every write that the outbox can send, by type. An operation is:
  *
- * send({ id, userId, payload, mediaIds, saveChanges, signal })  Must be idempotent.
+ * send({ id, userId, payload, mediaIds, saveChanges, signal })  Must be idempotent. A write that
+ *   could undo a later change passes this entry on to commitWrites, for its receipt.
  * refusalMessage  Shown when the rules deny the write.
  * failureTitle    If set, Home lists the failed entry under this title, with Retry and Discard.
  * discardType  The operation to queue, with the same id, when the member discards the entry.

@@ -5,6 +5,7 @@ import queryClient from '../cache/queryClient.js';
 import callAction from '../firebase/callAction.js';
 import createRecord from '../firebase/createRecord.js';
 import deleteRecord from '../firebase/deleteRecord.js';
+import fetchRecord from '../firebase/fetchRecord.js';
 import watchRecord from '../firebase/watchRecord.js';
 
 function waitUntilProcessed(path, signal) {
@@ -20,11 +21,11 @@ function waitUntilProcessed(path, signal) {
     });
 }
 
-/** Deleting the post deletes its uploads, so Retry must upload new copies, under new keys. */
+/** Deleting the post deletes its uploads, so Retry needs new upload keys and a new receipt. */
 async function withdrawRejectedPost(path, { files, mediaIds, saveChanges }) {
     await callAction('media', 'discardUploads', { mediaIds });
     const resetFile = (file) => ({ ...file, idempotencyKey: uuid.v4(), mediaId: null });
-    await saveChanges({ files: files.map(resetFile) });
+    await saveChanges({ files: files.map(resetFile), receiptId: uuid.v4() });
     await deleteRecord(path);
 }
 
@@ -36,8 +37,10 @@ export default async function sendPost(entry) {
         id: mediaIds[fileIndex],
         thumbnailId: mediaIds[thumbnailIndex] ?? null,
     }));
-    await createRecord(path, { ...payload, media, authorId: userId, state: 'pending' });
-    if (signal.aborted) return;
+    const fields = { ...payload, media, authorId: userId, state: 'pending' };
+    const isNew = await createRecord(path, fields, entry);
+    const wasDeleted = !isNew && (await fetchRecord(path)) === null;
+    if (wasDeleted || signal.aborted) return;
 
     const post = await waitUntilProcessed(path, signal);
     if (post?.state === 'rejected') {

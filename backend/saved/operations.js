@@ -6,10 +6,14 @@ import setRecord from '../firebase/setRecord.js';
 import updateRecord from '../firebase/updateRecord.js';
 import cacheSavedWrite from './cacheSavedWrite.js';
 
-function commitSave({ id: postId, userId, payload: { folderId } }) {
+const getFolderPath = ({ id }) => `saveFolders/${id}`;
+
+function commitSave(entry) {
+    const { id: postId, userId } = entry;
+    const { folderId } = entry.payload;
     const path = `savedItems/${joinIds(postId, userId)}`;
-    if (!folderId) return deleteRecord(path);
-    return setRecord(path, { userId, postId, folderId });
+    if (!folderId) return deleteRecord(path, entry);
+    return setRecord(path, { userId, postId, folderId }, { entry });
 }
 
 function createOperation({ commit, ...messages }) {
@@ -22,17 +26,17 @@ function createOperation({ commit, ...messages }) {
 
 export default {
     createFolder: createOperation({
-        commit: ({ id, userId, payload }) =>
-            createRecord(`saveFolders/${id}`, { userId, ...payload }),
+        commit: (entry) =>
+            createRecord(getFolderPath(entry), { userId: entry.userId, ...entry.payload }, entry),
         failureTitle: "Your folder wasn't created.",
     }),
     renameFolder: createOperation({
-        commit: ({ id, payload }) => updateRecord(`saveFolders/${id}`, payload),
+        commit: (entry) => updateRecord(getFolderPath(entry), entry.payload, entry),
         failureTitle: "Your folder wasn't renamed.",
         refusalMessage: 'The folder no longer exists.',
     }),
     deleteFolder: createOperation({
-        commit: ({ id }) => deleteRecord(`saveFolders/${id}`),
+        commit: (entry) => deleteRecord(getFolderPath(entry)),
         failureTitle: "Your folder wasn't deleted.",
     }),
     savePost: createOperation({

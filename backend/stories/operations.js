@@ -1,13 +1,13 @@
 /** Outbox operations on stories. */
 import { joinIds } from '../../functions/domain/records.js';
 import updateCachedItem from '../cache/updateCachedItem.js';
-import createRecord from '../firebase/createRecord.js';
+import setRecord from '../firebase/setRecord.js';
 
 async function sendStoryView({ id: postId, userId }) {
     try {
-        await createRecord(`storyViews/${joinIds(postId, userId)}`, { postId, userId });
+        await setRecord(`storyViews/${joinIds(postId, userId)}`, { postId, userId });
     } catch (error) {
-        // A story that has expired or been deleted since needs no record of the view.
+        // The view is already recorded, or the story has expired or been deleted.
         if (error.code !== 'permission-denied') throw error;
     }
     updateCachedItem(postId, (story) => ({ ...story, isSeen: true }));

@@ -15,14 +15,17 @@ test('the matrix has one row for each collection in the source', () => {
 describe('the roles that may get, list, create, update and delete', () => {
     const allowedByCollection = Object.fromEntries(rows.map(({ name }) => [name, {}]));
 
-    /** The owner goes last, so that their write does not change what the other roles request. */
+    /**
+     * Roles run one at a time, because concurrent writes to a document can time out on its lock.
+     * The owner goes last, so that their write does not change what the other roles request.
+     */
     async function listAllowedRoles(project, operation, row) {
         const [ownerRole, ...otherRoles] = ROLES;
-        const results = await Promise.all(
-            otherRoles.map((role) => project.isAllowed(operation, row, role)),
-        );
-        results.unshift(await project.isAllowed(operation, row, ownerRole));
-        return ROLES.filter((_role, index) => results[index]);
+        const isAllowedByRole = {};
+        for (const role of [...otherRoles, ownerRole]) {
+            isAllowedByRole[role] = await project.isAllowed(operation, row, role);
+        }
+        return ROLES.filter((role) => isAllowedByRole[role]);
     }
 
     function runOperations(project, operations) {

@@ -30,7 +30,7 @@ const RUN_COUNT = 200;
 const TEST_TIMEOUT_MS = 120_000;
 const CHAT = { id: 'chat' };
 const KILLS = ['killBefore', 'killAfter'];
-const NETWORK_FAULTS = [...KILLS, 'drop', 'lostReply', 'stallBefore', 'stallAfter'];
+const NETWORK_FAULTS = [...KILLS, 'drop', 'lostReply', 'stallBefore', 'stallAfter', 'lateArrival'];
 /** A dropped write is a full disk. */
 const STORAGE_FAULTS = { read: KILLS, remove: KILLS, write: [...KILLS, 'drop'] };
 
@@ -47,7 +47,10 @@ const commandArbitrary = fc.record({
     pauseMs: fc.constantFrom(0, 1, 60, 500, 5000, 60_000),
 });
 /** Selects a step's fault from those that it can have. Null is no fault. */
-const faultIndexArbitrary = fc.oneof({ weight: 2, arbitrary: fc.constant(null) }, fc.nat(5));
+const faultIndexArbitrary = fc.oneof(
+    { weight: 2, arbitrary: fc.constant(null) },
+    fc.nat(NETWORK_FAULTS.length - 1),
+);
 
 function listServerLabels() {
     const readUpload = ({ id }) => server.uploads.get(id);
@@ -104,7 +107,7 @@ async function runWithFaults(commands, faultIndexes) {
 }
 
 test(
-    'no accepted write is lost or doubled by drops, lost replies, timeouts and restarts',
+    'no accepted write is lost or doubled by drops, lost replies, late arrivals and restarts',
     async () => {
         const property = fc.asyncProperty(
             fc.array(commandArbitrary, { minLength: 4, maxLength: 12 }),

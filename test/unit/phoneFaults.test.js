@@ -4,6 +4,7 @@ import { enqueueMessage } from '../../backend/chat/messageActions.js';
 import enqueueComment from '../../backend/comments/enqueueComment.js';
 import getCommentsQuery from '../../backend/comments/getCommentsQuery.js';
 import localFiles from '../../backend/device/localFiles.js';
+import setLiked from '../../backend/likes/setLiked.js';
 import discardWrite from '../../backend/outbox/discardWrite.js';
 import enqueueWrite from '../../backend/outbox/enqueueWrite.js';
 import enqueuePost from '../../backend/posts/enqueuePost.js';
@@ -36,6 +37,11 @@ async function queueOffline(queueWrite) {
     await runUntilIdle(queueWrite());
 }
 
+/** Advances time until a write's first attempt has reached the server, but not timed out. */
+function runFirstAttempt(queuedWrite) {
+    return Promise.all([queuedWrite, jest.advanceTimersByTimeAsync(5000)]);
+}
+
 beforeEach(async () => {
     await resetPhone();
     await signIn('ana');
@@ -60,6 +66,34 @@ describe.each([
         expect(listDocuments('posts')).toMatchObject([{ state: 'published' }]);
     });
 });
+
+test('a like that times out and arrives after its unlike has no effect', async () => {
+    injectFaultsByStep({ firestore: 'lateArrival' });
+    await runFirstAttempt(setLiked('squat', true));
+    clearFaults();
+
+    await runUntilIdle(setLiked('squat', false));
+
+    expect(listDocuments('likes')).toEqual([]);
+});
+
+test.each([
+    ['posts', queuePost],
+    ['messages', queueMessage],
+])(
+    'one of the %s deleted after a lost reply is not sent again',
+    async (collectionName, queueWrite) => {
+        injectFaultsByStep({ firestore: 'stallAfter' });
+        await runFirstAttempt(queueWrite());
+        clearFaults();
+        expect(server.documents.delete(`${collectionName}/${getEntries()[0].id}`)).toBe(true);
+
+        await runUntilIdle();
+
+        expect(listDocuments(collectionName)).toEqual([]);
+        expect(getEntries()).toEqual([]);
+    },
+);
 
 describe('when Functions is down', () => {
     beforeEach(() => {

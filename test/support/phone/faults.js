@@ -1,5 +1,6 @@
 /** Decides the outcome of each storage and network step of a simulated phone. Needs fake timers. */
 import { delay, noop } from 'es-toolkit';
+import { MINUTE_MS } from '../../../functions/domain/time.js';
 
 /** `isApplied` is whether the step takes effect, and `outcome` is what the app observes. */
 const FAULTS = {
@@ -8,6 +9,7 @@ const FAULTS = {
     lostReply: { isApplied: true, outcome: 'error' },
     stallBefore: { isApplied: false, outcome: 'stall' },
     stallAfter: { isApplied: true, outcome: 'stall' },
+    lateArrival: { isApplied: true, outcome: 'stall', delayMs: 5 * MINUTE_MS },
     killBefore: { isApplied: false, outcome: 'kill' },
     killAfter: { isApplied: true, outcome: 'kill' },
 };
@@ -33,7 +35,8 @@ export async function runStep(stepName, applyEffect) {
     await delay(LATENCIES_MS[stepName]);
     if (!isRunning || !appProcess.isRunning || appProcess.id !== processId) return waitForever();
 
-    const { isApplied, outcome } = FAULTS[chooseFault(stepName) ?? 'none'];
+    const { isApplied, outcome, delayMs } = FAULTS[chooseFault(stepName) ?? 'none'];
+    if (delayMs) await delay(delayMs);
     const reply = isApplied ? Promise.resolve().then(applyEffect) : Promise.resolve();
     if (outcome === 'reply') return reply;
 

@@ -1,6 +1,7 @@
 /**
  * The Firebase SDK calls and the MediaStore that the outbox uses, over a server in memory.
- * Like the rules, it denies a write to a document that already exists.
+ * Like the rules, it denies a write to a document that already exists, unless it raises a
+ * receipt's sequence.
  */
 import { onlineManager } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
@@ -16,9 +17,16 @@ function sendRequest(stepName, applyEffect) {
     });
 }
 
-function createDocument(path, data) {
-    if (server.documents.has(path)) {
-        throw Object.assign(new Error(`${path} exists.`), { code: 'permission-denied' });
+function isDenied([path, data]) {
+    const stored = server.documents.get(path);
+    if (!stored || !data) return false;
+    return path.startsWith('writeReceipts/') ? data.sequence <= stored.sequence : true;
+}
+
+function applyWrite([path, data]) {
+    if (!data) {
+        server.documents.delete(path);
+        return;
     }
     const isPublished = data.state === 'pending' && server.areTriggersRunning;
     server.documents.set(
@@ -31,8 +39,19 @@ const doc = (_db, path) => path;
 const serverTimestamp = () => Date.now();
 
 function runTransaction(_db, addWrites) {
-    const transaction = { set: createDocument, delete: (path) => server.documents.delete(path) };
-    return sendRequest('firestore', () => addWrites(transaction));
+    return sendRequest('firestore', async () => {
+        const writes = [];
+        await addWrites({
+            get: async (path) => ({ exists: () => server.documents.has(path) }),
+            set: (path, data) => writes.push([path, data]),
+            delete: (path) => writes.push([path, null]),
+        });
+        const denied = writes.find(isDenied);
+        if (denied) {
+            throw Object.assign(new Error(`${denied[0]} exists.`), { code: 'permission-denied' });
+        }
+        writes.forEach(applyWrite);
+    });
 }
 
 async function getDocFromServer(path) {
