@@ -1,7 +1,7 @@
 /**
  * Runs one tour in its own browser context, and saves each of its captures at both phone sizes.
- * A tour is `{ name, member, captures, network?, textScale? }`. `captures` maps a name to the steps
- * that lead to it from the previous capture. `network` is a key of NETWORKS.
+ * A tour is `{ name, member, captures, network?, textScale?, insets? }`. `captures` maps a name to
+ * the steps that lead to it from the previous capture. `network` is a key of NETWORKS.
  */
 import { noop } from 'es-toolkit/function';
 import { getContextOptions } from '../support/browser.js';
@@ -43,6 +43,11 @@ async function blockWrites(page) {
     });
 }
 
+async function setSafeAreaInsets(page, insets) {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
 function isUnexpectedError(message, { expectedError }) {
     if (message.type() !== 'error' || COMMIT_URL.test(message.location().url)) return false;
     return !expectedError?.test(message.text());
@@ -81,6 +86,7 @@ export default async function captureTour(browser, tour, position) {
     context.setDefaultTimeout(STEP_TIMEOUT_MS);
     const removeListenTargets = trackListenTargets(context);
     const page = await context.newPage();
+    if (tour.insets) await setSafeAreaInsets(page, tour.insets);
     await blockWrites(page);
     if (network.handleCall) await page.route(CALLABLE_URL, network.handleCall);
 

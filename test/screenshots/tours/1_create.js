@@ -13,6 +13,7 @@ export default function listCreateTours({ trainer }) {
                 crop: ['Crop'],
                 'add-text': ['Text', 'Add text', fillField('Text', 'New PR: 150 kg')],
                 text: ['Done'],
+                'text-position': ['Position'],
                 music: ['Music'],
                 'photo-options': ['Photo options'],
                 'remove-photo': ['Remove photo'],
@@ -41,6 +42,13 @@ export default function listCreateTours({ trainer }) {
                 composer: ['/create', pickPhotos('dumbbell'), 'Transformation'],
                 errors: ['Next', scrollToEnd],
                 'photo-source': ['Change before photo'],
+                'remove-highlight': [
+                    closeLayer,
+                    'Highlight reel',
+                    pickLongClip,
+                    'Highlight reel',
+                    'Remove highlight reel',
+                ],
             },
         },
     ];

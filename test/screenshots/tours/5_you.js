@@ -1,5 +1,5 @@
 /** Tours of the member's own profile, Saved, Settings and each role's screens. */
-import { closeLayer, followLink, scrollToEnd } from '../steps.js';
+import { closeLayer, fillField, followLink, scrollToEnd } from '../steps.js';
 
 export default function listYouTours({ member, trainer, gym, moderator }) {
     return [
@@ -28,7 +28,9 @@ export default function listYouTours({ member, trainer, gym, moderator }) {
                 folder: [closeLayer, /^Leg day/],
                 move: ['Move or unsave'],
                 'folder-options': [closeLayer, 'Folder options'],
-                'delete-folder': ['Delete folder'],
+                'rename-folder': ['Rename folder', fillField('Folder name', 'Squats')],
+                'discard-name': ['Close'],
+                'delete-folder': ['Discard', 'Folder options', 'Delete folder'],
             },
         },
         {
@@ -62,6 +64,8 @@ export default function listYouTours({ member, trainer, gym, moderator }) {
                 collaborations: ['Back', 'Collaborations'],
                 invite: ['Invite a creator'],
                 'end-collaboration': [closeLayer, /^End collaboration/],
+                decline: [closeLayer, /^Decline collaboration/],
+                withdraw: [closeLayer, /^Withdraw collaboration/],
                 trainers: [closeLayer, 'Back', 'Trainers'],
                 'remove-trainer': [/^Remove/],
             },

@@ -1,6 +1,6 @@
 /** Tours of the empty, unavailable, loading, error and offline states. */
 import { mapValues } from 'es-toolkit/object';
-import { closeLayer, followLink, goOffline } from '../steps.js';
+import { closeLayer, followLink, goOffline, pickPhotos } from '../steps.js';
 
 const visitPaths = (pathsByName) => mapValues(pathsByName, (path) => [followLink(path)]);
 
@@ -89,6 +89,7 @@ function listNetworkTours({ dater, trainer, reelId }) {
                 inbox: ['Back'],
                 home: ['Back'],
                 ...serverScreens,
+                'pending-post': [followLink('/create'), pickPhotos('rings'), 'Story', 'Publish'],
             },
         },
     ];

@@ -1,7 +1,8 @@
-/** Tours at 130% text size, of the longest handles and texts and of the densest screens. */
+/** Tours at 130% text size under a notch: the longest handles and texts, and the densest screens. */
 import { closeLayer, followLink, pickPhotos, scrollToEnd, waitForLayer } from '../steps.js';
 
 const TEXT_SCALE = 1.3;
+const NOTCH_INSETS = { top: 47, bottom: 34 };
 
 export default function listStressTours({ stress, member: seededMember }) {
     const { member, friend, chatId, groupId } = stress;
@@ -13,7 +14,8 @@ export default function listStressTours({ stress, member: seededMember }) {
                 feed: ['/'],
                 activity: [/^Activity/],
                 comments: [closeLayer, /^Comments/],
-                highlight: [closeLayer, 'Watch highlight reel'],
+                'delete-comment': [/^Options for/, 'Delete comment'],
+                highlight: [closeLayer, closeLayer, 'Watch highlight reel'],
                 'post-options': [closeLayer, 'Post options'],
                 'report-receipt': ['Report', 'Something else', 'Send report'],
                 block: [/^Block/],
@@ -21,6 +23,7 @@ export default function listStressTours({ stress, member: seededMember }) {
                 'story-caption': [/^Five sets/],
                 'own-story': [`/stories/${member.id}`, 'Pause'],
                 'story-viewers': [/^Seen by/],
+                'delete-story': [closeLayer, 'Delete story'],
             },
         },
         {
@@ -74,5 +77,5 @@ export default function listStressTours({ stress, member: seededMember }) {
             captures: { welcome: ['/'], join: ['Sign up'] },
         },
     ];
-    return tours.map((tour) => ({ ...tour, textScale: TEXT_SCALE }));
+    return tours.map((tour) => ({ ...tour, textScale: TEXT_SCALE, insets: NOTCH_INSETS }));
 }
