@@ -2,13 +2,13 @@
 import { groupBy, partition } from 'es-toolkit/array';
 import { DISTANCE_BANDS, getBand } from './distanceBands.js';
 import { getCellDistanceKm, listChildCells, listParentCellsAround } from './grid.js';
+import { MAX_IN_FILTER_VALUES } from './records.js';
 
-export const MAX_IN_VALUES = 30;
 const OUTER_BAND = DISTANCE_BANDS.at(-1).id;
 
 /** Distributes `values` round-robin, so that the order within a band is not a distance order. */
 function toFilters(field, values) {
-    const filterCount = Math.ceil(values.length / MAX_IN_VALUES);
+    const filterCount = Math.ceil(values.length / MAX_IN_FILTER_VALUES);
     return Array.from({ length: filterCount }, (_, filterIndex) => ({
         field,
         values: values.filter((value, index) => index % filterCount === filterIndex),

@@ -1,6 +1,8 @@
 /** Conventions that every stored document follows, on the server and in the app. */
 export const FORMAT_VERSION = 1;
 export const ID_PATTERN = /^(?!__)[\w-]{1,128}$/;
+/** Firestore's limit for one `in` filter. */
+export const MAX_IN_FILTER_VALUES = 30;
 
 /** Builds the id of a document that links two others, such as a like or a follow. */
 export function joinIds(...ids) {

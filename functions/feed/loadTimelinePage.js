@@ -2,11 +2,9 @@
 import { chunk, orderBy, uniqBy } from 'es-toolkit/array';
 import { Timestamp } from 'firebase-admin/firestore';
 import { encodeCursor } from '../domain/cursors.js';
-import { joinIds } from '../domain/records.js';
+import { joinIds, MAX_IN_FILTER_VALUES } from '../domain/records.js';
 import { db } from '../runtime/firebase.js';
 import loadPage from '../runtime/loadPage.js';
-
-const MAX_IN_FILTER_VALUES = 30;
 
 async function loadPushedEntries(viewer, { isStory, cursor, pageSize }) {
     const query = db

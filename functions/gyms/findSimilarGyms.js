@@ -5,7 +5,7 @@ import isSimilarGym, { SIMILAR_GYM_RADIUS_M } from '../domain/isSimilarGym.js';
 import listCellFilters from '../domain/listCellFilters.js';
 import loadVisibleProfiles from '../profiles/loadVisibleProfiles.js';
 import { db } from '../runtime/firebase.js';
-import loadUnion from '../search/loadUnion.js';
+import loadUnion from '../runtime/loadUnion.js';
 
 const MAX_CANDIDATES = 200;
 

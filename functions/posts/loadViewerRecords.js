@@ -1,15 +1,9 @@
-/** Returns a Map from post id to the viewer's like or save. A query reads only those that exist. */
-import { chunk } from 'es-toolkit/array';
-import { toRecord } from '../domain/records.js';
+/** Returns a Map from post id to the viewer's like or save. */
 import { db } from '../runtime/firebase.js';
-
-const MAX_IN_FILTER_VALUES = 30;
+import loadWhereIn from '../runtime/loadWhereIn.js';
 
 export default async function loadViewerRecords(collectionName, postIds, viewer) {
     const query = db.collection(collectionName).where('userId', '==', viewer.id);
-    const results = await Promise.all(
-        chunk(postIds, MAX_IN_FILTER_VALUES).map((ids) => query.where('postId', 'in', ids).get()),
-    );
-    const records = results.flatMap(({ docs }) => docs.map(toRecord));
+    const records = await loadWhereIn(query, 'postId', postIds);
     return new Map(records.map((record) => [record.postId, record]));
 }

@@ -11,9 +11,9 @@ import toMemberSummary from '../domain/toMemberSummary.js';
 import { isProfileVisible } from '../domain/visibility.js';
 import { db } from '../runtime/firebase.js';
 import loadRecord from '../runtime/loadRecord.js';
+import loadUnion from '../runtime/loadUnion.js';
 import filterByWords from './filterByWords.js';
 import loadMatchPage from './loadMatchPage.js';
-import loadUnion from './loadUnion.js';
 
 const MAX_HOME_GYM_MATCHES = 10;
 const NO_MATCHES = { records: [], lastId: null };

@@ -5,7 +5,7 @@ import { isProfileVisible } from '../domain/visibility.js';
 import buildMemberViews from '../follows/buildMemberViews.js';
 import { db } from '../runtime/firebase.js';
 import loadRecord from '../runtime/loadRecord.js';
-import loadUnion from './loadUnion.js';
+import loadUnion from '../runtime/loadUnion.js';
 
 const CANDIDATES_PER_QUERY = 12;
 const MAX_SUGGESTIONS = 12;

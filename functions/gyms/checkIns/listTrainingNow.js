@@ -2,17 +2,16 @@
  * Returns a page of the discoverable members checked in at a gym, spot requests first and then
  * newest first. `totalCount` counts only those whom the caller may see.
  */
-import { chunk, orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array';
 import * as z from 'zod';
 import { isSpotRequested } from '../../domain/checkIns.js';
 import { idSchema } from '../../domain/commonSchemas.js';
-import { MAX_IN_VALUES } from '../../domain/listCellFilters.js';
 import toMemberSummary from '../../domain/toMemberSummary.js';
 import loadFriendIds from '../../follows/loadFriendIds.js';
 import loadVisibleProfiles from '../../profiles/loadVisibleProfiles.js';
 import { db } from '../../runtime/firebase.js';
 import loadRecords from '../../runtime/loadRecords.js';
-import loadUnion from '../../search/loadUnion.js';
+import loadWhereIn from '../../runtime/loadWhereIn.js';
 import requireVisibleGym from '../requireVisibleGym.js';
 import { isUserListed, loadRosterEntries } from './roster.js';
 
@@ -25,12 +24,9 @@ const schema = z.object({
 
 const listIds = (entries) => entries.map((entry) => entry.id);
 
-/** A query is billed by its results, so members whom the viewer does not follow cost no reads. */
 async function loadFollowedIds(userIds, viewer) {
     const ownFollows = db.collection('follows').where('followerId', '==', viewer.id);
-    const follows = await loadUnion(
-        chunk(userIds, MAX_IN_VALUES).map((ids) => ownFollows.where('targetId', 'in', ids)),
-    );
+    const follows = await loadWhereIn(ownFollows, 'targetId', userIds);
     return follows.map((follow) => follow.targetId);
 }
 
