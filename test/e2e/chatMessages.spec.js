@@ -112,6 +112,11 @@ test('a long chat loads older messages on demand', async ({ openApp }) => {
         await expect(getButton(page, 'Ana: Remember this?')).toBeInViewport();
     });
 
+    await test.step('the newest message stays in view when the composer grows', async () => {
+        await getComposer(page).fill('One\nTwo\nThree\nFour\nFive');
+        await expect(getButton(page, 'Ana: Remember this?')).toBeInViewport({ ratio: 0.9 });
+    });
+
     await test.step('a page of older messages arrives without a jump', async () => {
         const oldestLoaded = getButton(page, 'Ana: Message 72');
         await page.context().setOffline(true);

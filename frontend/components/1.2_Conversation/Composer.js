@@ -1,5 +1,5 @@
 /** Writes a message: text, a photo or a voice note, optionally as a reply. Unsent text is kept. */
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
     enqueueMessage,
@@ -18,7 +18,7 @@ import RecordButton from './RecordButton.js';
 import ReplyBar from './ReplyBar.js';
 import VoiceRecorder from './VoiceRecorder.js';
 
-export default function Composer({ conversation, replyTo, onClearReply }) {
+function Composer({ conversation, replyTo, onClearReply }) {
     const [text, setText] = useUnsentText(`message:${conversation.id}`);
     const [errorMessage, setErrorMessage] = useState(null);
     const [isRecording, setIsRecording] = useState(false);
@@ -84,6 +84,8 @@ export default function Composer({ conversation, replyTo, onClearReply }) {
         </View>
     );
 }
+
+export default memo(Composer);
 
 const styles = StyleSheet.create({
     composer: { gap: spacing.sm, paddingVertical: spacing.md, paddingHorizontal: spacing.sm },

@@ -1,5 +1,5 @@
 /** A chat's messages above its composer, kept clear of the keyboard. */
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +18,7 @@ export default function ConversationBody({ conversation }) {
     const { list, messages } = useMessages(conversation);
     const [replyToId, setReplyToId] = useState(null);
     const [selectedId, setSelectedId] = useState(null);
+    const clearReply = useCallback(() => setReplyToId(null), []);
     usePresence(conversation, list);
 
     const findMessage = (messageId) =>
@@ -49,7 +50,7 @@ export default function ConversationBody({ conversation }) {
                     <Composer
                         conversation={conversation}
                         replyTo={findMessage(replyToId)}
-                        onClearReply={() => setReplyToId(null)}
+                        onClearReply={clearReply}
                     />
                 )}
             </View>

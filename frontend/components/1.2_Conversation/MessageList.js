@@ -21,6 +21,7 @@ const SCROLL_ANCHOR = {
 };
 /** Adding a page renders every drawn row twice. This is the phones' default; a browser's is double. */
 const DRAW_DISTANCE = 250;
+const END_DISTANCE = 100;
 /** The other fields change with every message, which would render every row again. */
 const ROW_CONVERSATION_FIELDS = [
     'id',
@@ -35,6 +36,7 @@ const SEPARATOR_TYPES = ['time', 'unread', 'notice'];
 
 export default function MessageList({ conversation, list, messages, onReply, onOpenOptions }) {
     const listRef = useRef(null);
+    const isAtEndRef = useRef(true);
     const loadOlder = useFocusedCallback(list.loadMore);
     const [isScrolledUp, setIsScrolledUp] = useState(false);
     const rows = useMessageRows(conversation, messages, list.hasMore);
@@ -57,8 +59,15 @@ export default function MessageList({ conversation, list, messages, onReply, onO
         // In a browser the last scroll event comes from a timer, which can outlive the list.
         if (!listRef.current) return;
         const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+        isAtEndRef.current = distanceToEnd < END_DISTANCE;
         setIsScrolledUp(distanceToEnd > layoutMeasurement.height / 2);
         reportVisibleRange();
+    }
+
+    // FlashList does not follow its end when only the keyboard or the composer has resized it.
+    function keepEndVisible() {
+        if (!isAtEndRef.current) return;
+        listRef.current?.getNativeScrollRef().scrollToEnd({ animated: false });
     }
 
     const renderRow = useCallback(
@@ -95,6 +104,7 @@ export default function MessageList({ conversation, list, messages, onReply, onO
                 keyboardShouldPersistTaps="handled"
                 onStartReachedThreshold={0.5}
                 onStartReached={loadOlder}
+                onLayout={keepEndVisible}
                 onScroll={handleScroll}
             />
             {isScrolledUp && (
