@@ -30,7 +30,7 @@ export default function SheetContents({ sheetId, propsStore, isTall, onClose }) 
         >
             <View style={styles.grabber} />
             <View style={styles.header}>
-                <AppText variant="heading" role="heading" numberOfLines={2} style={styles.fill}>
+                <AppText variant="heading" role="heading" numberOfLines={2} style={styles.title}>
                     {title}
                 </AppText>
                 <IconButton
@@ -51,6 +51,7 @@ export default function SheetContents({ sheetId, propsStore, isTall, onClose }) 
 const styles = StyleSheet.create({
     dialog: { outlineStyle: 'solid', outlineWidth: 0 },
     fill: { flex: 1 },
+    title: { flex: 1, minWidth: 0 },
     grabber: {
         width: 36,
         height: 4,

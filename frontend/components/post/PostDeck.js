@@ -1,6 +1,7 @@
 /** A paged list of overlapping post cards. Focusing one scrolls it up and opens its comments. */
 import { useIsFocused, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { CommentsSheet } from '../../deferred/sheets.js';
 import { sizes } from '../../theme.js';
 import PagedList from '../PagedList.js';
@@ -32,13 +33,27 @@ export default function PostDeck({
         if (scrollToTopKey) listRef.current.scrollToOffset({ offset: 0, animated: false });
     }, [scrollToTopKey]);
 
-    const focusedPost = list.items.find((post) => post.id === focusedPostId);
+    const focusedIndex = list.items.findIndex((post) => post.id === focusedPostId);
+    const focusedPost = list.items[focusedIndex];
     const initialIndex = list.items.findIndex((post) => post.id === initialPostId);
 
-    const focusPost = useCallback((post) => {
-        listRef.current.scrollToItem({ item: post, animated: true });
-        setFocusedPostId(post.id);
-    }, []);
+    // The footer's padding lets the last card reach the top. scrollToIndex would not count it.
+    const { height: windowHeight } = useWindowDimensions();
+    const footerStyle = {
+        paddingTop: sizes.postOverlap,
+        paddingBottom: focusedPost ? windowHeight : 0,
+    };
+    useEffect(() => {
+        const layout = listRef.current.getLayout(focusedIndex);
+        if (!layout) return;
+        listRef.current.scrollToOffset({
+            offset: layout.y,
+            skipFirstItemOffset: false,
+            animated: true,
+        });
+    }, [focusedIndex]);
+
+    const focusPost = useCallback((post) => setFocusedPostId(post.id), []);
     const trackVisiblePost = useCallback(({ viewableItems }) => {
         setVisiblePostId(viewableItems[0]?.item?.id ?? null);
     }, []);
@@ -67,7 +82,7 @@ export default function PostDeck({
                 initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
                 maintainVisibleContentPosition={{ disabled: !initialPostId }}
                 ListHeaderComponent={header}
-                ListFooterComponentStyle={{ paddingTop: sizes.postOverlap }}
+                ListFooterComponentStyle={footerStyle}
                 viewabilityConfig={VIEWABILITY}
                 onViewableItemsChanged={trackVisiblePost}
                 onEndReachedThreshold={2}

@@ -26,12 +26,12 @@ export default function ReelPreview({ post, isActive, onPress }) {
                 style={styles.fullScreenButton}
                 onPress={openReels}
             >
-                <MediaPill icon={Maximize4} label="Full screen" />
+                <MediaPill icon={Maximize4} />
             </Touchable>
         </>
     );
 }
 
 const styles = StyleSheet.create({
-    fullScreenButton: { position: 'absolute', top: 60, right: spacing.gutter, zIndex: 1 },
+    fullScreenButton: { position: 'absolute', top: 60, right: spacing.md, zIndex: 1 },
 });
