@@ -5,7 +5,8 @@ import createHealthSource from './backend/health/createHealthSource.js';
 import createFirebase from './firebase.config.js';
 import MissingSettings from './frontend/components/MissingSettings.js';
 
-// Expo inlines only static `process.env.EXPO_PUBLIC_*` expressions.
+// Expo inlines only static `process.env.EXPO_PUBLIC_*` expressions. Metro caches the inlined
+// values, so export with `--clear` after changing one.
 const SETTINGS = {
     EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,

@@ -3,6 +3,7 @@ import { adminDb, waitForDocument } from '../support/admin.js';
 import { expect, test } from '../support/fixtures.js';
 import { createMember, followMember } from '../support/members.js';
 import { publishPost } from '../support/posts.js';
+import waitUntilStored from '../support/waitUntilStored.js';
 
 const CAPTION = 'Last set moved better than the first.';
 const PAGE_SIZE = 12;
@@ -11,13 +12,6 @@ async function createFollowedPost() {
     const [author, follower] = await Promise.all([createMember(), createMember()]);
     await followMember(follower, author);
     return { author, follower, post: await publishPost(author, { caption: CAPTION }) };
-}
-
-async function waitUntilStored(page, text) {
-    await page.waitForFunction(
-        (expected) => Object.values(localStorage).some((value) => value.includes(expected)),
-        text,
-    );
 }
 
 test('an empty Home says how to fill it', async ({ openApp }) => {

@@ -2,7 +2,9 @@
 import { availableParallelism } from 'node:os';
 import { runCommand } from '../../dev/stack/processes.js';
 
-export default async function runExpoExport(args) {
+export default async function runExpoExport(args, env) {
     const workerArgs = ['--max-workers', String(availableParallelism())];
-    return (await runCommand('expo', ['export', ...workerArgs, ...args], { isQuiet: true })) === 0;
+    return (
+        (await runCommand('expo', ['export', ...workerArgs, ...args], { env, isQuiet: true })) === 0
+    );
 }

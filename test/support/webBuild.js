@@ -12,9 +12,9 @@ export async function exportWebBuild(outputDirectory, extraArgs = []) {
     }
 }
 
-export async function serveWebBuild(outputDirectory) {
+export function serveWebBuild(outputDirectory, port = getStackPorts().app) {
     const server = express()
         .use(express.static(outputDirectory))
         .use((request, response) => response.sendFile('index.html', { root: outputDirectory }));
-    await listenOnPort(server, getStackPorts().app);
+    return listenOnPort(server, port);
 }
