@@ -95,6 +95,19 @@ test.each([
     },
 );
 
+test('Retry creates a rejected post again', async () => {
+    server.areTriggersRunning = false;
+    await runFirstAttempt(queuePost());
+    server.documents.set('posts/squat', { state: 'rejected', rejectionReason: 'Too large.' });
+    await runUntilIdle();
+    expect(getEntries()).toMatchObject([{ errorMessage: 'Too large.' }]);
+    server.areTriggersRunning = true;
+
+    await retryFailedWrites();
+
+    expect(listDocuments('posts')).toMatchObject([{ state: 'published' }]);
+});
+
 describe('when Functions is down', () => {
     beforeEach(() => {
         server.areTriggersRunning = false;
