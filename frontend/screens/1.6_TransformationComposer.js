@@ -2,10 +2,7 @@
 import { useState } from 'react';
 import updateDraft from '../../backend/drafts/updateDraft.js';
 import { validateTransformation } from '../../backend/drafts/validateDraft.js';
-import {
-    formatTimeBetween,
-    MIN_TRANSFORMATION_DATE,
-} from '../../functions/domain/transformations.js';
+import { MIN_TRANSFORMATION_DATE } from '../../functions/domain/transformations.js';
 import { POST_TYPES } from '../components/1.4_Create/postTypeOptions.js';
 import withDraft from '../components/1.5_Editor/withDraft.js';
 import TransformationMedia from '../components/1.6_TransformationComposer/TransformationMedia.js';
@@ -13,6 +10,7 @@ import Button from '../components/Button.js';
 import DateField from '../components/DateField.js';
 import FormError from '../components/FormError.js';
 import FormScreen from '../components/FormScreen.js';
+import formatTimeBetween from '../helper/formatTimeBetween.js';
 import useToday from '../hooks/useToday.js';
 
 function TransformationComposer({ draft, navigation }) {

@@ -43,8 +43,8 @@ test('a comment written offline is sent on reconnecting', async ({ openApp }) =>
     const { follower, post } = await createFollowedPost();
     const page = await openApp(follower);
     await page.getByRole('button', { name: 'Comments, 0' }).click();
-    await page.context().setOffline(true);
     await page.getByRole('textbox', { name: 'Add a comment' }).fill('Strong work');
+    await page.context().setOffline(true);
     await page.getByRole('button', { name: 'Send comment' }).click();
     await expect(page.getByText(`@${follower.handle} · Pending`)).toBeVisible();
 
