@@ -7,6 +7,10 @@ function createActionSender(action) {
     return ({ payload }) => callAction('chat', action, payload);
 }
 
+function sendReaction({ payload, receiptId, sequence }) {
+    return callAction('chat', 'setReaction', { ...payload, entry: { receiptId, sequence } });
+}
+
 export default {
     message: {
         send: sendQueuedMessage,
@@ -14,7 +18,7 @@ export default {
         refusalMessage: "You can't send messages in this chat right now.",
     },
     reaction: {
-        send: createActionSender('setReaction'),
+        send: sendReaction,
         failureTitle: "Your reaction wasn't saved.",
     },
     unsend: {

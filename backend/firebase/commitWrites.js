@@ -2,23 +2,16 @@
  * Commits writes in one request. Unlike setDoc, a transaction is never held back by the SDK
  * and replayed later, so the outbox alone decides when a write is retried or discarded.
  */
-import { FORMAT_VERSION } from '../../functions/domain/records.js';
-import { DAY_MS } from '../../functions/domain/time.js';
+import {
+    buildReceipt,
+    getReceiptPath,
+    isEntryCommitted,
+} from '../../functions/domain/writeReceipts.js';
 import fetchRecord from './fetchRecord.js';
 import loadFirestore from './loadFirestore.js';
 
-const RECEIPT_LIFETIME_MS = 30 * DAY_MS;
-
-const getReceiptPath = ({ receiptId }) => `writeReceipts/${receiptId}`;
-
-function buildReceipt({ userId, sequence }) {
-    const expiresAt = new Date(Date.now() + RECEIPT_LIFETIME_MS);
-    return { v: FORMAT_VERSION, userId, sequence, expiresAt };
-}
-
 async function isAlreadyCommitted(entry) {
-    const receipt = await fetchRecord(getReceiptPath(entry));
-    return receipt?.sequence >= entry.sequence;
+    return isEntryCommitted(entry, await fetchRecord(getReceiptPath(entry)));
 }
 
 /**
@@ -33,7 +26,7 @@ export default async function commitWrites(addWrites, entry) {
 
     async function fillTransaction(transaction) {
         await addWrites(transaction, { getRef, serverTimestamp });
-        if (entry) transaction.set(getRef(getReceiptPath(entry)), buildReceipt(entry));
+        if (entry) transaction.set(getRef(getReceiptPath(entry)), buildReceipt(entry, Date.now()));
     }
 
     try {

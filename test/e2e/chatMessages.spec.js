@@ -9,6 +9,7 @@ import {
     getInboxEntryPath,
     listMessages,
     sendMessage,
+    sendReaction,
     sendText,
 } from '../support/chat.js';
 import {
@@ -139,7 +140,7 @@ test('a long chat loads older messages on demand', async ({ openApp }) => {
     });
 
     await test.step('an older message shows a new reaction', async () => {
-        await ana.call('chat', 'setReaction', { messageId: replyToId, emoji: '🔥' });
+        await sendReaction(ana, { messageId: replyToId, emoji: '🔥' });
         await expect(getButton(page, 'Reactions: 🔥')).toBeVisible();
     });
 

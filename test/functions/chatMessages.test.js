@@ -9,6 +9,7 @@ import { toRecord } from '../../functions/domain/records.js';
 import { db } from '../../functions/runtime/firebase.js';
 import loadRecords from '../../functions/runtime/loadRecords.js';
 import { adminDb, readDocument, waitForDeletion, waitForDocument } from '../support/admin.js';
+import buildOutboxEntry from '../support/buildOutboxEntry.js';
 import {
     createFriendsChat,
     createGroup,
@@ -17,6 +18,7 @@ import {
     openDirectChat,
     readChat,
     sendPhoto,
+    sendReaction,
     sendText,
     waitForUnreadCount,
 } from '../support/chat.js';
@@ -248,7 +250,7 @@ describe("friends' chat after a block and an unblock", () => {
 describe('a message', () => {
     let ana, ben, conversationId, messageId;
     const readMessage = () => readDocument(`messages/${messageId}`);
-    const setReaction = (member, emoji) => member.call('chat', 'setReaction', { messageId, emoji });
+    const setReaction = (member, emoji) => sendReaction(member, { messageId, emoji });
 
     beforeAll(async () => {
         ({ ana, ben, conversationId } = await createFriendsChat());
@@ -267,6 +269,20 @@ describe('a message', () => {
         await setReaction(ben, '💪');
         await setReaction(ben, null);
         expect((await readMessage()).reactions).toEqual({});
+    });
+
+    test('ignores a reaction that arrives after the one that replaced it', async () => {
+        const entry = buildOutboxEntry(ben);
+        await sendReaction(ben, { messageId, emoji: '💪', entry: { ...entry, sequence: 2 } });
+        await sendReaction(ben, { messageId, emoji: '🔥', entry });
+        expect((await readMessage()).reactions).toEqual({ [ben.id]: '💪' });
+    });
+
+    test("ignores a reaction under another member's receipt", async () => {
+        const entry = buildOutboxEntry(ben);
+        await sendReaction(ben, { messageId, emoji: '💪', entry });
+        await sendReaction(ana, { messageId, emoji: '🔥', entry: { ...entry, sequence: 2 } });
+        expect((await readMessage()).reactions).toEqual({ [ben.id]: '💪' });
     });
 
     test('gets no reaction from a non-member', async () => {

@@ -6,6 +6,7 @@ import { buildMessage } from '../../functions/domain/chat.js';
 import { FORMAT_VERSION, joinIds, toRecord } from '../../functions/domain/records.js';
 import { WAVEFORM_BAR_COUNT } from '../../functions/domain/waveform.js';
 import { adminDb, waitForDocument } from './admin.js';
+import buildOutboxEntry from './buildOutboxEntry.js';
 import { uploadImage, uploadMedia } from './media.js';
 import { createDocument, createMember, makeFriends } from './members.js';
 
@@ -121,4 +122,8 @@ export function buildMessageHistory(conversationId, senders, count) {
             body: `Message ${index + 1}`,
         }),
     }));
+}
+
+export function sendReaction(member, { messageId, emoji, entry = buildOutboxEntry(member) }) {
+    return member.call('chat', 'setReaction', { messageId, emoji, entry });
 }

@@ -5,6 +5,7 @@ import {
     openDirectChat,
     readChat,
     sendPhoto,
+    sendReaction,
     sendText,
     sendVoiceNote,
 } from './chat.js';
@@ -76,7 +77,7 @@ async function addChats({ member, friend, third }) {
     });
     const { messageId } = await sendPhoto(friend, groupId, { viewOnce: true });
     await member.call('chat', 'openViewOnce', { messageId, requestId: 'first' });
-    await member.call('chat', 'setReaction', { messageId, emoji: '💪' });
+    await sendReaction(member, { messageId, emoji: '💪' });
     await sendText(member, groupId, 'Own message');
     await readChat(member, groupId);
     return { groupId };

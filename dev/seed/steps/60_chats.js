@@ -100,6 +100,7 @@ async function seedChat({ name, handles, messages }, town) {
         if (plan.reaction) {
             const reactor = members.find((member) => member !== plan.sender);
             await runAction(reactor, 'chat', 'setReaction', {
+                entry: { receiptId: randomUUID(), sequence: 1 },
                 messageId: plan.id,
                 emoji: plan.reaction,
             });
