@@ -11,6 +11,11 @@ import { getStackPorts, LOOPBACK_HOST } from '../../dev/stack/environment.js';
 // The SDK logs every denied write, and many tests expect a denial.
 firestoreSdk.setLogLevel('silent');
 
+/** Returns the `loadFirestore` through which backend/ uses `db`. */
+export function createFirestoreLoader(db) {
+    return async () => ({ ...firestoreSdk, db });
+}
+
 /** Returns a signed-out client: { auth, db, call(area, action, input), loadFirestore() }. */
 export function createClient(ports = getStackPorts()) {
     const app = initializeApp(FIREBASE_CONFIG, randomUUID());
@@ -23,7 +28,7 @@ export function createClient(ports = getStackPorts()) {
         return (await httpsCallable(firebase.functions, `api-${area}`)({ action, input })).data;
     }
 
-    return { auth: firebase.auth, db, call, loadFirestore: async () => ({ ...firestoreSdk, db }) };
+    return { auth: firebase.auth, db, call, loadFirestore: createFirestoreLoader(db) };
 }
 
 export async function closeClients() {
