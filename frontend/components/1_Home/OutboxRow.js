@@ -39,7 +39,11 @@ export default function OutboxRow({ entry, title }) {
                         <AppText variant="label">
                             {joinLabels('Pending', describeProgress(isOnline, progress))}
                         </AppText>
-                        <ProgressBar label="Upload progress" progress={progress} />
+                        <ProgressBar
+                            label="Upload progress"
+                            progress={progress}
+                            trackColor={colors.hairline}
+                        />
                     </>
                 )}
             </View>

@@ -8,10 +8,17 @@ import { colors } from '../../theme.js';
 function FilteredPhoto({ uri, placeholderUri, matrix, onLoad, onError }) {
     const filterId = useId();
     const [loadedUri, setLoadedUri] = useState(null);
+    const [failedUri, setFailedUri] = useState(null);
 
     function handleLoad() {
         setLoadedUri(uri);
+        setFailedUri(null);
         onLoad?.();
+    }
+
+    function handleError() {
+        setFailedUri(uri);
+        onError?.();
     }
 
     return (
@@ -25,9 +32,10 @@ function FilteredPhoto({ uri, placeholderUri, matrix, onLoad, onError }) {
                 accessibilityLabel=""
                 style={[StyleSheet.absoluteFill, matrix && styles.hidden]}
                 onLoad={handleLoad}
-                onError={onError}
+                onError={handleError}
             />
-            {matrix && (
+            {/* A browser stretches its broken-image icon over an SVG image that fails to load. */}
+            {matrix && failedUri !== uri && (
                 <Svg key={uri} width="100%" height="100%">
                     <Defs>
                         <Filter id={filterId} colorInterpolationFilters="sRGB">

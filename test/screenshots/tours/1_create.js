@@ -49,6 +49,14 @@ export default function listCreateTours({ trainer }) {
                     'Highlight reel',
                     'Remove highlight reel',
                 ],
+                complete: [
+                    closeLayer,
+                    'After photo',
+                    pickPhotos('rack'),
+                    fillField('Before date', '2025-01-06'),
+                    fillField('After date', '2025-07-07'),
+                ],
+                editor: ['Next'],
             },
         },
     ];
