@@ -110,6 +110,7 @@ export default defineConfig([
     { files: ['test/**'], ignores: ['test/e2e/**'], languageOptions: { globals: globals.jest } },
     { files: ['functions/**'], rules: restrictImports(FIREBASE_CLIENT) },
     { files: ['backend/**'], rules: restrictImports(FIREBASE_SERVER, FIRESTORE_SDK) },
+    { files: ['backend/firebase/createFirestore.js'], rules: restrictImports(FIREBASE_SERVER) },
     {
         files: ['App.js', 'frontend/**', 'functions/domain/**'],
         rules: restrictImports(FIREBASE_CLIENT, FIREBASE_SERVER),

@@ -9,8 +9,8 @@ import waitForFirstPaint from './backend/device/waitForFirstPaint.js';
 /** The first screen renders from storage, so it does not wait for the largest library. */
 async function loadFirestore(app) {
     await waitForFirstPaint();
-    const sdk = await import('firebase/firestore');
-    return { ...sdk, db: sdk.getFirestore(app) };
+    const { default: createFirestore } = await import('./backend/firebase/createFirestore.js');
+    return createFirestore(app);
 }
 
 export default function createFirebase(config) {

@@ -1,7 +1,8 @@
 /**
- * Commits writes in one request. Unlike setDoc, a transaction is never held back by the SDK
- * and replayed later, so the outbox alone decides when a write is retried or discarded.
+ * Commits writes in one request. The Lite SDK never holds a write back to replay it later, so the
+ * outbox alone decides when a write is retried or discarded.
  */
+import { withTimeout } from 'es-toolkit/promise';
 import {
     buildReceipt,
     getReceiptPath,
@@ -9,6 +10,8 @@ import {
 } from '../../functions/domain/writeReceipts.js';
 import fetchRecord from './fetchRecord.js';
 import loadFirestore from './loadFirestore.js';
+
+const TIMEOUT_MS = 15_000;
 
 async function isAlreadyCommitted(entry) {
     return isEntryCommitted(entry, await fetchRecord(getReceiptPath(entry)));
@@ -21,7 +24,7 @@ async function isAlreadyCommitted(entry) {
  * @returns Whether this call committed the writes.
  */
 export default async function commitWrites(addWrites, entry) {
-    const { db, doc, runTransaction, serverTimestamp } = await loadFirestore();
+    const { db, doc, runTransaction, serverTimestamp } = (await loadFirestore()).lite;
     const getRef = (path) => doc(db, path);
 
     async function fillTransaction(transaction) {
@@ -30,7 +33,10 @@ export default async function commitWrites(addWrites, entry) {
     }
 
     try {
-        await runTransaction(db, fillTransaction, { maxAttempts: 1 });
+        await withTimeout(
+            () => runTransaction(db, fillTransaction, { maxAttempts: 1 }),
+            TIMEOUT_MS,
+        );
         return true;
     } catch (error) {
         const isDenied = error.code === 'permission-denied';

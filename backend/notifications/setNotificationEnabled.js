@@ -3,7 +3,7 @@ import updateSettings from '../accounts/updateSettings.js';
 import loadFirestore from '../firebase/loadFirestore.js';
 
 export default async function setNotificationEnabled(kind, isEnabled) {
-    const { arrayRemove, arrayUnion } = await loadFirestore();
+    const { arrayRemove, arrayUnion } = (await loadFirestore()).lite;
     await updateSettings({
         mutedNotificationKinds: isEnabled ? arrayRemove(kind) : arrayUnion(kind),
     });

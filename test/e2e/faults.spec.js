@@ -1,8 +1,12 @@
+import { noop } from 'es-toolkit';
 import { getUrl } from '../../dev/stack/environment.js';
+import { createFriendsChat, sendText } from '../support/chat.js';
+import { getComposer } from '../support/chatPages.js';
 import { expect, test } from '../support/fixtures.js';
 import { createMember } from '../support/members.js';
 import { publishPost } from '../support/posts.js';
 
+const COMMIT_URL = /documents:commit/;
 const CAPTION = 'Paused reps today.';
 
 async function openHomeWithPost(openApp) {
@@ -23,6 +27,23 @@ test('with Functions down, a list says so and Retry loads it later', async ({ op
     await page.unrouteAll();
     await page.getByRole('button', { name: 'Retry' }).click();
     await expect(page.getByText('No comments yet')).toBeVisible();
+});
+
+test('with its own write stalled, a chat still receives messages', async ({ openApp }) => {
+    const { ana, ben, conversationId } = await createFriendsChat();
+    await sendText(ben, conversationId, 'Legs today?');
+    const page = await openApp(ana, `/chat/${conversationId}`);
+    await expect(page.getByText('Legs today?')).toBeVisible();
+
+    await page.route(COMMIT_URL, noop);
+    const commitRequest = page.waitForRequest(COMMIT_URL);
+    await getComposer(page).fill('On my way');
+    await page.getByRole('button', { name: 'Send', exact: true }).click();
+    const stalledCommit = await commitRequest;
+    await sendText(ben, conversationId, 'Rack two is free');
+
+    await expect(page.getByText('Rack two is free')).toBeVisible();
+    expect(stalledCommit.failure()).toBeNull();
 });
 
 test('with storage full, a comment is refused and its text is kept', async ({ openApp }) => {

@@ -37,7 +37,7 @@ const NETWORKS = {
 
 /** Keeps a tour from changing the unread marks that another tour captures. */
 async function blockWrites(page) {
-    await page.route(COMMIT_URL, (route) => route.abort());
+    await page.route(COMMIT_URL, noop);
     await page.route(CALLABLE_URL, async (route) => {
         if (!WRITING_ACTION.test(route.request().postData())) await route.fallback();
     });
@@ -49,8 +49,7 @@ async function setSafeAreaInsets(page, insets) {
 }
 
 function isUnexpectedError(message, { expectedError }) {
-    if (message.type() !== 'error' || COMMIT_URL.test(message.location().url)) return false;
-    return !expectedError?.test(message.text());
+    return message.type() === 'error' && !expectedError?.test(message.text());
 }
 
 function isPageLoaded(indicatorSelector) {

@@ -29,7 +29,7 @@ export default function usePresence(conversation, { items: messages, isLive }) {
         setPresence(id, { isPresent, readAt }).catch(noop);
     });
 
-    // The SDK delivers no snapshot during a commit, so the first write waits for the messages.
+    // The first write waits for the live messages, because cached ones can lack the newest.
     useEffect(() => {
         if (isRequest || !isForeground || !isLive) return undefined;
         reportPresence(true);

@@ -15,13 +15,12 @@ const firestore = {
     orderBy: jest.fn(),
     limit: jest.fn(),
     documentId: jest.fn(),
-    serverTimestamp: jest.fn(),
-    runTransaction: jest.fn(),
     disableNetwork: jest.fn(),
     enableNetwork: jest.fn(),
     getDocFromServer: jest.fn(),
     getDocsFromServer: jest.fn(),
     onSnapshot: jest.fn(),
+    lite: { runTransaction: jest.fn() },
 };
 
 const metadata = { fromCache: false };

@@ -64,7 +64,12 @@ function onSnapshot(path, _options, onNext, onError) {
     return noop;
 }
 
-export const firestore = { doc, serverTimestamp, runTransaction, getDocFromServer, onSnapshot };
+export const firestore = {
+    doc,
+    getDocFromServer,
+    onSnapshot,
+    lite: { doc, serverTimestamp, runTransaction },
+};
 
 /** Of the queued actions, only attachToMessage has a result: the message's media. */
 export function httpsCallable() {
