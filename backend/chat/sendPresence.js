@@ -2,10 +2,12 @@
 import { joinIds } from '../../functions/domain/records.js';
 import setRecord from '../firebase/setRecord.js';
 
-export default async function sendPresence({ id: conversationId, userId, payload }) {
+export default async function sendPresence(entry) {
+    const { id: conversationId, userId, payload } = entry;
     const presence = { ...payload, conversationId, userId };
     try {
         await setRecord(`presences/${joinIds(conversationId, userId)}`, presence, {
+            entry,
             timestampField: 'heartbeatAt',
         });
     } catch (error) {

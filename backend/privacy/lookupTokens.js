@@ -8,8 +8,12 @@ import {
 
 const STORAGE_NAME = 'lookupToken';
 
+export function getLookupTokenKey(userId) {
+    return getAccountKey(userId, STORAGE_NAME);
+}
+
 export function saveLookupToken({ id: userId, lookupToken }) {
-    return writeStoredValue(getAccountKey(userId, STORAGE_NAME), { userId, lookupToken });
+    return writeStoredValue(getLookupTokenKey(userId), { userId, lookupToken });
 }
 
 /** Resolves with `[{ userId, lookupToken }]`. */

@@ -8,8 +8,9 @@ import { db } from '../runtime/firebase.js';
 const schema = z.object({ lookupToken: z.uuid() });
 
 async function lookUpAccount({ lookupToken }) {
-    const { docs } = await db.collection('users').where('lookupToken', '==', lookupToken).get();
-    return { isDeleted: docs.length === 0 || docs[0].get('status') === 'deleted' };
+    // A missing account is no proof: after a database restore, it would erase health entries.
+    const snapshot = await db.doc(`deletedAccounts/${lookupToken}`).get();
+    return { isDeleted: snapshot.exists };
 }
 
 export default { schema, access: 'public', handler: lookUpAccount };

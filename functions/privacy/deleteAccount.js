@@ -15,6 +15,9 @@ async function deleteAccount(_input, context) {
         if (user.get('ban')) retainBannedAddress(transaction, user.data(), now);
         transaction.update(user.ref, { status: 'deleted' });
         transaction.update(db.doc(`profiles/${viewer.id}`), { status: 'deleted' });
+        transaction.set(db.doc(`deletedAccounts/${user.get('lookupToken')}`), {
+            v: FORMAT_VERSION,
+        });
         transaction.set(db.doc(`deletionJobs/${viewer.id}`), {
             v: FORMAT_VERSION,
             isFinalPass: false,

@@ -28,7 +28,13 @@ import {
 const ID = FieldPath.documentId();
 
 /** These hold no member's id. The first two are keyed by a hash and expire by a TTL policy. */
-export const ANONYMOUS_COLLECTIONS = ['codes', 'rateLimits', 'reportedFiles', 'sweepCursors'];
+export const ANONYMOUS_COLLECTIONS = [
+    'codes',
+    'rateLimits',
+    'deletedAccounts',
+    'reportedFiles',
+    'sweepCursors',
+];
 
 const createRow = (collection, field, options) => ({ collection, field, ...options });
 const createArrayRow = (collection, field, options) =>

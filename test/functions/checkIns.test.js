@@ -171,6 +171,16 @@ describe('training now, with ten newer check-ins', () => {
         expect(secondPage).toMatchObject({ items: [{ id: lifter.id }], nextCursor: null });
     });
 
+    test('skips no member when one on the first page checks out', async () => {
+        await lifter.call('gyms', 'requestSpot');
+        const firstPage = await fetchPage();
+        await lifter.call('gyms', 'checkOut');
+        const secondPage = await fetchPage(firstPage.nextCursor);
+
+        const listedIds = [...firstPage.items, ...secondPage.items].map(({ id }) => id);
+        expect(listedIds.sort()).toEqual([lifter.id, ...otherIds].sort());
+    });
+
     test('lists a spot request first', async () => {
         await lifter.call('gyms', 'requestSpot');
 

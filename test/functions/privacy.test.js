@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { difference, range, uniq } from 'es-toolkit';
 import createDocuments from '../../dev/seed/createDocuments.js';
 import serverServices, { uploadBytes } from '../../dev/standIns/serverServices.js';
@@ -264,6 +265,11 @@ describe("a signed-out phone that holds an account's lookup token", () => {
     });
 
     test('learns that the account exists', async () => {
+        expect(await lookUpAccount()).toEqual({ isDeleted: false });
+    });
+
+    test('is not told of a deletion when the account is only missing', async () => {
+        lookupToken = randomUUID();
         expect(await lookUpAccount()).toEqual({ isDeleted: false });
     });
 

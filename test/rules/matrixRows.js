@@ -22,6 +22,7 @@ const SERVER_ONLY_COLLECTIONS = [
     'collaborations',
     'conversations',
     'datingCards',
+    'deletedAccounts',
     'deletionJobs',
     'exploreEntries',
     'fanOutJobs',

@@ -35,6 +35,8 @@ export default function PostDeck({
 
     const focusedIndex = list.items.findIndex((post) => post.id === focusedPostId);
     const focusedPost = list.items[focusedIndex];
+    // A refresh can drop the focused post, and its return on a later page must not focus it again.
+    if (focusedPostId && !focusedPost && list.items.length > 0) setFocusedPostId(null);
     const initialIndex = list.items.findIndex((post) => post.id === initialPostId);
 
     // The footer's padding lets the last card reach the top. scrollToIndex would not count it.

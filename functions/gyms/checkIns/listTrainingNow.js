@@ -2,7 +2,7 @@
  * Returns a page of the discoverable members checked in at a gym, spot requests first and then
  * newest first. `totalCount` counts only those whom the caller may see.
  */
-import { orderBy } from 'es-toolkit/array';
+import { pick } from 'es-toolkit/object';
 import * as z from 'zod';
 import { isSpotRequested } from '../../domain/checkIns.js';
 import { idSchema } from '../../domain/commonSchemas.js';
@@ -19,10 +19,18 @@ const PAGE_SIZE = 10;
 
 const schema = z.object({
     gymId: idSchema,
-    cursor: z.object({ offset: z.int().min(0) }).nullish(),
+    cursor: z.object({ needsSpot: z.boolean(), at: z.number(), id: idSchema }).nullish(),
 });
 
 const listIds = (entries) => entries.map((entry) => entry.id);
+
+function compareEntries(first, second) {
+    return (
+        Number(second.needsSpot) - Number(first.needsSpot) ||
+        second.at - first.at ||
+        second.id.localeCompare(first.id)
+    );
+}
 
 async function loadFollowedIds(userIds, viewer) {
     const ownFollows = db.collection('follows').where('followerId', '==', viewer.id);
@@ -42,7 +50,7 @@ async function loadVisibleEntries(gymId, { viewer, now }) {
 }
 
 /** A trigger updates `isListed`, so each row is also checked against its User document. */
-async function buildRows(entries, { viewer, now }) {
+async function buildRows(entries, viewer) {
     const [profiles, users] = await Promise.all([
         loadVisibleProfiles(listIds(entries), viewer),
         loadRecords('users', listIds(entries)),
@@ -53,7 +61,7 @@ async function buildRows(entries, { viewer, now }) {
             ...toMemberSummary(profiles.get(entry.id)),
             at: entry.at,
             category: entry.category,
-            spotExpiresAt: isSpotRequested(entry, now) ? entry.spotExpiresAt : null,
+            spotExpiresAt: entry.needsSpot ? entry.spotExpiresAt : null,
         }));
 }
 
@@ -62,18 +70,19 @@ async function listTrainingNow({ gymId, cursor }, context) {
         loadVisibleEntries(gymId, context),
         requireVisibleGym(gymId, context.viewer),
     ]);
-    const needsSpot = (entry) => isSpotRequested(entry, context.now);
-    const orderedEntries = orderBy(entries, [needsSpot, 'at', 'id'], ['desc']);
-    const offset = cursor?.offset ?? 0;
-    const nextOffset = offset + PAGE_SIZE;
-    const pageEntries = orderedEntries.slice(offset, nextOffset);
+    const remainingEntries = entries
+        .map((entry) => ({ ...entry, needsSpot: isSpotRequested(entry, context.now) }))
+        .filter((entry) => !cursor || compareEntries(cursor, entry) < 0)
+        .sort(compareEntries);
+    const pageEntries = remainingEntries.slice(0, PAGE_SIZE);
+    const hasMore = remainingEntries.length > PAGE_SIZE;
 
-    const items = await buildRows(pageEntries, context);
+    const items = await buildRows(pageEntries, context.viewer);
     const omittedCount = pageEntries.length - items.length;
     return {
         items,
         totalCount: entries.length - omittedCount,
-        nextCursor: nextOffset < entries.length ? { offset: nextOffset } : null,
+        nextCursor: hasMore ? pick(pageEntries.at(-1), ['needsSpot', 'at', 'id']) : null,
     };
 }
 
