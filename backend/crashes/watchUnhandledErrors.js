@@ -7,9 +7,11 @@ const FATAL_REPORT_TIMEOUT_MS = 2000;
 
 function watchBrowserErrors() {
     window.addEventListener('error', ({ error }) => recordCrash(error, { source: 'uncaught' }));
-    window.addEventListener('unhandledrejection', ({ reason }) =>
-        recordCrash(reason, { source: 'unhandledRejection' }),
-    );
+    window.addEventListener('unhandledrejection', (event) => {
+        // expo-audio does not handle the promise of play(), which an early pause rejects.
+        if (event.reason?.name === 'AbortError') event.preventDefault();
+        else recordCrash(event.reason, { source: 'unhandledRejection' });
+    });
 }
 
 function watchPhoneErrors() {

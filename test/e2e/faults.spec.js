@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 import { getUrl } from '../../dev/stack/environment.js';
+import { expectWelcome } from '../support/accountPages.js';
 import { createFriendsChat, sendText } from '../support/chat.js';
 import { getComposer } from '../support/chatPages.js';
 import { expect, test } from '../support/fixtures.js';
@@ -72,4 +73,22 @@ test('with every stored value corrupt, Home loads from the server', async ({ ope
     await page.reload();
 
     await expect(page.getByText(CAPTION)).toBeVisible();
+});
+
+test('a sound that is paused before it starts is not an uncaught error', async ({ openApp }) => {
+    const page = await openApp(null);
+    await expectWelcome(page);
+
+    const isHandled = await page.evaluate(() => {
+        const audio = new Audio();
+        audio.play();
+        audio.pause();
+        return new Promise((resolve) => {
+            window.addEventListener('unhandledrejection', (event) =>
+                resolve(event.defaultPrevented),
+            );
+        });
+    });
+
+    expect(isHandled).toBe(true);
 });

@@ -59,7 +59,7 @@ test('listeners start when the Firestore SDK loads after a failure', async ({ op
     const page = await openApp(member);
     await expectHome(page);
     const sdkFailure = page.waitForEvent('requestfailed', (request) =>
-        /\/index-\w+\.js$/.test(request.url()),
+        /\/createFirestore-\w+\.js$/.test(request.url()),
     );
     await reloadWithoutDeferredScripts(page);
     await sdkFailure;
