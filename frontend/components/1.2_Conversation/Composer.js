@@ -1,5 +1,5 @@
 /** Writes a message: text, a photo or a voice note, optionally as a reply. Unsent text is kept. */
-import { memo, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
     enqueueMessage,
@@ -25,6 +25,8 @@ function Composer({ conversation, replyTo, onClearReply }) {
     const { isTextOnly, vanish } = conversation;
     const replyToId = replyTo?.id ?? null;
     const hasText = text.trim() !== '';
+    // Replacing the button would otherwise delay the frame that shows a sent message.
+    const showsSendButton = useDeferredValue(hasText) || isTextOnly;
 
     async function sendText() {
         if (!hasText) return;
@@ -39,10 +41,13 @@ function Composer({ conversation, replyTo, onClearReply }) {
         }
     }
 
-    async function sendPhoto(photo, fields) {
-        await enqueuePhoto(conversation, photo, { ...fields, replyToId });
-        onClearReply();
-    }
+    const sendPhoto = useCallback(
+        async (photo, fields) => {
+            await enqueuePhoto(conversation, photo, { ...fields, replyToId });
+            onClearReply();
+        },
+        [conversation, replyToId, onClearReply],
+    );
 
     async function sendVoiceNote(recording) {
         await enqueueVoiceNote(conversation, recording, { replyToId });
@@ -74,8 +79,12 @@ function Composer({ conversation, replyTo, onClearReply }) {
                         onChangeText={setText}
                         onSend={sendText}
                     />
-                    {hasText || isTextOnly ? (
-                        <SendButton label="Send" disabled={!hasText} onPress={sendText} />
+                    {showsSendButton ? (
+                        <SendButton
+                            label="Send"
+                            disabled={isTextOnly && !hasText}
+                            onPress={sendText}
+                        />
                     ) : (
                         <RecordButton onStart={() => setIsRecording(true)} />
                     )}

@@ -34,6 +34,10 @@ const ROW_CONVERSATION_FIELDS = [
 ];
 const SEPARATOR_TYPES = ['time', 'unread', 'notice'];
 
+const getRowId = (row) => row.id;
+const getRowType = (row) => row.type;
+
+/** FlashList measures every row when any prop changes, so each of its props is stable. */
 export default function MessageList({ conversation, list, messages, onReply, onOpenOptions }) {
     const listRef = useRef(null);
     const isAtEndRef = useRef(true);
@@ -48,27 +52,28 @@ export default function MessageList({ conversation, list, messages, onReply, onO
         if (lastQueuedId) listRef.current.scrollToEnd({ animated: false });
     }, [lastQueuedId]);
 
-    function reportVisibleRange() {
-        const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
-        const [oldestRow, newestRow] = [rows[startIndex], rows[endIndex]];
-        if (!oldestRow || !newestRow) return;
-        list.setVisibleRange({ oldestAt: oldestRow.createdAt, newestAt: newestRow.createdAt });
-    }
+    const { setVisibleRange } = list;
+    const handleScroll = useCallback(
+        ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+            // In a browser the last scroll event comes from a timer, which can outlive the list.
+            if (!listRef.current) return;
+            const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+            isAtEndRef.current = distanceToEnd < END_DISTANCE;
+            setIsScrolledUp(distanceToEnd > layoutMeasurement.height / 2);
 
-    function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-        // In a browser the last scroll event comes from a timer, which can outlive the list.
-        if (!listRef.current) return;
-        const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-        isAtEndRef.current = distanceToEnd < END_DISTANCE;
-        setIsScrolledUp(distanceToEnd > layoutMeasurement.height / 2);
-        reportVisibleRange();
-    }
+            const { startIndex, endIndex } = listRef.current.computeVisibleIndices();
+            const [oldestRow, newestRow] = [rows[startIndex], rows[endIndex]];
+            if (!oldestRow || !newestRow) return;
+            setVisibleRange({ oldestAt: oldestRow.createdAt, newestAt: newestRow.createdAt });
+        },
+        [rows, setVisibleRange],
+    );
 
     // FlashList does not follow its end when only the keyboard or the composer has resized it.
-    function keepEndVisible() {
+    const keepEndVisible = useCallback(() => {
         if (!isAtEndRef.current) return;
         listRef.current?.getNativeScrollRef().scrollToEnd({ animated: false });
-    }
+    }, []);
 
     const renderRow = useCallback(
         ({ item: row }) =>
@@ -96,8 +101,8 @@ export default function MessageList({ conversation, list, messages, onReply, onO
                 aria-label="Messages"
                 data={rows}
                 renderItem={renderRow}
-                keyExtractor={(row) => row.id}
-                getItemType={(row) => row.type}
+                keyExtractor={getRowId}
+                getItemType={getRowType}
                 drawDistance={DRAW_DISTANCE}
                 maintainVisibleContentPosition={SCROLL_ANCHOR}
                 keyboardDismissMode="interactive"

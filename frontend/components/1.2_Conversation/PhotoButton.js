@@ -1,6 +1,6 @@
 /** Picks photos from the camera or the gallery, then previews them for sending. */
 import Gallery from 'iconsax-react-nativejs/dist/esm/Gallery';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import chooseMedia from '../../helper/chooseMedia.js';
 import showError from '../../helper/showError.js';
 import { colors } from '../../theme.js';
@@ -11,7 +11,7 @@ import PhotoSendForm from './PhotoSendForm.js';
 
 const MAX_PHOTOS = 10;
 
-export default function PhotoButton({ conversationId, onSend }) {
+function PhotoButton({ conversationId, onSend }) {
     const [isSourceOpen, setIsSourceOpen] = useState(false);
     const [assets, setAssets] = useState([]);
     const clearAssets = () => setAssets([]);
@@ -49,3 +49,5 @@ export default function PhotoButton({ conversationId, onSend }) {
         </>
     );
 }
+
+export default memo(PhotoButton);

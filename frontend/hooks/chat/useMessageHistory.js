@@ -1,5 +1,5 @@
 /** A conversation's delivered messages, newest first, in the shape that useLiveList returns. */
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import createMessagePager, { joinPages } from '../../../backend/chat/createMessagePager.js';
 import getMessagesQuery from '../../../backend/chat/getMessagesQuery.js';
@@ -31,12 +31,16 @@ export default function useMessageHistory({ id, historyStartsAt }) {
         if (nextCursor) pager.addPage(nextCursor);
     }, [pager, nextCursor]);
 
+    const loadMore = useCallback(() => {
+        if (hasMore) setRequestedPageCount(loadedPageCount + 1);
+    }, [hasMore, loadedPageCount]);
+
     return {
         ...newest,
         items,
         hasMore,
         isLoadingMore,
-        loadMore: () => hasMore && setRequestedPageCount(loadedPageCount + 1),
+        loadMore,
         setVisibleRange: pager.setVisibleRange,
     };
 }
