@@ -109,6 +109,15 @@ test('a long chat loads older messages on demand', async ({ openApp }) => {
         }).toPass();
     }
 
+    // Scrolling starts listeners, and the emulator can lose a write made while one is starting.
+    function waitUntilListening(labelPrefix) {
+        return expect(async () => {
+            const body = `Edited at ${Date.now()}`;
+            await adminDb.doc(history[2].path).update({ body });
+            await expect(getButton(page, `${labelPrefix}: ${body}`)).toBeVisible({ timeout: 2000 });
+        }).toPass();
+    }
+
     await test.step('it opens at the newest message', async () => {
         await expect(getButton(page, 'Ana: Remember this?')).toBeInViewport();
     });
@@ -140,6 +149,7 @@ test('a long chat loads older messages on demand', async ({ openApp }) => {
     });
 
     await test.step('an older message shows a new reaction', async () => {
+        await waitUntilListening('Ana');
         await sendReaction(ana, { messageId: replyToId, emoji: '🔥' });
         await expect(getButton(page, 'Reactions: 🔥')).toBeVisible();
     });
@@ -153,6 +163,7 @@ test('a long chat loads older messages on demand', async ({ openApp }) => {
     await test.step('unsending a message far above the viewport changes its quote', async () => {
         await getButton(page, 'Go to the newest message').click();
         await expect(getButton(page, 'Ana: Remember this?')).toBeInViewport();
+        await waitUntilListening('Quoted message');
         await ana.call('chat', 'unsendMessage', { messageId: replyToId });
         await expect(getButton(page, 'Quoted message: Message unsent')).toBeVisible();
     });
